@@ -1,0 +1,15 @@
+import { fileURLToPath } from "node:url";
+import { defineConfig } from "vitest/config";
+
+const folder = (name: string): string => fileURLToPath(new URL(name, import.meta.url));
+
+export default defineConfig({
+  resolve: {
+    alias: { "@domain": folder("domain"), "@server": folder("server"), "@": folder("app") },
+  },
+  test: {
+    include: ["{domain,server}/tests/**/*.test.ts", "app/tests/node/**/*.test.ts"],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
