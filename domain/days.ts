@@ -1,0 +1,55 @@
+import dayjs from "dayjs";
+import utc from "dayjs/plugin/utc.js";
+
+dayjs.extend(utc);
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Both ends are YYYY-MM-DD and inclusive. */
+export interface DayRange {
+  from: string;
+  to: string;
+}
+
+const dateAt = (instant: number): string => new Date(instant).toISOString().slice(0, 10);
+
+export function shiftDay(date: string, days: number): string {
+  return dateAt(Date.parse(date) + days * DAY_MS);
+}
+
+export function shiftMonth(date: string, months: number): string {
+  return dateAt(dayjs.utc(date).add(months, "month").valueOf());
+}
+
+/** 0 is Monday and 6 is Sunday. */
+export function weekdayOf(date: string): number {
+  return (new Date(date).getUTCDay() + 6) % 7;
+}
+
+export function weekOf(date: string): DayRange {
+  const monday = shiftDay(date, -weekdayOf(date));
+  return { from: monday, to: shiftDay(monday, 6) };
+}
+
+export function monthOf(date: string): DayRange {
+  const first = `${date.slice(0, 7)}-01`;
+  return { from: first, to: shiftDay(shiftMonth(first, 1), -1) };
+}
+
+export function wholeWeeksOf({ from, to }: DayRange): DayRange {
+  return { from: weekOf(from).from, to: weekOf(to).to };
+}
+
+export function dayCountOf({ from, to }: DayRange): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
+}
+
+export function datesIn(range: DayRange): string[] {
+  return Array.from({ length: dayCountOf(range) }, (_, index) => shiftDay(range.from, index));
+}
+
+export function covers({ from, to }: DayRange, date: string): boolean {
+  return date >= from && date <= to;
+}

@@ -1,0 +1,22 @@
+export interface Bounds {
+  readonly min: number;
+  readonly max: number;
+}
+
+export const NAME_LENGTH: Bounds = { min: 1, max: 60 };
+export const NOTE_LENGTH: Bounds = { min: 0, max: 500 };
+export const EMAIL_LENGTH: Bounds = { min: 1, max: 254 };
+export const PASSWORD_LENGTH: Bounds = { min: 8, max: 200 };
+export const PHONE_DIGITS: Bounds = { min: 6, max: 20 };
+export const PARTY_SIZE: Bounds = { min: 1, max: 20 };
+export const TABLES_PER_TYPE: Bounds = { min: 0, max: 999 };
+
+export const TIME_STEP_MINUTES = 15;
+export const YEARS_AHEAD = 2;
+export const DAYS_PER_READ = 92;
+export const CODE_LENGTH = 8;
+export const CODE_VALID_DAYS = 7;
+
+export function isWithin(value: number, { min, max }: Bounds): boolean {
+  return value >= min && value <= max;
+}

@@ -1,0 +1,104 @@
+import { TABLE_TYPES, type Status, type TableType } from "./vocabulary";
+
+export const CAPACITY_FIELD = {
+  normal: "capacityNormal",
+  okey: "capacityOkey",
+  game: "capacityGame",
+} as const satisfies Record<TableType, string>;
+
+export type Capacities = Record<(typeof CAPACITY_FIELD)[TableType], number>;
+
+interface Party {
+  tableType: TableType;
+  status: Status;
+  partySize: number;
+}
+
+export interface TableLoad {
+  capacity: number;
+  occupied: number;
+  arrived: number;
+  expected: number;
+  free: number;
+  /** Tables booked past capacity. Above 0 is what the screens show in amber. */
+  over: number;
+  /** Null without a capacity. */
+  percent: number | null;
+}
+
+export interface DayOccupancy {
+  total: TableLoad;
+  byType: Record<TableType, TableLoad>;
+  overbookedTypes: TableType[];
+  guests: number;
+  guestsArrived: number;
+}
+
+export function holdsTable({ status }: { status: Status }): boolean {
+  return status !== "cancelled";
+}
+
+// Whole numbers throughout: in floating point, 23 / 40 * 100 falls just short of its half.
+function percentOf(occupied: number, capacity: number): number | null {
+  return capacity === 0 ? null : Math.floor((200 * occupied + capacity) / (2 * capacity));
+}
+
+const hasArrived = ({ status }: Party): boolean => status === "arrived";
+
+const guestsOf = (parties: Party[]): number =>
+  parties.reduce((sum, { partySize }) => sum + partySize, 0);
+
+function loadOf(holding: Party[], capacity: number): TableLoad {
+  const occupied = holding.length;
+  const arrived = holding.filter(hasArrived).length;
+  return {
+    capacity,
+    occupied,
+    arrived,
+    expected: occupied - arrived,
+    free: Math.max(0, capacity - occupied),
+    over: Math.max(0, occupied - capacity),
+    percent: percentOf(occupied, capacity),
+  };
+}
+
+export function totalCapacityOf(capacities: Capacities): number {
+  return TABLE_TYPES.reduce((sum, type) => sum + capacities[CAPACITY_FIELD[type]], 0);
+}
+
+export function occupancyOf(day: readonly Party[], capacities: Capacities): DayOccupancy {
+  const holding = day.filter(holdsTable);
+  const loadOfType = (type: TableType): TableLoad =>
+    loadOf(
+      holding.filter(({ tableType }) => tableType === type),
+      capacities[CAPACITY_FIELD[type]]
+    );
+  const byType = {
+    normal: loadOfType("normal"),
+    okey: loadOfType("okey"),
+    game: loadOfType("game"),
+  };
+  return {
+    total: loadOf(holding, totalCapacityOf(capacities)),
+    byType,
+    overbookedTypes: TABLE_TYPES.filter((type) => byType[type].over > 0),
+    guests: guestsOf(holding),
+    guestsArrived: guestsOf(holding.filter(hasArrived)),
+  };
+}
+
+interface Placement {
+  date: string;
+  tableType: TableType;
+}
+
+/** `occupancy` is the wanted day's. `stored` is the reservation under edit, if there is one. */
+export function wouldOverbook(
+  wanted: Placement,
+  occupancy: DayOccupancy,
+  stored?: Placement & { status: Status }
+): boolean {
+  const staysPut = stored?.date === wanted.date && stored.tableType === wanted.tableType;
+  if (stored && (staysPut || !holdsTable(stored))) return false;
+  return occupancy.byType[wanted.tableType].free === 0;
+}

@@ -1,0 +1,62 @@
+import * as z from "zod";
+import { BOOKABLE_TIMES } from "../booking-window";
+import type { FieldProblem } from "../errors";
+import { EMAIL_LENGTH, NAME_LENGTH, NOTE_LENGTH, type Bounds } from "../limits";
+import { dialableNumber, phoneProblem } from "../phone";
+import { textProblem, tidyEmail, tidyLine, tidyText } from "../text";
+
+type TextField = z.ZodType<string, string>;
+
+function refusing(
+  problemOf: (value: string) => FieldProblem | null
+): (value: string, context: z.RefinementCtx) => void {
+  return (value, context) => {
+    const problem = problemOf(value);
+    if (problem) context.addIssue({ code: "custom", message: problem });
+  };
+}
+
+function textField(tidy: (typed: string) => string, length: Bounds): z.ZodString {
+  return z
+    .string()
+    .overwrite(tidy)
+    .superRefine(refusing((text) => textProblem(text, length)))
+    .meta({ minLength: length.min, maxLength: length.max });
+}
+
+export function countField({ min, max }: Bounds): z.ZodNumber {
+  return z.int().min(min, "out_of_range").max(max, "out_of_range");
+}
+
+export function passwordField(length: Bounds): TextField {
+  return textField((typed) => typed.normalize("NFC"), length);
+}
+
+export const nameField: TextField = textField(tidyLine, NAME_LENGTH);
+
+export const noteField = textField(tidyText, NOTE_LENGTH)
+  .nullable()
+  .overwrite((note) => note || null);
+
+export const emailField: TextField = textField(tidyEmail, EMAIL_LENGTH).regex(
+  /^[^\s@<>,;]+@[^\s@<>,;.]+(\.[^\s@<>,;.]+)+$/
+);
+
+export const phoneField: TextField = z
+  .string()
+  .superRefine(refusing(phoneProblem))
+  .overwrite(dialableNumber);
+
+export const dateField: TextField = z.iso.date();
+
+export const timeField: TextField = z.iso
+  .time({ precision: -1 })
+  .refine((time) => BOOKABLE_TIMES.includes(time), "not_quarter_hour");
+
+/** Only the shape. The server, which has the zone database, checks that the zone exists. */
+export const zoneField: TextField = z
+  .string()
+  .trim()
+  .regex(/^[A-Za-z][\w+/-]{0,63}$/, "unknown_zone");
+
+export const idField: TextField = z.guid().toLowerCase();

@@ -1,0 +1,112 @@
+import { describe, expect, test } from "vitest";
+import { occupancyOf, wouldOverbook } from "../occupancy";
+import { CAPACITIES, fc, FRIDAY, reservationAt } from "./fixtures";
+
+const many = (count, changes) => Array(count).fill(reservationAt("20:00", changes));
+const onlyNormal = (capacityNormal) => ({ capacityNormal, capacityOkey: 0, capacityGame: 0 });
+
+describe("occupancy", () => {
+  test("one party of four among 14 tables is 7 %", () => {
+    expect(occupancyOf(many(1), CAPACITIES)).toMatchObject({
+      total: { occupied: 1, capacity: 14, percent: 7, free: 13 },
+      guests: 4,
+    });
+  });
+
+  test("a cancelled reservation counts for nothing", () => {
+    expect(occupancyOf(many(1, { status: "cancelled" }), CAPACITIES)).toEqual(
+      occupancyOf([], CAPACITIES)
+    );
+  });
+
+  test("a half rounds up: 23 of 40 is 58 %", () => {
+    expect(occupancyOf(many(23), onlyNormal(40)).total.percent).toBe(58);
+  });
+
+  test("exactly full is not over, and one more is, though both read 100 %", () => {
+    expect(occupancyOf(many(999), onlyNormal(999)).total).toMatchObject({ percent: 100, over: 0 });
+    expect(occupancyOf(many(1000), onlyNormal(999)).total).toMatchObject({ percent: 100, over: 1 });
+  });
+
+  test("a type is over on its own while the total is low", () => {
+    expect(occupancyOf(many(3, { tableType: "okey" }), CAPACITIES)).toMatchObject({
+      total: { percent: 21, over: 0 },
+      byType: { okey: { percent: 150, over: 1, free: 0 } },
+      overbookedTypes: ["okey"],
+    });
+  });
+
+  test("without capacity there is no percentage, and tables and guests still count", () => {
+    expect(occupancyOf(many(1), onlyNormal(0))).toMatchObject({
+      total: { percent: null, occupied: 1 },
+      byType: { normal: { percent: null, over: 1 } },
+      guests: 4,
+    });
+  });
+
+  test("agrees with an independent count", () => {
+    const party = fc.record({
+      tableType: fc.constantFrom("normal", "okey", "game"),
+      status: fc.constantFrom("not_arrived", "arrived", "cancelled"),
+      partySize: fc.integer({ min: 1, max: 20 }),
+    });
+    const tables = fc.oneof(fc.nat(8), fc.nat(999));
+    const day = fc.array(party, { maxLength: 120, size: "max" });
+    fc.assert(
+      fc.property(day, tables, tables, tables, (parties, normal, okey, game) => {
+        const capacity = { normal, okey, game, total: normal + okey + game };
+        const taken = { normal: 0, okey: 0, game: 0, total: 0 };
+        const seated = { ...taken };
+        const heads = { not_arrived: 0, arrived: 0, cancelled: 0 };
+        for (const { tableType, status, partySize } of parties) {
+          heads[status] += partySize;
+          for (const key of [tableType, "total"]) {
+            if (status === "arrived") seated[key] += 1;
+            if (status === "arrived" || status === "not_arrived") taken[key] += 1;
+          }
+        }
+        const result = occupancyOf(parties, {
+          capacityNormal: normal,
+          capacityOkey: okey,
+          capacityGame: game,
+        });
+        expect(result.guests).toBe(heads.arrived + heads.not_arrived);
+        expect(result.guestsArrived).toBe(heads.arrived);
+        for (const [key, load] of Object.entries({ ...result.byType, total: result.total })) {
+          expect(load).toMatchObject({
+            capacity: capacity[key],
+            occupied: taken[key],
+            arrived: seated[key],
+            expected: taken[key] - seated[key],
+          });
+          expect(load.free - load.over).toBe(capacity[key] - taken[key]);
+          expect(Math.min(load.free, load.over)).toBe(0);
+          expect(load.percent === null).toBe(capacity[key] === 0);
+          if (load.percent === null) continue;
+          const doubledError = 2 * (load.percent * capacity[key] - 100 * taken[key]);
+          expect(doubledError).toBeGreaterThan(-capacity[key]);
+          expect(doubledError).toBeLessThanOrEqual(capacity[key]);
+        }
+      })
+    );
+  });
+});
+
+describe("the full-capacity warning", () => {
+  const okeyOnFriday = { date: FRIDAY, tableType: "okey" };
+  const withOkey = (count) => occupancyOf(many(count, okeyOnFriday), CAPACITIES);
+
+  test("is silent for the last table and warns for the one after", () => {
+    expect(wouldOverbook(okeyOnFriday, withOkey(1))).toBe(false);
+    expect(wouldOverbook(okeyOnFriday, withOkey(2))).toBe(true);
+  });
+
+  test.each([
+    ["from another day", { date: "2027-01-16", tableType: "okey" }, true],
+    ["from another type", { tableType: "game" }, true],
+    ["that stays where it is", okeyOnFriday, false],
+    ["of a cancelled reservation", { tableType: "game", status: "cancelled" }, false],
+  ])("on an edit %s", (_, stored, warns) => {
+    expect(wouldOverbook(okeyOnFriday, withOkey(2), reservationAt("20:00", stored))).toBe(warns);
+  });
+});
