@@ -1,0 +1,51 @@
+import rateLimit from "@fastify/rate-limit";
+import Fastify, { type FastifyInstance } from "fastify";
+import { serializerCompiler } from "fastify-type-provider-zod";
+import { Refusal } from "@server/refusal";
+import { accountRoutes } from "@server/routes/auth";
+import { memberRoutes } from "@server/routes/members";
+import { reservationRoutes } from "@server/routes/reservations";
+import { systemRoutes } from "@server/routes/system";
+import { venueRoutes } from "@server/routes/venue";
+import type { Context } from "@server/services/context";
+import type { Settings } from "@server/settings";
+import { guardRoutes } from "./access";
+import { answerErrors, refuse } from "./errors";
+import { addSecurityHeaders } from "./headers";
+import { checkInput } from "./input";
+import { describeRoutes } from "./openapi";
+import { serveWebApp } from "./web-app";
+
+export function emptyApp({ trustedProxies }: Settings, quiet: boolean): FastifyInstance {
+  return Fastify({
+    // Requests are logged below this level, so no address, token or guest reaches the log.
+    logger: !quiet && { level: "error" },
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    bodyLimit: 64 * 1024,
+    requestTimeout: 30_000,
+    frameworkErrors: (_error, _request, reply) => refuse(reply, new Refusal("bad_request")),
+  });
+}
+
+export async function addRoutes(
+  app: FastifyInstance,
+  context: Context,
+  settings: Settings,
+  webRoot?: string
+): Promise<void> {
+  answerErrors(app, context);
+  await addSecurityHeaders(app);
+  await describeRoutes(app);
+  await app.register(rateLimit, { global: false });
+  await serveWebApp(app, webRoot);
+  await app.register(async (api) => {
+    guardRoutes(api, context, settings);
+    checkInput(api);
+    api.setSerializerCompiler(serializerCompiler);
+    accountRoutes(api, context, settings);
+    reservationRoutes(api, context);
+    venueRoutes(api, context);
+    memberRoutes(api, context);
+    systemRoutes(api, context);
+  });
+}

@@ -1,0 +1,43 @@
+import type { IncomingMessage } from "node:http";
+import cors from "@fastify/cors";
+import helmet from "@fastify/helmet";
+import type { FastifyInstance } from "fastify";
+
+const PLAIN_HOST = /^[\w.-]+(:\d+)?$/;
+
+// Older Safari does not count a WebSocket to the page's own host as 'self'.
+function ownSockets({ headers: { host = "" } }: IncomingMessage): string {
+  return PLAIN_HOST.test(host) ? `ws://${host} wss://${host}` : "";
+}
+
+export async function addSecurityHeaders(app: FastifyInstance): Promise<void> {
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      // The defaults upgrade requests to HTTPS, which breaks a venue's plain-HTTP network.
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        scriptSrc: ["'self'"],
+        // react-native-web writes its styles into the page.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", "data:"],
+        connectSrc: ["'self'", ownSockets],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+    strictTransportSecurity: { includeSubDomains: false },
+    xFrameOptions: { action: "deny" },
+  });
+
+  // Any origin may ask: there are no cookies, so a foreign page has no token to send.
+  await app.register(cors, {
+    origin: "*",
+    methods: ["GET", "POST", "PATCH", "DELETE"],
+    exposedHeaders: ["retry-after"],
+    maxAge: 7200,
+    strictPreflight: false,
+  });
+}

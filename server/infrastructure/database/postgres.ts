@@ -1,0 +1,42 @@
+import { Kysely, PostgresDialect, sql } from "kysely";
+import pg from "pg";
+import { codeOfError } from "@server/operator-error";
+import type { JsonSyntax, Store } from "./store";
+import type { Tables } from "./tables";
+
+// Connection, read-only, deadlock, resources, lock wait, shutdown and I/O; then the socket's own.
+const OUTAGE_CODE =
+  /^(08|25006|40|53|55P03|57|58|E(CONN|PIPE|TIMEDOUT|HOST|NET|NOTFOUND|AI_AGAIN|NOENT))/;
+// The driver gives these no code.
+const OUTAGE_MESSAGE = /Connection terminated|not queryable|timeout exceeded|Query read timeout/;
+
+const json: JsonSyntax = {
+  boolean: (bit) => sql`${bit} = 1`,
+  arrayOfObjects: (entries) => sql`coalesce(json_agg(json_build_object(${entries})), '[]')::text`,
+};
+
+export function postgresPool(connectionString: string): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString,
+    keepAlive: true,
+    connectionTimeoutMillis: 5000,
+    lock_timeout: 5000,
+    query_timeout: 60_000,
+  });
+  // Node ends the process on an error event that nobody hears. A lost connection also fails the
+  // query that needs it, which is where it is handled.
+  const hear = (): void => {};
+  return pool.on("error", hear).on("connect", (client) => client.on("error", hear));
+}
+
+export function openPostgres(connectionString: string): Store {
+  const dialect = new PostgresDialect({ pool: postgresPool(connectionString) });
+  const db = new Kysely<Tables>({ dialect });
+  return {
+    db,
+    json,
+    write: (work) => db.transaction().execute(work),
+    isOutage: (error) => OUTAGE_CODE.test(codeOfError(error)) || OUTAGE_MESSAGE.test(String(error)),
+    close: () => db.destroy(),
+  };
+}

@@ -1,0 +1,25 @@
+import type { Expression, RawBuilder } from "kysely";
+import type { Db } from "./tables";
+
+export type EncodedJson = string | Buffer;
+
+/** How a database writes JSON, which is the one part of the queries that is not portable. */
+export interface JsonSyntax {
+  boolean(bit: Expression<unknown>): Expression<unknown>;
+  /** An aggregate over ordered rows. `entries` alternates names and values. */
+  arrayOfObjects(entries: Expression<unknown>): RawBuilder<EncodedJson>;
+}
+
+export interface Store {
+  /** For reads. Inside `write`, use the handle that it gives. */
+  db: Db;
+  json: JsonSyntax;
+  /**
+   * All of `work` is durable when this resolves, and none of it is kept when it throws. `work` must
+   * wait for nothing but its queries, since SQLite's one connection is held meanwhile.
+   */
+  write<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  /** Whether the error means a full, locked or unreachable database, and not a fault of ours. */
+  isOutage(error: unknown): boolean;
+  close(): Promise<void>;
+}

@@ -1,0 +1,59 @@
+#!/usr/bin/env node
+import { fileURLToPath } from "node:url";
+import { program } from "commander";
+import manifest from "../package.json" with { type: "json" };
+import { backUpTo, printCode, restoreFrom } from "./commands/maintenance";
+import { serve, serveDemo } from "./commands/serve";
+import { OperatorError } from "./operator-error";
+import { readSettings, type Settings } from "./settings";
+
+const SETTINGS_HELP = `
+Settings, from the environment:
+  PORT          3000
+  HOST          127.0.0.1; 0.0.0.0 opens the server to the network
+  DATA_DIR      data; holds lounge.db and backups/
+  DATABASE_URL  a postgres:// address, used in place of SQLite
+  SIGNUP        open; closed refuses new venues
+  TRUST_PROXY   addresses whose forwarded headers count
+  RATE_LIMIT    600 requests a minute for one sign-in; 0 lifts it`;
+
+const webRoot = fileURLToPath(new URL("../web", import.meta.url));
+const settings = (): Settings => readSettings(process.env);
+
+program
+  .name("lounge")
+  .description(manifest.description)
+  .version(manifest.version)
+  .addHelpText("after", SETTINGS_HELP);
+
+program
+  .command("serve")
+  .description("serve the API and the web app")
+  .action(() => serve({ settings: settings(), webRoot }));
+
+program
+  .command("demo")
+  .description("serve a sample venue from memory, and store nothing")
+  .action(() => serveDemo({ settings: settings(), webRoot }));
+
+program
+  .command("backup <file>")
+  .description("copy the database to a new file, also while the server runs")
+  .action((file: string) => backUpTo(file, settings()));
+
+program
+  .command("restore <file>")
+  .description("check a backup and put it in place of the database")
+  .action((file: string) => restoreFrom(file, settings()));
+
+program
+  .command("code <email>")
+  .description("print a one-time code with which a member sets a new password")
+  .action((email: string) => printCode(email, settings()));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (error instanceof OperatorError) program.error(error.message);
+  throw error;
+}

@@ -1,0 +1,89 @@
+import * as z from "zod";
+import { codeRecord, invitationRecord, memberRecord } from "@domain/schemas/records";
+import { inviteBody, memberEditBody, selfEditBody } from "@domain/schemas/requests";
+import { emptyReply, idInPath, type Api } from "@server/http/api";
+import { issueCode } from "@server/services/codes";
+import type { Context } from "@server/services/context";
+import {
+  editMember,
+  editSelf,
+  invite,
+  listTeam,
+  readSelf,
+  removeMember,
+} from "@server/services/team";
+
+export function memberRoutes(api: Api, context: Context): void {
+  api.route({
+    method: "GET",
+    url: "/members/me",
+    config: { permission: "editSelf" },
+    schema: { summary: "Read the caller's own membership", response: { 200: memberRecord } },
+    handler: ({ caller }) => readSelf(context, caller),
+  });
+
+  api.route({
+    method: "PATCH",
+    url: "/members/me",
+    config: { permission: "editSelf" },
+    schema: {
+      summary: "Set the caller's notification toggles, or this device's push token",
+      body: selfEditBody,
+      response: { 200: memberRecord },
+    },
+    handler: ({ caller, body }) => editSelf(context, caller, body),
+  });
+
+  api.route({
+    method: "GET",
+    url: "/members",
+    config: { permission: "editTeam" },
+    schema: { summary: "List the team", response: { 200: z.array(memberRecord) } },
+    handler: ({ caller }) => listTeam(context, caller),
+  });
+
+  api.route({
+    method: "POST",
+    url: "/members",
+    config: { permission: "editTeam" },
+    schema: { summary: "Invite someone", body: inviteBody, response: { 201: invitationRecord } },
+    handler: async ({ caller, body }, reply) =>
+      reply.code(201).send(await invite(context, caller, body)),
+  });
+
+  api.route({
+    method: "POST",
+    url: "/members/:id/code",
+    config: { permission: "editTeam" },
+    schema: {
+      summary: "Issue a one-time code in place of the earlier one",
+      params: idInPath,
+      response: { 200: codeRecord },
+    },
+    handler: ({ caller, params }) => issueCode(context, caller, params.id),
+  });
+
+  api.route({
+    method: "PATCH",
+    url: "/members/:id",
+    config: { permission: "editTeam" },
+    schema: {
+      summary: "Change a member's role or name",
+      params: idInPath,
+      body: memberEditBody,
+      response: { 200: memberRecord },
+    },
+    handler: ({ caller, params, body }) => editMember(context, caller, params.id, body),
+  });
+
+  api.route({
+    method: "DELETE",
+    url: "/members/:id",
+    config: { permission: "editTeam" },
+    schema: { summary: "Remove a member", params: idInPath, response: emptyReply },
+    async handler({ caller, params }, reply) {
+      await removeMember(context, caller, params.id);
+      return reply.code(204).send();
+    },
+  });
+}

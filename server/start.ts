@@ -1,0 +1,119 @@
+import { isIPv6, type AddressInfo } from "node:net";
+import type { FastifyInstance } from "fastify";
+import { MINUTE_MS } from "@domain/days";
+import { addRoutes, emptyApp } from "./http/app";
+import { trackConnections } from "./http/connections";
+import { machineClock, type Clock } from "./infrastructure/clock";
+import { keepBackup } from "./infrastructure/database/backups";
+import { lockDataDir } from "./infrastructure/database/data-dir";
+import { openStore, storePlaceOf, type StorePlace } from "./infrastructure/database/open-store";
+import { loggableFault, type FaultReporter } from "./infrastructure/faults";
+import { attachSockets, socketChannel, socketCourier } from "./infrastructure/realtime/sockets";
+import { schedule, type RecurringJob } from "./infrastructure/scheduler";
+import { codeOfError, OperatorError } from "./operator-error";
+import { socketRoute } from "./routes/socket";
+import type { Context } from "./services/context";
+import { sendDueReminders } from "./services/reminders";
+import { dropExpired } from "./services/upkeep";
+import type { Settings } from "./settings";
+
+const UPKEEP_EVERY_MS = 10 * MINUTE_MS;
+export const EVERY_INTERFACE = ["0.0.0.0", "::"];
+
+export interface ServerOptions {
+  settings: Settings;
+  clock?: Clock;
+  /** The folder of the app's web build. Without one, only the API is served. */
+  webRoot?: string;
+  /** Keeps all data in memory, whatever the settings say. */
+  inMemory?: boolean;
+  /** Logs nothing. */
+  quiet?: boolean;
+  /** Runs before the first request is taken. */
+  populate?(context: Context): Promise<void>;
+}
+
+export interface RunningServer {
+  url: string;
+  /** Finishes open requests, and drops sockets in a way that makes clients reconnect. */
+  close(): Promise<void>;
+}
+
+type Closer = () => unknown;
+
+function jobsOf(context: Context, { dataDir }: StorePlace): RecurringJob[] {
+  const jobs = [
+    { everyMs: 0, run: () => sendDueReminders(context) },
+    { everyMs: UPKEEP_EVERY_MS, run: () => dropExpired(context) },
+  ];
+  if (!dataDir) return jobs;
+  return [
+    ...jobs,
+    { everyMs: UPKEEP_EVERY_MS, run: () => keepBackup(dataDir, "daily", context.clock.now()) },
+  ];
+}
+
+async function listen(app: FastifyInstance, { host, port }: Settings): Promise<string> {
+  // Fastify would give "localhost" a second server, which Socket.IO is not attached to.
+  await app
+    .listen({ host: host === "localhost" ? "127.0.0.1" : host, port })
+    .catch((error: unknown) => {
+      const code = codeOfError(error);
+      throw new OperatorError(
+        code === "EADDRINUSE"
+          ? `PORT ${port} is already in use.`
+          : `Cannot listen on HOST ${host} and PORT ${port} (${code}).`
+      );
+    });
+  const name = EVERY_INTERFACE.includes(host) ? "127.0.0.1" : host;
+  return `http://${isIPv6(name) ? `[${name}]` : name}:${(app.server.address() as AddressInfo).port}`;
+}
+
+async function assemble(
+  options: ServerOptions,
+  onClose: (closer: Closer) => void
+): Promise<string> {
+  const { settings, clock = machineClock, webRoot, inMemory, quiet = false } = options;
+  const place = inMemory ? {} : storePlaceOf(settings);
+  if (place.dataDir) onClose(lockDataDir(place.dataDir));
+  const store = await openStore(place, clock);
+  onClose(() => store.close());
+
+  const app = emptyApp(settings, quiet);
+  const report: FaultReporter = (error) => app.log.error(loggableFault(error), "Fault");
+  // Before Socket.IO attaches, so that its long polls do not count as open requests.
+  const cutConnections = trackConnections(app.server);
+  const io = attachSockets(app.server);
+  const context = { store, clock, report, live: socketChannel(io), courier: socketCourier(io) };
+  if (place.databaseUrl) {
+    const { joinPeers } = await import("./infrastructure/realtime/peers");
+    const peers = await joinPeers(io, place.databaseUrl, report);
+    context.courier = peers.courier;
+    onClose(peers.leave);
+  }
+  onClose(() => app.close());
+  onClose(() => Promise.all([io.close(), cutConnections()]));
+
+  socketRoute(io, context, settings);
+  await addRoutes(app, context, settings, webRoot);
+  await app.ready();
+  await options.populate?.(context);
+  const url = await listen(app, settings);
+  for (const job of jobsOf(context, place)) onClose(schedule(job, clock, report));
+  return url;
+}
+
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const closers: Closer[] = [];
+  let closing: Promise<void> | undefined;
+  async function closeInReverse(): Promise<void> {
+    for (const closer of closers.toReversed()) await closer();
+  }
+  try {
+    const url = await assemble(options, (closer) => closers.push(closer));
+    return { url, close: () => (closing ??= closeInReverse()) };
+  } catch (error) {
+    await closeInReverse();
+    throw error;
+  }
+}
