@@ -1,0 +1,84 @@
+import { expect, test } from "vitest";
+import { book, FRIDAY, guest, openLounge, outcome, OWNER, PASSWORD } from "./support/lounge";
+
+const NO = "403 forbidden";
+const OUT = "401 unauthenticated";
+const HIDDEN = "404 not_found";
+const unique = () => `${crypto.randomUUID()}@example.com`;
+
+// prettier-ignore
+const ROUTES = {
+  //                                admin  coadmin staff  removed  other admin  nobody
+  "GET /health":                    [200,  200,    200,   200,     200,         200],
+  "GET /openapi.json":              [200,  200,    200,   200,     200,         200],
+  "POST /auth/signup":              [201,  201,    201,   201,     201,         201],
+  "POST /auth/signin":              [200,  200,    200,   200,     200,         200],
+  "POST /auth/signout":             [204,  204,    204,   OUT,     204,         OUT],
+  "GET /reservations":              [200,  200,    200,   OUT,     200,         OUT],
+  "POST /reservations":             [201,  201,    NO,    OUT,     201,         OUT],
+  "GET /reservations/{id}":         [200,  200,    200,   OUT,     HIDDEN,      OUT],
+  "PATCH /reservations/{id}":       [200,  200,    NO,    OUT,     HIDDEN,      OUT],
+  "DELETE /reservations/{id}":      [204,  204,    NO,    OUT,     HIDDEN,      OUT],
+  "POST /reservations/{id}/status": [200,  200,    NO,    OUT,     HIDDEN,      OUT],
+  "GET /venue":                     [200,  200,    200,   OUT,     200,         OUT],
+  "PATCH /venue":                   [200,  NO,     NO,    OUT,     200,         OUT],
+  "GET /venue/clock":               [200,  200,    200,   OUT,     200,         OUT],
+  "GET /venue/timezones":           [200,  200,    200,   OUT,     200,         OUT],
+  "GET /members":                   [200,  NO,     NO,    OUT,     200,         OUT],
+  "POST /members":                  [201,  NO,     NO,    OUT,     201,         OUT],
+  "PATCH /members/{id}":            [200,  NO,     NO,    OUT,     HIDDEN,      OUT],
+  "DELETE /members/{id}":           [204,  NO,     NO,    OUT,     HIDDEN,      OUT],
+  "POST /members/{id}/code":        [200,  NO,     NO,    OUT,     HIDDEN,      OUT],
+  "GET /members/me":                [200,  200,    200,   OUT,     200,         OUT],
+  "PATCH /members/me":              [200,  200,    200,   OUT,     200,         OUT],
+};
+
+const bodyFor = (route) =>
+  ({
+    "POST /auth/signup": { email: unique(), password: PASSWORD, venueName: "Zwei" },
+    "POST /auth/signin": { email: OWNER, password: PASSWORD },
+    "POST /reservations": guest(),
+    "PATCH /reservations/{id}": { partySize: 2 },
+    "POST /reservations/{id}/status": { status: "arrived" },
+    "PATCH /venue": { capacityGame: 2 },
+    "POST /members": { email: unique(), role: "staff" },
+    "PATCH /members/{id}": { role: "coadmin" },
+    "PATCH /members/me": { notifyNew: false },
+  })[route];
+
+async function requestFor(route, admin) {
+  if (route === "GET /reservations") return `${route}?from=${FRIDAY}&to=${FRIDAY}`;
+  if (!route.includes("{id}")) return route;
+  const target = route.includes("/members")
+    ? admin.ask("POST /members", bodyFor("POST /members"))
+    : book(admin);
+  return route.replace("{id}", (await target).id);
+}
+
+test("the table has an entry for each route that the server describes", async () => {
+  const { nobody } = await openLounge();
+  const { paths } = await nobody.ask("GET /openapi.json");
+  const served = Object.entries(paths).flatMap(([path, methods]) =>
+    Object.keys(methods).map((method) => `${method.toUpperCase()} ${path}`)
+  );
+  expect(served.sort()).toEqual(Object.keys(ROUTES).sort());
+});
+
+test.each(Object.entries(ROUTES))("%s admits the right callers", async (route, expected) => {
+  const { admin, nobody } = await openLounge();
+  const removed = await admin.hire("admin", "removed@example.com");
+  await admin.ask(`DELETE /members/${removed.member.id}`);
+  const callers = [
+    admin,
+    await admin.hire("coadmin"),
+    await admin.hire("staff"),
+    removed,
+    await nobody.signUp("rival@example.com"),
+    nobody,
+  ];
+  const outcomes = [];
+  for (const caller of callers) {
+    outcomes.push(await outcome(caller.send(await requestFor(route, admin), bodyFor(route))));
+  }
+  expect(outcomes).toEqual(expected.map(String));
+});
