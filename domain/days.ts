@@ -42,6 +42,11 @@ export function wholeWeeksOf({ from, to }: DayRange): DayRange {
   return { from: weekOf(from).from, to: weekOf(to).to };
 }
 
+/** Adds the day on either side, which the links across midnight need. */
+export function withNeighbours({ from, to }: DayRange): DayRange {
+  return { from: shiftDay(from, -1), to: shiftDay(to, 1) };
+}
+
 export function dayCountOf({ from, to }: DayRange): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
 }
@@ -52,4 +57,15 @@ export function datesIn(range: DayRange): string[] {
 
 export function covers({ from, to }: DayRange, date: string): boolean {
   return date >= from && date <= to;
+}
+
+/** The fewest ranges that hold exactly these dates, which are in order. */
+export function runsOf(dates: string[]): DayRange[] {
+  const runs: DayRange[] = [];
+  for (const date of dates) {
+    const last = runs.at(-1);
+    if (last && shiftDay(last.to, 1) === date) last.to = date;
+    else runs.push({ from: date, to: date });
+  }
+  return runs;
 }

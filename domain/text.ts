@@ -32,3 +32,9 @@ export function textProblem(text: string, { min, max }: Bounds): FieldProblem | 
   if (length > max) return "too_long";
   return UNSTORABLE.test(text) ? "invalid_characters" : null;
 }
+
+/** A typed whole number, or NaN. `Number` alone would read an empty field as 0. */
+export function countOf(typed: string): number {
+  const digits = tidyText(typed);
+  return /^\d+$/.test(digits) ? Number(digits) : NaN;
+}

@@ -1,6 +1,7 @@
-import { MINUTE_MS } from "./days";
+import { MINUTE_MS, shiftDay } from "./days";
 import { holdsTable } from "./occupancy";
 import type { Reservation } from "./schemas/records";
+import type { WallClock } from "./venue-time";
 
 const SHIFT_ENDS_AT = "06:00";
 
@@ -20,6 +21,11 @@ export function inListOrder(a: Ordered, b: Ordered): number {
 /** Such a time belongs to the shift that began the evening before. */
 export function isAfterMidnight(time: string): boolean {
   return time < SHIFT_ENDS_AT;
+}
+
+/** Today, and until the night ends the evening before as well. */
+export function isInShift(date: string, now: WallClock): boolean {
+  return date === now.date || (isAfterMidnight(now.time) && date === shiftDay(now.date, -1));
 }
 
 export function afterMidnightOf(nextDay: readonly Reservation[]): Reservation[] {

@@ -49,6 +49,8 @@ export const phoneField: TextField = z
 
 export const dateField: TextField = z.iso.date();
 
+export const isCalendarDate = (text: unknown): text is string => dateField.safeParse(text).success;
+
 export const timeField: TextField = z.iso
   .time({ precision: -1 })
   .refine((time) => BOOKABLE_TIMES.includes(time), "not_quarter_hour");

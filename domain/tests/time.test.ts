@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { BOOKABLE_TIMES, bookingProblems } from "../booking-window";
-import { covers, datesIn, monthOf, shiftDay, shiftMonth, weekOf } from "../days";
+import { covers, datesIn, monthOf, runsOf, shiftDay, shiftMonth, weekOf } from "../days";
 import { instantOf, isoOf, isSkipped, wallClockAt } from "../venue-time";
 import { BERLIN, fc, FRIDAY } from "./fixtures";
 
@@ -63,6 +63,13 @@ describe("days", () => {
         expect(covers(week, date)).toBe(true);
       })
     );
+  });
+
+  test("neighbouring dates join into one run", () => {
+    expect(runsOf(["2027-01-31", "2027-02-01", "2027-02-03"])).toEqual([
+      { from: "2027-01-31", to: "2027-02-01" },
+      { from: "2027-02-03", to: "2027-02-03" },
+    ]);
   });
 
   test("months keep to their own length", () => {

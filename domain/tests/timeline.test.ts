@@ -3,6 +3,7 @@ import {
   afterMidnightOf,
   countStarted,
   inListOrder,
+  isInShift,
   minutesOverdue,
   nextArrivals,
 } from "../timeline";
@@ -52,4 +53,9 @@ test("the night runs to 05:45, without the cancelled", () => {
     reservationAt("06:00"),
   ];
   expect(ids(afterMidnightOf(nextDay))).toEqual(["05:45"]);
+});
+
+test("Friday's shift lasts until Saturday 06:00", () => {
+  expect(isInShift("2027-01-15", { date: "2027-01-16", time: "05:59" })).toBe(true);
+  expect(isInShift("2027-01-15", { date: "2027-01-16", time: "06:00" })).toBe(false);
 });
