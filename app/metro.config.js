@@ -1,0 +1,14 @@
+const path = require("node:path");
+const { getDefaultConfig } = require("expo/metro-config");
+const { withNativeWind } = require("nativewind/metro");
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders.push(path.join(__dirname, "../domain"));
+config.resolver.assetExts.push("woff2");
+
+module.exports = withNativeWind(config, {
+  input: "./theme/global.css",
+  configPath: "./tailwind.config.ts",
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

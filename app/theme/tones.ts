@@ -1,0 +1,30 @@
+/** What a thing means. Tailwind finds only class names that are written out whole. */
+export type Tone = "accent" | "good" | "alert" | "over" | "quiet";
+export type Ink = Tone | "plain" | "onFill" | "onOver";
+
+export const INKS: Record<Ink, string> = {
+  plain: "text-ink",
+  quiet: "text-quiet",
+  accent: "text-accent-ink",
+  good: "text-good-ink",
+  alert: "text-alert-ink",
+  over: "text-over-ink",
+  onFill: "text-on-fill",
+  onOver: "text-on-over",
+};
+
+export const WASHES: Record<Tone, string> = {
+  quiet: "bg-quiet-wash",
+  accent: "bg-accent-wash",
+  good: "bg-good-wash",
+  alert: "bg-alert-wash",
+  over: "bg-over-wash",
+};
+
+export const FILLS: Record<Tone, string> = {
+  quiet: "bg-track",
+  accent: "bg-accent",
+  good: "bg-good",
+  alert: "bg-alert",
+  over: "bg-over",
+};

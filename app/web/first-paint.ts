@@ -1,0 +1,9 @@
+// Runs before the app's bundle has loaded, so that a dark room never sees a white page.
+import { STORAGE_PREFIX } from "../services/storage-keys";
+
+const { theme = "system" } = JSON.parse(
+  localStorage.getItem(`${STORAGE_PREFIX}preferences`) ?? "{}"
+);
+const isDark =
+  theme === "system" ? matchMedia("(prefers-color-scheme: dark)").matches : theme === "dark";
+document.documentElement.classList.toggle("dark", isDark);

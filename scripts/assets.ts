@@ -1,0 +1,5 @@
+import { drawAppIcons } from "./assets-icons";
+import { subsetWebFonts } from "./assets-fonts";
+
+await subsetWebFonts();
+await drawAppIcons();
