@@ -1,0 +1,9 @@
+import type { SignedIn } from "@domain/schemas/records";
+import type { SignInBody, SignUpBody } from "@domain/schemas/requests";
+import { askServer } from "./client";
+
+export const authRequests = {
+  signUp: (body: SignUpBody): Promise<SignedIn> => askServer("POST", "/auth/signup", body),
+  signIn: (body: SignInBody): Promise<SignedIn> => askServer("POST", "/auth/signin", body),
+  signOut: (): Promise<void> => askServer("POST", "/auth/signout"),
+};

@@ -1,0 +1,14 @@
+import type { Invitation, IssuedCode, Member } from "@domain/schemas/records";
+import type { InviteBody, MemberEditBody, SelfEditBody } from "@domain/schemas/requests";
+import { askServer } from "./client";
+
+export const memberRequests = {
+  readSelf: (): Promise<Member> => askServer("GET", "/members/me"),
+  editSelf: (body: SelfEditBody): Promise<Member> => askServer("PATCH", "/members/me", body),
+  list: (): Promise<Member[]> => askServer("GET", "/members"),
+  invite: (body: InviteBody): Promise<Invitation> => askServer("POST", "/members", body),
+  edit: (id: string, body: MemberEditBody): Promise<Member> =>
+    askServer("PATCH", `/members/${id}`, body),
+  issueCode: (id: string): Promise<IssuedCode> => askServer("POST", `/members/${id}/code`),
+  remove: (id: string): Promise<void> => askServer("DELETE", `/members/${id}`),
+};

@@ -1,0 +1,10 @@
+import type { Venue, VenueClock } from "@domain/schemas/records";
+import type { VenueEditBody } from "@domain/schemas/requests";
+import { askServer } from "./client";
+
+export const venueRequests = {
+  read: (): Promise<Venue> => askServer("GET", "/venue"),
+  edit: (body: VenueEditBody): Promise<Venue> => askServer("PATCH", "/venue", body),
+  clock: (): Promise<VenueClock> => askServer("GET", "/venue/clock"),
+  zones: (): Promise<string[]> => askServer("GET", "/venue/timezones"),
+};

@@ -1,0 +1,43 @@
+import {
+  EMAIL_LENGTH,
+  NAME_LENGTH,
+  NOTE_LENGTH,
+  PARTY_SIZE,
+  PASSWORD_LENGTH,
+  PHONE_DIGITS,
+  YEARS_AHEAD,
+  type Bounds,
+} from "@domain/limits";
+import { failureCodeOf } from "@/api/client";
+import type { Translator } from "./translator";
+
+const LENGTHS: Record<string, Bounds> = {
+  email: EMAIL_LENGTH,
+  password: PASSWORD_LENGTH,
+  note: NOTE_LENGTH,
+};
+
+export function failureText(t: Translator, failure: unknown): string {
+  return t(`failure_${failureCodeOf(failure)}`);
+}
+
+export function fieldProblemText(t: Translator, field: string, problem: string): string {
+  if (field === "partySize") return t("problem_range", PARTY_SIZE);
+  if (problem === "required") return t("problem_required");
+  if (field === "phone") return t("problem_phone", PHONE_DIGITS);
+  switch (problem) {
+    case "too_short":
+    case "too_long":
+      return t(`problem_${problem}`, LENGTHS[field] ?? NAME_LENGTH);
+    case "too_far_ahead":
+      return t("problem_too_far_ahead", { years: YEARS_AHEAD });
+    case "invalid_characters":
+    case "not_quarter_hour":
+    case "skipped_time":
+    case "past_date":
+    case "needs_https":
+      return t(`problem_${problem}`);
+    default:
+      return t(field === "email" ? "problem_email" : "problem_invalid");
+  }
+}

@@ -1,0 +1,29 @@
+import { I18n } from "i18n-js";
+import { de } from "./de";
+import { tr } from "./tr";
+import type { PhraseKey, PhraseValues } from "./types";
+
+export const LANGUAGES = ["de", "tr"] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export interface Translator {
+  <Key extends PhraseKey>(key: Key, ...values: PhraseValues<Key>): string;
+  language: Language;
+}
+
+const i18n = new I18n({ de, tr });
+
+// The library fills placeholders one after another, and so would fill one inside a guest's name.
+i18n.interpolate = (_, message, values) =>
+  message.replace(/%\{(\w+)\}/g, (_match, name: string) => String(values[name]));
+
+function translatorFor(language: Language): Translator {
+  const translate = (key: string, values?: object): string =>
+    i18n.t(key, { ...values, locale: language });
+  return Object.assign(translate, { language }) as Translator;
+}
+
+export const TRANSLATORS: Record<Language, Translator> = {
+  de: translatorFor("de"),
+  tr: translatorFor("tr"),
+};

@@ -1,0 +1,22 @@
+import { hide, preventAutoHideAsync } from "expo-splash-screen";
+import { colorScheme } from "nativewind";
+import type { Scheme } from "@/theme/tokens";
+
+export interface WindowLook {
+  language: string;
+  choice: Scheme | "system";
+  scheme: Scheme;
+}
+
+export function holdSplash(): void {
+  preventAutoHideAsync().catch(() => {});
+}
+
+export function finishLaunch(loadTheRest: () => void): void {
+  hide();
+  loadTheRest();
+}
+
+export function dressWindow({ choice }: WindowLook): void {
+  colorScheme.set(choice);
+}

@@ -1,0 +1,66 @@
+import { installToken } from "./install-token";
+import type { PushGateway, PushMessage } from "./types";
+
+// Safari on an iPhone has notifications only in the installed app.
+const permissionNow = (): NotificationPermission =>
+  "Notification" in window ? Notification.permission : "denied";
+
+async function activeWorker(): Promise<ServiceWorkerRegistration | undefined> {
+  const registration = await navigator.serviceWorker?.getRegistration();
+  return registration?.active ? registration : undefined;
+}
+
+export function createPushGateway(): PushGateway {
+  const handlers = new Set<(message: PushMessage) => void>();
+  const shownByPage: Notification[] = [];
+  let hasAsked = false;
+
+  const open = (message: PushMessage): void => handlers.forEach((handler) => handler(message));
+  navigator.serviceWorker?.addEventListener("message", ({ data }) => open(data));
+
+  return {
+    async register() {
+      const mayAsk = !hasAsked && permissionNow() === "default";
+      hasAsked = true;
+      if (mayAsk) await Notification.requestPermission();
+      return permissionNow() === "granted" ? installToken() : null;
+    },
+
+    onReceive(handler) {
+      handlers.add(handler);
+      return () => handlers.delete(handler);
+    },
+
+    // Phones show notifications only through a service worker, which a first visit still lacks.
+    async show(message) {
+      const options = {
+        body: message.body,
+        tag: message.key,
+        icon: "/icon-192.png",
+        data: message,
+      };
+      const worker = await activeWorker();
+      if (worker) return worker.showNotification(message.title, options);
+      const notification = new Notification(message.title, options);
+      notification.onclick = () => {
+        window.focus();
+        open(message);
+      };
+      shownByPage.push(notification);
+    },
+
+    // A browser can't ring while its page is closed, so every reminder comes from the server.
+    mostAlarms: 0,
+    setAlarms: async () => {},
+    takeOverAlarm: async () => true,
+
+    async clear() {
+      const shownByWorker = (await (await activeWorker())?.getNotifications()) ?? [];
+      for (const notification of [...shownByPage.splice(0), ...shownByWorker]) notification.close();
+    },
+
+    // Safari and Firefox ask only in answer to a tap, and no page can open the browser's settings.
+    openPermissionSettings: async () =>
+      permissionNow() !== "denied" && (await Notification.requestPermission()) === "granted",
+  };
+}

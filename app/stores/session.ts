@@ -1,0 +1,46 @@
+import { create } from "zustand";
+import { shallow } from "zustand/shallow";
+import type { Member, SignedIn, Venue } from "@domain/schemas/records";
+import type { SelfEditBody, VenueEditBody } from "@domain/schemas/requests";
+import { memberRequests } from "@/api/members";
+import { venueRequests } from "@/api/venue";
+
+interface SessionState extends Partial<SignedIn> {
+  /** The server ended the last sign-in, not the user. */
+  wasEnded?: boolean;
+}
+
+export const useSession = create<SessionState>(() => ({}));
+
+export function acceptVenue(venue: Venue): void {
+  if (venue.version > (useSession.getState().venue?.version ?? 0)) useSession.setState({ venue });
+}
+
+export async function refreshVenue(): Promise<void> {
+  const known = useSession.getState().venue;
+  const venue = await venueRequests.read();
+  // With nothing heard meanwhile even a lower version is right: a backup was restored.
+  const isLatestWord = useSession.getState().venue === known;
+  if (isLatestWord && !shallow(venue, known)) useSession.setState({ venue });
+  else acceptVenue(venue);
+}
+
+export async function saveVenue(changes: VenueEditBody): Promise<void> {
+  acceptVenue(await venueRequests.edit(changes));
+}
+
+let selfRequests = 0;
+let latestAccepted = 0;
+
+async function acceptSelf(reply: Promise<Member>): Promise<void> {
+  const number = ++selfRequests;
+  const member = await reply;
+  if (number < latestAccepted) return;
+  latestAccepted = number;
+  if (!shallow(member, useSession.getState().member)) useSession.setState({ member });
+}
+
+export const refreshSelf = (): Promise<void> => acceptSelf(memberRequests.readSelf());
+
+export const saveSelf = (changes: SelfEditBody): Promise<void> =>
+  acceptSelf(memberRequests.editSelf(changes));
