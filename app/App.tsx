@@ -1,0 +1,36 @@
+import { useEffect, useState, type ReactNode } from "react";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { AppFrame } from "@/components/shell/AppFrame";
+import { CrashGuard } from "@/components/shell/CrashGuard";
+import { AppNavigator } from "@/navigation/app-navigator";
+import { preloadScreens } from "@/navigation/later-screen";
+import { finishLaunch } from "@/services/app-window";
+import { loadTypefaces } from "@/services/fonts";
+import { restorePreferences } from "@/stores/preferences";
+import { resumeSession } from "@/stores/sign-in";
+
+export function LoungeApp(): ReactNode {
+  const [isRestored, setRestored] = useState(false);
+
+  useEffect(() => {
+    void Promise.allSettled([loadTypefaces(), restorePreferences().then(resumeSession)]).then(() =>
+      setRestored(true)
+    );
+  }, []);
+
+  useEffect(() => {
+    if (isRestored) finishLaunch(preloadScreens);
+  }, [isRestored]);
+
+  // Nothing is drawn before the stored language and theme are known.
+  if (!isRestored) return null;
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <AppFrame>
+        <CrashGuard>
+          <AppNavigator />
+        </CrashGuard>
+      </AppFrame>
+    </SafeAreaProvider>
+  );
+}

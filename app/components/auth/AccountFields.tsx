@@ -1,0 +1,47 @@
+import type { ReactNode } from "react";
+import { PASSWORD_LENGTH } from "@domain/limits";
+import { EMAIL_KEYBOARD, FormEntry } from "@/components/common/FormEntry";
+import { useTranslator } from "@/hooks/use-translator";
+import { CAN_CHOOSE_SERVER } from "@/services/server-default";
+
+export function AccountFields({
+  isNewPassword,
+  onSubmit,
+}: {
+  isNewPassword: boolean;
+  onSubmit: () => void;
+}): ReactNode {
+  const t = useTranslator();
+  return (
+    <>
+      {CAN_CHOOSE_SERVER && (
+        <FormEntry
+          name="address"
+          next="email"
+          label={t("serverAddress")}
+          placeholder="https://lounge.example.com"
+          {...EMAIL_KEYBOARD}
+          inputMode="url"
+        />
+      )}
+      <FormEntry
+        testID="auth-email"
+        name="email"
+        next="password"
+        label={t("email")}
+        autoComplete="username"
+        {...EMAIL_KEYBOARD}
+      />
+      <FormEntry
+        testID="auth-password"
+        name="password"
+        label={t("password")}
+        hint={isNewPassword ? t("newPasswordHint", PASSWORD_LENGTH) : undefined}
+        secureTextEntry
+        autoCapitalize="none"
+        autoComplete={isNewPassword ? "new-password" : "current-password"}
+        onSubmitEditing={onSubmit}
+      />
+    </>
+  );
+}

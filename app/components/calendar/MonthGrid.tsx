@@ -1,0 +1,69 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { covers, datesIn, monthOf, weekdayOf, weekOf, wholeWeeksOf } from "@domain/days";
+import { holdsTable } from "@domain/occupancy";
+import { DayButton, type ChoosableDay } from "@/components/common/DayButton";
+import { Glyph } from "@/components/common/Glyph";
+import { Words } from "@/components/common/Words";
+import type { DayChoice } from "@/hooks/use-chosen-day";
+import { useOffline } from "@/hooks/use-offline";
+import { useTranslator } from "@/hooks/use-translator";
+import { dateText } from "@/i18n/date-text";
+import { useReservations } from "@/stores/reservations";
+
+function MonthDay({ date, isChosen, onChoose }: ChoosableDay): ReactNode {
+  const t = useTranslator();
+  const offline = useOffline();
+  const isBooked = useReservations(({ days }) => days[date]?.some(holdsTable) === true);
+  const isUnknown = useReservations(
+    ({ days, reads }) => !days[date] && (offline || reads[date] === "failed")
+  );
+  return (
+    <DayButton
+      testID={`calendar-${date}`}
+      date={date}
+      isChosen={isChosen}
+      onChoose={onChoose}
+      remarks={[isBooked && t("hasReservations"), isUnknown && t("dayNotCached")]}
+    >
+      <View className="h-2 justify-center">
+        {isBooked && <View testID="calendar-dot" className="size-1.5 rounded-full bg-accent-ink" />}
+        {isUnknown && <Glyph name="cloud-offline-outline" size="tiny" />}
+      </View>
+    </DayButton>
+  );
+}
+
+export function MonthGrid({ date, onChoose }: DayChoice): ReactNode {
+  const t = useTranslator();
+  const month = monthOf(date);
+  const mondays = datesIn(wholeWeeksOf(month)).filter((day) => weekdayOf(day) === 0);
+  return (
+    <View className="-mx-2 rounded-panel border border-hairline bg-panel py-2 min-[350px]:mx-0 min-[350px]:px-1.5">
+      <View aria-hidden className="flex-row pb-1">
+        {datesIn(weekOf(date)).map((day) => (
+          <Words
+            key={day}
+            size="gridLabel"
+            weight="strong"
+            ink="quiet"
+            className="flex-1 text-center"
+          >
+            {dateText(t, day, "weekdayShort")}
+          </Words>
+        ))}
+      </View>
+      {mondays.map((monday) => (
+        <View key={monday} className="flex-row">
+          {datesIn(weekOf(monday)).map((day) =>
+            covers(month, day) ? (
+              <MonthDay key={day} date={day} isChosen={day === date} onChoose={onChoose} />
+            ) : (
+              <View key={day} className="flex-1 border-2 border-transparent" />
+            )
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}

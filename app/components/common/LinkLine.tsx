@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Glyph, type GlyphName } from "./Glyph";
+import { GlyphTile } from "./GlyphTile";
+import { Touch } from "./Touch";
+import { Words } from "./Words";
+
+interface LinkLineProps {
+  title: string;
+  detail?: string;
+  glyph?: GlyphName;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+export function LinkLine({ title, detail, glyph, disabled, onPress }: LinkLineProps): ReactNode {
+  return (
+    <Touch disabled={disabled} onPress={onPress} className="flex-row items-center gap-2.5">
+      {glyph && <GlyphTile name={glyph} tone={disabled ? "quiet" : "accent"} />}
+      <View className="flex-1">
+        <Words weight="strong">{title}</Words>
+        {detail && (
+          <Words size="label" ink="quiet">
+            {detail}
+          </Words>
+        )}
+      </View>
+      {!disabled && <Glyph name="chevron-forward" />}
+    </Touch>
+  );
+}

@@ -1,0 +1,61 @@
+import { clsx } from "clsx";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Labelled } from "./Labelled";
+import { Touch } from "./Touch";
+import { Words } from "./Words";
+
+interface SegmentsProps<Value> {
+  label: string;
+  hint?: string;
+  options: readonly Value[];
+  value: Value;
+  onChange: (value: Value) => void;
+  nameOf: (option: Value) => string;
+  detailOf?: (option: Value) => ReactNode;
+  disabled?: boolean;
+}
+
+export function Segments<Value extends string>({
+  label,
+  hint,
+  options,
+  value,
+  onChange,
+  nameOf,
+  detailOf,
+  disabled,
+}: SegmentsProps<Value>): ReactNode {
+  return (
+    <Labelled label={label} hint={hint}>
+      <View
+        role="radiogroup"
+        aria-label={label}
+        className={clsx("flex-row flex-wrap gap-1.5", disabled && "opacity-40")}
+      >
+        {options.map((option) => (
+          <Touch
+            key={option}
+            role="radio"
+            aria-checked={option === value}
+            disabled={disabled}
+            onPress={() => onChange(option)}
+            className={clsx(
+              "grow basis-[5.25rem] items-center justify-center rounded-field border px-1 py-1.5",
+              option === value ? "border-accent-ink bg-accent-wash" : "border-hairline bg-well"
+            )}
+          >
+            <Words
+              weight="strong"
+              ink={option === value ? "accent" : "plain"}
+              className="text-center"
+            >
+              {nameOf(option)}
+            </Words>
+            {detailOf?.(option)}
+          </Touch>
+        ))}
+      </View>
+    </Labelled>
+  );
+}

@@ -1,0 +1,72 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useTranslator } from "@/hooks/use-translator";
+import { Action } from "./Action";
+import { GestureRoot, PullDown } from "./Gestures";
+import { Words } from "./Words";
+
+interface SheetProps extends PropsWithChildren {
+  title: string;
+  onClose: () => void;
+}
+
+/** Open while it is mounted. iOS can't open one as another closes, so change the content instead. */
+export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+  const t = useTranslator();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureRoot>
+        <KeyboardAvoidingView behavior="padding" className="flex-1 bg-veil">
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            className="min-h-touch grow"
+            style={{ marginTop: top }}
+          />
+          <View
+            className="w-full max-w-form shrink self-center rounded-t-sheet border border-hairline bg-panel"
+            style={{ paddingBottom: bottom }}
+          >
+            <PullDown onPulled={onClose}>
+              <View className="flex-row items-center gap-2 pl-4 pr-2 pt-2">
+                <Words
+                  role="heading"
+                  aria-level={2}
+                  size="heading"
+                  weight="heavy"
+                  numberOfLines={2}
+                  className="flex-1"
+                >
+                  {title}
+                </Words>
+                <Action
+                  glyphOnly
+                  glyph="close"
+                  weight="bare"
+                  label={t("close")}
+                  onPress={onClose}
+                />
+              </View>
+            </PullDown>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="gap-3 p-4 pt-2"
+            >
+              {children}
+            </ScrollView>
+          </View>
+        </KeyboardAvoidingView>
+      </GestureRoot>
+    </Modal>
+  );
+}

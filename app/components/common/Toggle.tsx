@@ -1,0 +1,30 @@
+import { clsx } from "clsx";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Touch } from "./Touch";
+import { Words } from "./Words";
+
+interface ToggleProps {
+  label: string;
+  isOn: boolean;
+  disabled?: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+/** The whole line is the switch, since the system's own is smaller than a thumb. */
+export function Toggle({ label, isOn, disabled, onChange }: ToggleProps): ReactNode {
+  return (
+    <Touch
+      role="switch"
+      aria-checked={isOn}
+      disabled={disabled}
+      onPress={() => onChange(!isOn)}
+      className={clsx("flex-row items-center gap-3", disabled && "opacity-40")}
+    >
+      <Words className="flex-1">{label}</Words>
+      <View className={clsx("w-touch rounded-full p-1", isOn ? "items-end bg-accent" : "bg-quiet")}>
+        <View className="size-5 rounded-full bg-on-fill" />
+      </View>
+    </Touch>
+  );
+}

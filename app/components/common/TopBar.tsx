@@ -1,0 +1,40 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { View } from "react-native";
+import { useTranslator } from "@/hooks/use-translator";
+import { Action } from "./Action";
+import { Words } from "./Words";
+
+export interface TopBarProps extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  onBack?: () => void;
+}
+
+export function TopBar({ title, subtitle, onBack, children }: TopBarProps): ReactNode {
+  const t = useTranslator();
+  return (
+    <View className="flex-row flex-wrap items-center justify-end px-3 py-1.5">
+      {onBack && (
+        <View className="-ml-3">
+          <Action glyphOnly glyph="chevron-back" weight="bare" label={t("back")} onPress={onBack} />
+        </View>
+      )}
+      <View className="min-h-touch shrink grow basis-[6.5rem] justify-center">
+        <Words
+          role="heading"
+          aria-level={1}
+          size={children || onBack ? "heading" : "title"}
+          weight="heavy"
+        >
+          {title}
+        </Words>
+        {subtitle && (
+          <Words size="label" ink="quiet">
+            {subtitle}
+          </Words>
+        )}
+      </View>
+      <View className="flex-row">{children}</View>
+    </View>
+  );
+}

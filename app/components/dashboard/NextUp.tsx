@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Words } from "@/components/common/Words";
+import { FirstParty } from "@/components/day-list/FirstParty";
+import { ListLink } from "@/components/day-list/ListLink";
+import { useNextArrivals } from "@/hooks/use-tonight";
+import { useTranslator } from "@/hooks/use-translator";
+import { useClock } from "@/stores/clock";
+
+/** Names who comes next, even when their row is far down today's list. */
+export function NextUp({ date, onPress }: { date: string; onPress: () => void }): ReactNode {
+  const t = useTranslator();
+  const isToday = useClock(({ today }) => today === date);
+  const parties = useNextArrivals();
+  if (!isToday || parties.length === 0) return <View className="h-2" />;
+  return (
+    <ListLink testID="next-up" glyph="arrow-down" onPress={onPress}>
+      <Words size="label" weight="strong" ink="accent">
+        {t("nextUp")}
+      </Words>
+      <FirstParty of={parties} />
+    </ListLink>
+  );
+}

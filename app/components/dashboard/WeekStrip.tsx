@@ -1,0 +1,48 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { datesIn, weekOf } from "@domain/days";
+import { DayButton, type ChoosableDay } from "@/components/common/DayButton";
+import { Glyph } from "@/components/common/Glyph";
+import type { DayChoice } from "@/hooks/use-chosen-day";
+import { Meter } from "@/components/occupancy/Meter";
+import { useOccupancy } from "@/hooks/use-day";
+import { useTranslator } from "@/hooks/use-translator";
+import { overbookedText } from "@/i18n/occupancy-text";
+
+function StripDay({ date, isChosen, onChoose }: ChoosableDay): ReactNode {
+  const t = useTranslator();
+  const occupancy = useOccupancy(date);
+  const remarks = occupancy
+    ? [t("spokenTables", occupancy.total), overbookedText(t, occupancy)]
+    : [];
+  return (
+    <DayButton
+      withWeekday
+      testID={`day-${date}`}
+      date={date}
+      isChosen={isChosen}
+      onChoose={onChoose}
+      remarks={remarks}
+    >
+      <View className="h-1 w-3/4">{occupancy && <Meter load={occupancy.total} size="day" />}</View>
+      {occupancy !== undefined && occupancy.overbookedTypes.length > 0 && (
+        <View
+          testID="overbooked-mark"
+          className="absolute -right-1 -top-1.5 rounded-full bg-over p-0.5"
+        >
+          <Glyph name="warning" size="tiny" ink="onOver" />
+        </View>
+      )}
+    </DayButton>
+  );
+}
+
+export function WeekStrip({ date, onChoose }: DayChoice): ReactNode {
+  return (
+    <View className="flex-row px-1.5 pb-2 pt-1 min-[340px]:px-3">
+      {datesIn(weekOf(date)).map((day) => (
+        <StripDay key={day} date={day} isChosen={day === date} onChoose={onChoose} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { ClockTime } from "@/components/common/ClockTime";
+import { Words } from "@/components/common/Words";
+import { useTranslator } from "@/hooks/use-translator";
+import { useClock } from "@/stores/clock";
+
+export function NowLine(): ReactNode {
+  const t = useTranslator();
+  const time = useClock((clock) => clock.time);
+  return (
+    <View
+      testID="now-line"
+      accessible
+      className="flex-row items-center gap-1 bg-accent-wash py-0.5 pl-2.5"
+    >
+      <Words size="caption" weight="strong" ink="accent">
+        {t("now")}
+      </Words>
+      <ClockTime time={time} size="caption" weight="heavy" ink="accent" />
+      <View className="ml-1 h-0.5 flex-1 bg-accent-ink" />
+    </View>
+  );
+}

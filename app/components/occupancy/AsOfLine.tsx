@@ -1,0 +1,33 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Glyph } from "@/components/common/Glyph";
+import { Moment } from "@/components/common/Moment";
+import { Words } from "@/components/common/Words";
+import { useOffline } from "@/hooks/use-offline";
+import { useSlow } from "@/hooks/use-slow";
+import { useTranslator } from "@/hooks/use-translator";
+import { useReservations } from "@/stores/reservations";
+
+/** Says how old the day's figures are, whenever they may not be the server's. */
+export function AsOfLine({ date }: { date: string }): ReactNode {
+  const t = useTranslator();
+  const offline = useOffline();
+  const isUnconfirmed = useSlow(useReservations(({ reads }) => reads[date] !== "done"));
+  const rightAt = useReservations((state) =>
+    offline || isUnconfirmed ? state.rightAt[date] : undefined
+  );
+  if (rightAt === undefined) return null;
+  return (
+    <View
+      testID="as-of"
+      accessible
+      className="flex-row items-center justify-center gap-1 rounded-field bg-quiet-wash p-1"
+    >
+      <Glyph name="time-outline" size="small" />
+      <Words size="label" ink="quiet" className="shrink">
+        {t("asOf")}
+      </Words>
+      <Moment instant={rightAt} />
+    </View>
+  );
+}

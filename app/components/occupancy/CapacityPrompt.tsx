@@ -1,0 +1,19 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { Action } from "@/components/common/Action";
+import { Callout } from "@/components/common/Callout";
+import { usePermission } from "@/hooks/use-permission";
+import { useTranslator } from "@/hooks/use-translator";
+
+export function CapacityPrompt(): ReactNode {
+  const t = useTranslator();
+  const navigation = useNavigation();
+  const maySet = usePermission("editVenue");
+  const openFields = (): void =>
+    navigation.navigate("Tabs", { screen: "Settings", params: { focus: "capacities" } });
+  return (
+    <Callout tone="accent" glyph="grid-outline" text={t("noCapacities")}>
+      {maySet && <Action weight="filled" label={t("setCapacities")} onPress={openFields} />}
+    </Callout>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import type { DayOccupancy } from "@domain/occupancy";
+import type { GlyphName } from "@/components/common/Glyph";
+import { GlyphTile } from "@/components/common/GlyphTile";
+import { Words } from "@/components/common/Words";
+import { useTranslator } from "@/hooks/use-translator";
+import { percentText, tablesText } from "@/i18n/occupancy-text";
+
+interface FigureProps {
+  testID: string;
+  glyph: GlyphName;
+  value: string;
+  label: string;
+  isOver?: boolean;
+}
+
+function Figure({ testID, glyph, value, label, isOver }: FigureProps): ReactNode {
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <GlyphTile name={isOver ? "warning" : glyph} tone={isOver ? "over" : "accent"} />
+      <View className="items-start">
+        <Words testID={testID} figure size="heading" weight="heavy" ink={isOver ? "over" : "plain"}>
+          {value}
+        </Words>
+        <Words size="caption" ink="quiet">
+          {label}
+        </Words>
+      </View>
+    </View>
+  );
+}
+
+export function KeyFigures({ occupancy }: { occupancy: DayOccupancy }): ReactNode {
+  const t = useTranslator();
+  const { total, guests, guestsArrived } = occupancy;
+  const isOver = total.over > 0;
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+      <Words
+        testID="occupancy-percent"
+        figure
+        size="hero"
+        weight="heavy"
+        ink={total.percent === null ? "quiet" : isOver ? "over" : "plain"}
+      >
+        {percentText(t, total)}
+      </Words>
+      <Figure
+        testID="occupancy-tables"
+        glyph="grid-outline"
+        value={tablesText(total)}
+        label={t("tables")}
+        isOver={isOver}
+      />
+      <Figure
+        testID="occupancy-guests"
+        glyph="people-outline"
+        value={String(guests)}
+        label={t("guestsHere", { count: guests, arrived: guestsArrived })}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import { clsx } from "clsx";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import type { TableLoad } from "@domain/occupancy";
+import { MeterSpan } from "./MeterSpan";
+
+const SIZES = {
+  day: { height: "h-1", stripes: 6 },
+  type: { height: "h-1.5", stripes: 36 },
+  total: { height: "h-2.5", stripes: 36 },
+};
+
+/** Arrived, expected and free. Past capacity it ends in a mark and a striped overflow, to scale. */
+export function Meter({ load, size }: { load: TableLoad; size: keyof typeof SIZES }): ReactNode {
+  const { capacity, occupied, over } = load;
+  const percentOf = (tables: number): number => (100 * tables) / Math.max(capacity, occupied, 1);
+  const arrived = Math.min(load.arrived, capacity);
+  const stripes = Math.ceil((SIZES[size].stripes * percentOf(over)) / 100);
+  return (
+    <View
+      testID={`meter-${size}`}
+      className={clsx("flex-row overflow-hidden rounded-full bg-track", SIZES[size].height)}
+    >
+      <MeterSpan className="bg-good" percent={percentOf(arrived)} />
+      <MeterSpan
+        className={clsx(
+          "bg-accent",
+          arrived > 0 && occupied - over > arrived && "border-l-2 border-panel"
+        )}
+        percent={percentOf(occupied - over - arrived)}
+      />
+      <MeterSpan
+        className={clsx(
+          "flex-row justify-evenly overflow-hidden bg-over",
+          over > 0 && "border-l-2 border-ink"
+        )}
+        percent={percentOf(over)}
+      >
+        {Array.from({ length: stripes }, (_, index) => (
+          <View key={index} className="w-0.5 bg-on-over opacity-50" />
+        ))}
+      </MeterSpan>
+    </View>
+  );
+}

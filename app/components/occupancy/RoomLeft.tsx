@@ -1,0 +1,23 @@
+import { clsx } from "clsx";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import type { TableLoad } from "@domain/occupancy";
+import { Glyph } from "@/components/common/Glyph";
+import { Words } from "@/components/common/Words";
+import { useTranslator } from "@/hooks/use-translator";
+import { roomText } from "@/i18n/occupancy-text";
+
+/** "3 free" or "full" as plain words, and "1 over" as a solid amber tag with a triangle. */
+export function RoomLeft({ load }: { load: TableLoad }): ReactNode {
+  const t = useTranslator();
+  const isOver = load.over > 0;
+  const calmInk = load.capacity === 0 ? "quiet" : load.free > 0 ? "good" : "plain";
+  return (
+    <View className={clsx("flex-row items-center gap-1 rounded-full", isOver && "bg-over px-1.5")}>
+      {isOver && <Glyph name="warning" size="tiny" ink="onOver" />}
+      <Words figure size="label" weight="strong" ink={isOver ? "onOver" : calmInk}>
+        {roomText(t, load)}
+      </Words>
+    </View>
+  );
+}

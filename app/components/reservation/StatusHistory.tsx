@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import type { StatusChange } from "@domain/schemas/records";
+import { Moment } from "@/components/common/Moment";
+import { Panel } from "@/components/common/Panel";
+import { ReadProgress } from "@/components/common/ReadProgress";
+import { Words } from "@/components/common/Words";
+import { StatusChip } from "@/components/day-list/StatusChip";
+import type { ServerRead } from "@/hooks/use-server-read";
+import { useTranslator } from "@/hooks/use-translator";
+
+export function StatusHistory({ history }: { history: ServerRead<StatusChange[]> }): ReactNode {
+  const t = useTranslator();
+  return (
+    <Panel title={t("history")}>
+      {history.value?.length === 0 && <Words ink="quiet">{t("noHistory")}</Words>}
+      {history.value?.map(({ id, at, byName, to }) => (
+        <View
+          key={id}
+          testID="history-entry"
+          accessible
+          className="flex-row flex-wrap items-center gap-2"
+        >
+          <Moment instant={Date.parse(at)} />
+          <Words size="label" className="shrink grow basis-[4rem]">
+            {byName}
+          </Words>
+          <StatusChip status={to} />
+        </View>
+      ))}
+      <ReadProgress read={history} />
+    </Panel>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { shiftDay } from "@domain/days";
+import { isCalendarDate } from "@domain/schemas/fields";
+import { isAfterMidnight } from "@domain/timeline";
+import type { WallClock } from "@domain/venue-time";
+import { Action } from "@/components/common/Action";
+import { Callout } from "@/components/common/Callout";
+import { Labelled } from "@/components/common/Labelled";
+import { useField } from "@/hooks/use-field";
+import { useTranslator } from "@/hooks/use-translator";
+import { dateText } from "@/i18n/date-text";
+import { useClock } from "@/stores/clock";
+import { DayField, QuarterHourField } from "./WhenPickers";
+
+export function WhenFields({ stored }: { stored?: WallClock }): ReactNode {
+  const t = useTranslator();
+  const date = useField("date");
+  const time = useField("time");
+  const isUnchanged = stored?.date === date.value && stored.time === time.value;
+  const hasPassed = useClock((now) => date.value === now.today && time.value < now.time);
+  const weekday = isCalendarDate(date.value) ? dateText(t, date.value, "weekday") : undefined;
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-3">
+        <View className="shrink grow-[2] basis-[10rem]">
+          <Labelled label={t("date")} hint={weekday} problem={date.problem}>
+            <DayField label={t("date")} {...date} />
+          </Labelled>
+        </View>
+        <View className="shrink grow basis-[6rem]">
+          <Labelled label={t("time")} problem={time.problem}>
+            <QuarterHourField label={t("time")} {...time} />
+          </Labelled>
+        </View>
+      </View>
+      {hasPassed && !isUnchanged && (
+        <Callout tone="over" glyph="time-outline" text={t("timeHasPassed")}>
+          {isAfterMidnight(time.value) && (
+            <Action
+              label={t("useNextDay", { weekday: dateText(t, shiftDay(date.value, 1), "weekday") })}
+              onPress={() => date.onChange(shiftDay(date.value, 1))}
+            />
+          )}
+        </Callout>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+import { BOOKABLE_TIMES } from "@domain/booking-window";
+import { fieldLook } from "@/components/common/Entry";
+import type { WhenPickerProps } from "./WhenPickers";
+
+function controlOf({ label, value, onChange, problem }: WhenPickerProps): object {
+  return {
+    "aria-label": label,
+    "aria-invalid": problem !== undefined,
+    className: `${fieldLook(problem)} w-full`,
+    value,
+    onChange: ({ target }: { target: { value: string } }) => onChange(target.value),
+  };
+}
+
+export function DayField(field: WhenPickerProps): ReactNode {
+  return <input type="date" {...controlOf(field)} />;
+}
+
+// A browser's time field follows the device's 12-hour setting, and most ignore the step.
+export function QuarterHourField(field: WhenPickerProps): ReactNode {
+  return (
+    <select {...controlOf(field)}>
+      {BOOKABLE_TIMES.map((time) => (
+        <option key={time}>{time}</option>
+      ))}
+    </select>
+  );
+}

@@ -1,0 +1,42 @@
+import { StatusBar } from "expo-status-bar";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { useLayoutEffect, type PropsWithChildren, type ReactNode } from "react";
+import { KeyboardAvoidingView, Platform, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useScheme } from "@/hooks/use-scheme";
+import { dressWindow } from "@/services/app-window";
+import { usePreferences } from "@/stores/preferences";
+import { SHADES } from "@/theme/tokens";
+import { OfflineStrip } from "./OfflineStrip";
+import { ToastBar } from "./ToastBar";
+
+/** Keeps every screen clear of the system's bars, and of Android's keyboard. */
+export function AppFrame({ children }: PropsWithChildren): ReactNode {
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const { language, theme } = usePreferences();
+  const scheme = useScheme();
+
+  useLayoutEffect(() => {
+    dressWindow({ language, choice: theme, scheme });
+    setBackgroundColorAsync(SHADES[scheme].floor).catch(() => {});
+  }, [language, theme, scheme]);
+
+  return (
+    <KeyboardAvoidingView
+      enabled={Platform.OS === "android"}
+      behavior="padding"
+      className="flex-1 bg-floor"
+    >
+      <StatusBar style={scheme === "dark" ? "light" : "dark"} />
+      <View
+        role="main"
+        className="flex-1"
+        style={{ marginTop: top, marginRight: right, marginBottom: bottom, marginLeft: left }}
+      >
+        <OfflineStrip />
+        {children}
+        <ToastBar />
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

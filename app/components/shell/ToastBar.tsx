@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Action } from "@/components/common/Action";
+import { Words } from "@/components/common/Words";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { useTranslator } from "@/hooks/use-translator";
+import { dismissToast, useToast } from "@/stores/toast";
+
+export function ToastBar(): ReactNode {
+  const t = useTranslator();
+  const toast = useToast((state) => state.toast);
+  useAnnouncement(toast?.text);
+  if (!toast) return null;
+  return (
+    <View className="absolute bottom-[68px] w-full max-w-form self-center px-3">
+      <View
+        testID="toast"
+        role="alert"
+        className="flex-row flex-wrap items-center justify-end rounded-panel border border-accent-ink bg-accent-wash py-1 pl-3 pr-1"
+      >
+        <Words size="label" weight="strong" className="shrink grow basis-[8rem]">
+          {toast.text}
+        </Words>
+        {toast.action && (
+          <Action weight="bare" label={toast.action.label} onPress={toast.action.run} />
+        )}
+        <Action glyphOnly glyph="close" weight="bare" label={t("close")} onPress={dismissToast} />
+      </View>
+    </View>
+  );
+}

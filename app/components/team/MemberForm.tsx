@@ -1,0 +1,50 @@
+import type { ReactNode } from "react";
+import { FormProvider } from "react-hook-form";
+import { changedFields } from "@domain/changed-fields";
+import { check } from "@domain/schemas/check";
+import type { Member } from "@domain/schemas/records";
+import { memberEditBody, type MemberEditBody } from "@domain/schemas/requests";
+import { Action } from "@/components/common/Action";
+import { FailureNote } from "@/components/common/FailureNote";
+import { FormEntry } from "@/components/common/FormEntry";
+import { useCheckedForm } from "@/hooks/use-checked-form";
+import { useOffline } from "@/hooks/use-offline";
+import { useTranslator } from "@/hooks/use-translator";
+import { team } from "@/stores/team";
+import { RoleChoice } from "./RoleChoice";
+
+export function MemberForm({
+  member,
+  onSaved,
+}: {
+  member: Member;
+  onSaved: () => void;
+}): ReactNode {
+  const t = useTranslator();
+  const offline = useOffline();
+  const { form, submit, isBusy, failure } = useCheckedForm<MemberEditBody, MemberEditBody>({
+    initial: { displayName: member.displayName, role: member.role },
+    read: (typed) => check(memberEditBody, typed),
+    send: (body) => team.edit(member.id, changedFields(body, [member])).then(onSaved),
+  });
+  return (
+    <FormProvider {...form}>
+      <FormEntry
+        name="displayName"
+        label={t("memberName")}
+        hint={member.email}
+        autoCapitalize="words"
+        autoComplete="off"
+      />
+      <RoleChoice />
+      <FailureNote failure={failure} />
+      <Action
+        weight="filled"
+        label={t("save")}
+        disabled={offline}
+        isBusy={isBusy}
+        onPress={submit}
+      />
+    </FormProvider>
+  );
+}

@@ -1,0 +1,37 @@
+import { useEffect, type ComponentType, type ReactNode } from "react";
+import { View } from "react-native";
+import { create } from "zustand";
+import { Spinner } from "@/components/common/Spinner";
+import { CrashNotice } from "@/components/shell/CrashGuard";
+import type { LaterScreenName } from "./later-screen";
+
+const useLoaded = create<{ screens?: Record<LaterScreenName, unknown>; hasFailed?: boolean }>(
+  () => ({})
+);
+
+export function preloadScreens(): void {
+  import("./other-screens").then(
+    (screens) => useLoaded.setState({ screens }),
+    () => useLoaded.setState({ hasFailed: true })
+  );
+}
+
+function AwaitedScreen(): ReactNode {
+  const hasFailed = useLoaded((loaded) => loaded.hasFailed);
+  useEffect(preloadScreens, []);
+  // A new release may have replaced the file, and only a reload learns its new name.
+  if (hasFailed) return <CrashNotice onRetry={() => location.reload()} />;
+  return (
+    <View className="flex-1 justify-center">
+      <Spinner />
+    </View>
+  );
+}
+
+// React.lazy would suspend even for a file that is already here, and never retries a failed load.
+export function laterScreen(name: LaterScreenName): ComponentType {
+  return function LaterScreen(props): ReactNode {
+    const Screen = useLoaded(({ screens }) => screens?.[name]) as ComponentType | undefined;
+    return Screen ? <Screen {...props} /> : <AwaitedScreen />;
+  };
+}

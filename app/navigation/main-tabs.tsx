@@ -1,0 +1,76 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from "@react-navigation/bottom-tabs";
+import type { ReactNode } from "react";
+import { Glyph, type GlyphName } from "@/components/common/Glyph";
+import { Words } from "@/components/common/Words";
+import { useShades } from "@/hooks/use-scheme";
+import { useTranslator } from "@/hooks/use-translator";
+import { useWideWindow } from "@/hooks/use-wide-window";
+import { DashboardScreen } from "@/screens/DashboardScreen";
+import { laterScreen } from "./later-screen";
+import type { TabRoutes } from "./routes";
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+const Calendar = laterScreen("CalendarScreen");
+const Settings = laterScreen("SettingsScreen");
+
+// The app's frame has already stepped back from the system's bars.
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+
+function tab(title: string, glyph: GlyphName): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused }) => (
+      <Glyph name={glyph} size="large" ink={focused ? "accent" : "quiet"} />
+    ),
+    tabBarLabel: ({ focused, position }) => (
+      <Words
+        size="gridLabel"
+        weight="strong"
+        ink={focused ? "accent" : "quiet"}
+        numberOfLines={1}
+        className={position === "beside-icon" ? "ml-3" : undefined}
+      >
+        {title}
+      </Words>
+    ),
+  };
+}
+
+export function MainTabs(): ReactNode {
+  const t = useTranslator();
+  const shades = useShades();
+  const layout: BottomTabNavigationOptions = useWideWindow()
+    ? {
+        tabBarPosition: "left",
+        tabBarStyle: { minWidth: 180 },
+        tabBarActiveBackgroundColor: shades["accent-wash"],
+      }
+    : {
+        tabBarLabelPosition: "below-icon",
+        tabBarHideOnKeyboard: true,
+        tabBarStyle: { height: 58, backgroundColor: shades.floor },
+      };
+  return (
+    <Tab.Navigator safeAreaInsets={NO_INSETS} screenOptions={{ headerShown: false, ...layout }}>
+      <Tab.Screen
+        name="Dashboard"
+        component={DashboardScreen}
+        options={tab(t("dashboard"), "speedometer-outline")}
+      />
+      <Tab.Screen
+        name="Calendar"
+        component={Calendar}
+        options={tab(t("calendar"), "calendar-outline")}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={Settings}
+        options={tab(t("settings"), "settings-outline")}
+      />
+    </Tab.Navigator>
+  );
+}

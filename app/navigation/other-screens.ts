@@ -1,0 +1,10 @@
+// Everything but the Dashboard. On the web this is one file that loads later: of several, Metro
+// would move what they share into a file that loads first.
+export { CalendarScreen } from "@/screens/CalendarScreen";
+export { DetailScreen } from "@/screens/DetailScreen";
+export { EditReservationScreen } from "@/screens/EditReservationScreen";
+export { NewReservationScreen } from "@/screens/NewReservationScreen";
+export { SettingsScreen } from "@/screens/SettingsScreen";
+export { SignInScreen } from "@/screens/SignInScreen";
+export { SignUpScreen } from "@/screens/SignUpScreen";
+export { TeamScreen } from "@/screens/TeamScreen";

@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { monthOf, shiftMonth, withNeighbours } from "@domain/days";
+import { MonthGrid } from "@/components/calendar/MonthGrid";
+import { Action } from "@/components/common/Action";
+import { TopBar } from "@/components/common/TopBar";
+import { Words } from "@/components/common/Words";
+import { DayList } from "@/components/day-list/DayList";
+import { AsOfLine } from "@/components/occupancy/AsOfLine";
+import { UnknownDay } from "@/components/occupancy/UnknownDay";
+import { useChosenDay } from "@/hooks/use-chosen-day";
+import { useWatchedDays } from "@/hooks/use-day";
+import { useTranslator } from "@/hooks/use-translator";
+import { dateText } from "@/i18n/date-text";
+import { useReservations } from "@/stores/reservations";
+
+export function CalendarScreen(): ReactNode {
+  const t = useTranslator();
+  const { date, onChoose, followToday } = useChosenDay();
+  const isKnown = useReservations(({ days }) => date in days);
+  useWatchedDays(withNeighbours(monthOf(date)));
+
+  const header = (
+    <View className="gap-2 pb-2">
+      <MonthGrid date={date} onChoose={onChoose} />
+      <Words role="heading" aria-level={2} weight="strong" className="px-2.5 pt-1">
+        {dateText(t, date, "full")}
+      </Words>
+      {isKnown ? <AsOfLine date={date} /> : <UnknownDay date={date} />}
+    </View>
+  );
+  return (
+    <View className="w-full max-w-form flex-1 self-center">
+      <TopBar title={dateText(t, date, "month")}>
+        <Action weight="bare" label={t("today")} onPress={followToday} />
+        <Action
+          glyphOnly
+          glyph="chevron-back"
+          weight="bare"
+          label={t("previousMonth")}
+          onPress={() => onChoose(shiftMonth(date, -1))}
+        />
+        <Action
+          glyphOnly
+          glyph="chevron-forward"
+          weight="bare"
+          label={t("nextMonth")}
+          onPress={() => onChoose(shiftMonth(date, 1))}
+        />
+      </TopBar>
+      <DayList date={date} onChoose={onChoose} header={header} />
+    </View>
+  );
+}

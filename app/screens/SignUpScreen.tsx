@@ -1,0 +1,50 @@
+import { getCalendars } from "expo-localization";
+import type { ReactNode } from "react";
+import { FormProvider } from "react-hook-form";
+import { signUpBody } from "@domain/schemas/requests";
+import { AccountFields } from "@/components/auth/AccountFields";
+import { WelcomeMark } from "@/components/auth/WelcomeMark";
+import { Action } from "@/components/common/Action";
+import { FailureNote } from "@/components/common/FailureNote";
+import { FormEntry } from "@/components/common/FormEntry";
+import { Panel } from "@/components/common/Panel";
+import { ScrollingPage } from "@/components/common/ScrollingPage";
+import { useAccountForm } from "@/hooks/use-account-form";
+import { useTranslator } from "@/hooks/use-translator";
+import type { StackProps } from "@/navigation/routes";
+import { signUp } from "@/stores/sign-in";
+
+export function SignUpScreen({ navigation }: StackProps<"SignUp">): ReactNode {
+  const t = useTranslator();
+  const { form, submit, isBusy, failure } = useAccountForm(
+    signUpBody,
+    { venueName: "" },
+    (address, body) =>
+      signUp(address, { ...body, timezone: getCalendars()[0]?.timeZone ?? undefined })
+  );
+  return (
+    <FormProvider {...form}>
+      <ScrollingPage title={t("signUp")} onBack={navigation.goBack}>
+        <WelcomeMark text={t("signUpLead")} />
+        <Panel>
+          <FormEntry
+            testID="auth-venue"
+            name="venueName"
+            next="email"
+            label={t("venueName")}
+            autoCapitalize="words"
+          />
+          <AccountFields isNewPassword onSubmit={submit} />
+          <FailureNote failure={failure} />
+          <Action
+            testID="auth-submit"
+            weight="filled"
+            label={t("signUp")}
+            isBusy={isBusy}
+            onPress={submit}
+          />
+        </Panel>
+      </ScrollingPage>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,46 @@
+import { useState, type ReactNode } from "react";
+import type { Member } from "@domain/schemas/records";
+import { LinkLine } from "@/components/common/LinkLine";
+import { Panel } from "@/components/common/Panel";
+import { ReadProgress } from "@/components/common/ReadProgress";
+import { ScrollingPage } from "@/components/common/ScrollingPage";
+import { InviteForm } from "@/components/team/InviteForm";
+import { MemberSheet } from "@/components/team/MemberSheet";
+import { useServerRead } from "@/hooks/use-server-read";
+import { useTranslator } from "@/hooks/use-translator";
+import type { StackProps } from "@/navigation/routes";
+import { useConnection } from "@/stores/connection";
+import { useSession } from "@/stores/session";
+import { team } from "@/stores/team";
+
+export function TeamScreen({ navigation }: StackProps<"Team">): ReactNode {
+  const t = useTranslator();
+  const ownId = useSession(({ member }) => member?.id);
+  const members = useServerRead(
+    team.list,
+    useConnection(({ teamChanges }) => teamChanges)
+  );
+  const [opened, open] = useState<Member | null>(null);
+
+  const detailOf = ({ role, status, email }: Member): string =>
+    [t(`role_${role}`), status === "invited" && t("invited"), email].filter(Boolean).join(" · ");
+  return (
+    <ScrollingPage title={t("team")} onBack={navigation.goBack}>
+      <Panel title={t("members")}>
+        {members.value?.map((member) => (
+          <LinkLine
+            key={member.id}
+            title={
+              member.id === ownId ? t("you", { name: member.displayName }) : member.displayName
+            }
+            detail={detailOf(member)}
+            onPress={() => open(member)}
+          />
+        ))}
+        <ReadProgress read={members} />
+      </Panel>
+      <InviteForm />
+      {opened && <MemberSheet member={opened} onClose={() => open(null)} />}
+    </ScrollingPage>
+  );
+}
