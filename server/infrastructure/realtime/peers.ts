@@ -39,15 +39,16 @@ export async function joinPeers(
   report: FaultReporter
 ): Promise<Peers> {
   const pool = postgresPool(databaseUrl);
-  await pool.query(CREATE_ATTACHMENTS);
-  await new Promise<void>((resolve) => {
+  const listening = new Promise<void>((resolve) => {
     watchListener(pool, () => {
       // Events were lost while nothing listened. A device that is dropped reconnects and refetches.
       for (const socket of io.of("/").sockets.values()) socket.conn.close();
       resolve();
     });
-    io.adapter(createAdapter(pool, { errorHandler: report }));
   });
+  await pool.query(CREATE_ATTACHMENTS);
+  io.adapter(createAdapter(pool, { errorHandler: report }));
+  await listening;
 
   const here = socketCourier(io);
   io.on("notice", here.send);

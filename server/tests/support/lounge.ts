@@ -1,6 +1,7 @@
 import { join } from "node:path";
 import Sqlite from "better-sqlite3";
 import { onTestFinished } from "vitest";
+import { DAY_MS } from "@domain/days";
 import { FRIDAY, fridayAt } from "@domain/tests/fixtures";
 import { readSettings } from "@server/settings";
 import { startServer } from "@server/start";
@@ -16,6 +17,9 @@ export const POSTGRES_URL = process.env.TEST_POSTGRES_URL;
 
 export const OWNER = "owner@example.com";
 export const FRIDAY_LIST = `GET /reservations?from=${FRIDAY}&to=${FRIDAY}`;
+
+/** For a server process, whose clock no test can set. */
+export const realTomorrow = () => new Date(Date.now() + DAY_MS).toISOString().slice(0, 10);
 
 export const guest = (changes = {}) => ({
   tableType: "normal",

@@ -1,0 +1,107 @@
+import { describe, expect, onTestFinished, test } from "vitest";
+import { MINUTE_MS } from "@domain/days";
+import { isoOf } from "@domain/venue-time";
+import { Client } from "./support/client";
+import { runLounge, serveLounge } from "./support/command";
+import {
+  allowNotices,
+  book,
+  guest,
+  listen,
+  outcome,
+  OWNER,
+  POSTGRES_URL,
+  realTomorrow,
+  until,
+} from "./support/lounge";
+import { emptyDatabase, queryPostgres, throwawayPostgres } from "./support/postgres";
+
+/** Starts two processes together on an empty database. The admin uses one, a colleague the other. */
+async function twoProcesses(role, serverUrl = POSTGRES_URL) {
+  const DATABASE_URL = await emptyDatabase(serverUrl);
+  const servers = await Promise.all([serveLounge({ DATABASE_URL }), serveLounge({ DATABASE_URL })]);
+  const admin = await servers[0].nobody.signUp(OWNER);
+  const { token, member } = await allowNotices(await admin.hire(role));
+  const colleague = Object.assign(new Client(servers[1].url, token), { member });
+  return { servers, admin, colleague, query: (query) => queryPostgres(DATABASE_URL, query) };
+}
+
+describe.runIf(POSTGRES_URL)("two processes on one PostgreSQL", () => {
+  const tomorrow = { date: realTomorrow() };
+
+  test("share events, notices, role changes and removals", async () => {
+    const { servers, admin, colleague } = await twoProcesses("staff");
+    const device = await listen(colleague);
+    const reservation = await book(admin, { ...tomorrow, note: "🎲".repeat(500) });
+    expect(await device.hears("reservation:changed")).toEqual([
+      { id: reservation.id, reservation },
+    ]);
+    expect(await device.hears("notification")).toMatchObject([{ kind: "new", reservation }]);
+
+    await admin.ask(`PATCH /members/${colleague.member.id}`, { role: "coadmin" });
+    expect(await device.hears("member:changed")).toContainEqual({ id: colleague.member.id });
+    expect(await outcome(colleague.send("POST /reservations", guest(tomorrow)))).toBe("201");
+
+    await admin.ask(`DELETE /members/${colleague.member.id}`);
+    await until(() => device.socket.disconnected);
+    expect(await outcome(colleague.send("GET /venue"))).toBe("401 unauthenticated");
+    expect(await Promise.all(servers.map((server) => server.stop()))).toEqual([0, 0]);
+  });
+
+  test("send each reminder once", async () => {
+    const { admin, colleague, query } = await twoProcesses("coadmin");
+    const device = await listen(colleague);
+    const booked = await Promise.all(Array.from({ length: 40 }, () => book(colleague, tomorrow)));
+    // These processes run on the real clock, so the reservations are brought to it.
+    await query(`update reservations set "startsAt" = '${isoOf(Date.now() + 29 * MINUTE_MS)}'`);
+    await device.hears("notification", booked.length);
+    await until(async () => (await query("select key from notices")).length === 0);
+    await device.catchUp();
+    const reminded = device.heard("notification").map(({ reservation }) => reservation.id);
+    expect(reminded.sort()).toEqual(booked.map(({ id }) => id).sort());
+  });
+
+  test("keep one admin when two demote each other at once", async () => {
+    const { admin, colleague, query } = await twoProcesses("admin");
+    const setRole = (by, { member }, role) => by.send(`PATCH /members/${member.id}`, { role });
+    for (let round = 0; round < 20; round++) {
+      const [first] = await Promise.all([
+        setRole(admin, colleague, "staff"),
+        setRole(colleague, admin, "staff"),
+      ]);
+      expect(await query("select id from members where role = 'admin'")).toHaveLength(1);
+      await (first.status === 200
+        ? setRole(admin, colleague, "admin")
+        : setRole(colleague, admin, "admin"));
+    }
+  });
+
+  test(
+    "survive a restart of the database, after which devices catch up",
+    { timeout: 120_000 },
+    async () => {
+      const postgres = await throwawayPostgres();
+      onTestFinished(() => postgres.remove());
+      const { servers, admin, colleague } = await twoProcesses("staff", postgres.url);
+      const device = await listen(colleague, { reconnection: true, reconnectionDelay: 100 });
+      const firstConnection = device.socket.id;
+
+      await postgres.stop();
+      expect(await outcome(admin.send("POST /reservations", guest(tomorrow)))).toBe(
+        "503 unavailable"
+      );
+      expect(await outcome(colleague.send("GET /health"))).toBe("503 unavailable");
+      expect((await runLounge(["serve"], { DATABASE_URL: postgres.url })).output).toMatch(
+        /^The database at DATABASE_URL cannot be opened.*$/
+      );
+      await postgres.start();
+
+      const missed = await book(admin, tomorrow);
+      await until(() => device.socket.connected && device.socket.id !== firstConnection);
+      expect((await device.hears("notification"))[0].reservation).toEqual(missed);
+      const next = await book(admin, tomorrow);
+      await until(() => device.heard("reservation:changed").some(({ id }) => id === next.id));
+      expect(await Promise.all(servers.map((server) => server.stop()))).toEqual([0, 0]);
+    }
+  );
+});
