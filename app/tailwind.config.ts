@@ -30,7 +30,10 @@ const SPACING_STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 9];
 
 // Text is in rem and spacing in px, so that a browser's text size acts as a phone's does.
 export default {
-  content: { relative: true, files: ["./{components,navigation,screens}/**/*.tsx"] },
+  content: {
+    relative: true,
+    files: ["./{components,navigation,screens}/**/*.tsx", "./theme/tones.ts"],
+  },
   presets: [require("nativewind/preset")],
   darkMode: "class",
   theme: {

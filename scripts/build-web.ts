@@ -53,10 +53,7 @@ async function precompress(file: string): Promise<void> {
 }
 
 export async function buildWeb(): Promise<void> {
-  await runExpo(["export", "--platform", "web", "--output-dir", OUTPUT], {
-    EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: "1",
-    EXPO_UNSTABLE_TREE_SHAKING: "1",
-  });
+  await runExpo(["export", "--platform", "web", "--output-dir", OUTPUT]);
   await rm(join(OUTPUT, "metadata.json"), { force: true });
   await addFirstPaintScript();
   await addServiceWorker();

@@ -1,10 +1,12 @@
 import dayjs from "dayjs";
-import "dayjs/locale/de";
-import "dayjs/locale/tr";
+import de from "dayjs/locale/de";
+import tr from "dayjs/locale/tr";
 import utc from "dayjs/plugin/utc.js";
 import type { Translator } from "./translator";
 
 dayjs.extend(utc);
+
+const LOCALES = { de, tr };
 
 const PATTERNS = {
   weekday: { de: "dddd", tr: "dddd" },
@@ -16,7 +18,7 @@ const PATTERNS = {
 };
 
 export function dateText(t: Translator, date: string, style: keyof typeof PATTERNS): string {
-  return dayjs.utc(date).locale(t.language).format(PATTERNS[style][t.language]);
+  return dayjs.utc(date).locale(LOCALES[t.language]).format(PATTERNS[style][t.language]);
 }
 
 export const dayOfMonth = (date: string): number => Number(date.slice(8));

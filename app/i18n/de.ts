@@ -26,7 +26,7 @@ export const de = {
   reservations: "Reservierungen",
 
   signIn: "Anmelden",
-  signInLead: "Wer kommt, wann, und wie voll der Abend wird.",
+  signInLead: "Wer kommt wann, und wie voll wird es?",
   signUp: "Lounge anlegen",
   signUpLead: "Du wurdest eingeladen? Dann geh zurück und melde dich mit deinem Code an.",
   toSignUp: "Neue Lounge registrieren",
@@ -52,7 +52,7 @@ export const de = {
   tables: "Tische",
   guestsHere: { one: "Gast · %{arrived} da", other: "Gäste · %{arrived} da" },
   guests: { one: "%{count} Gast", other: "%{count} Gäste" },
-  tablesArrived: "%{count} besetzt",
+  tablesArrived: "%{count} angekommen",
   tablesExpected: "%{count} erwartet",
   tablesFree: "%{count} frei",
   tablesOver: "%{count} zu viel",

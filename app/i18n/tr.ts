@@ -54,7 +54,7 @@ export const tr: Phrases = {
   tables: "Masa",
   guestsHere: { one: "Kişi · %{arrived} geldi", other: "Kişi · %{arrived} geldi" },
   guests: { one: "%{count} kişi", other: "%{count} kişi" },
-  tablesArrived: "%{count} masa geldi",
+  tablesArrived: "%{count} geldi",
   tablesExpected: "%{count} bekleniyor",
   tablesFree: "%{count} boş",
   tablesOver: "%{count} fazla",

@@ -32,7 +32,7 @@ function tab(title: string, glyph: GlyphName): BottomTabNavigationOptions {
         weight="strong"
         ink={focused ? "accent" : "quiet"}
         numberOfLines={1}
-        className={position === "beside-icon" ? "ml-3" : undefined}
+        className={position === "beside-icon" ? "ml-3 py-2" : undefined}
       >
         {title}
       </Words>

@@ -1,13 +1,21 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Glyph, type GlyphName } from "./Glyph";
 import { WASHES, type Tone } from "@/theme/tones";
+import { Glyph, type GlyphName } from "./Glyph";
 
-export function GlyphTile({ name, tone = "accent" }: { name: GlyphName; tone?: Tone }): ReactNode {
+const SHAPES = { small: "rounded-md p-1", medium: "rounded-field p-[5px]" };
+
+interface GlyphTileProps {
+  name: GlyphName;
+  tone?: Tone;
+  size?: keyof typeof SHAPES;
+}
+
+export function GlyphTile({ name, tone = "accent", size = "medium" }: GlyphTileProps): ReactNode {
   return (
-    <View className={clsx("rounded-field p-[5px]", WASHES[tone])}>
-      <Glyph name={name} ink={tone} />
+    <View className={clsx(SHAPES[size], WASHES[tone])}>
+      <Glyph name={name} ink={tone} size={size} />
     </View>
   );
 }

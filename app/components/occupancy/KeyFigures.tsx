@@ -18,8 +18,8 @@ interface FigureProps {
 function Figure({ testID, glyph, value, label, isOver }: FigureProps): ReactNode {
   return (
     <View className="flex-row items-center gap-1.5">
-      <GlyphTile name={isOver ? "warning" : glyph} tone={isOver ? "over" : "accent"} />
-      <View className="items-start">
+      <GlyphTile size="small" name={isOver ? "warning" : glyph} tone={isOver ? "over" : "accent"} />
+      <View className="shrink flex-row flex-wrap items-baseline gap-x-1">
         <Words testID={testID} figure size="heading" weight="heavy" ink={isOver ? "over" : "plain"}>
           {value}
         </Words>
@@ -46,19 +46,21 @@ export function KeyFigures({ occupancy }: { occupancy: DayOccupancy }): ReactNod
       >
         {percentText(t, total)}
       </Words>
-      <Figure
-        testID="occupancy-tables"
-        glyph="grid-outline"
-        value={tablesText(total)}
-        label={t("tables")}
-        isOver={isOver}
-      />
-      <Figure
-        testID="occupancy-guests"
-        glyph="people-outline"
-        value={String(guests)}
-        label={t("guestsHere", { count: guests, arrived: guestsArrived })}
-      />
+      <View className="max-w-full gap-0.5">
+        <Figure
+          testID="occupancy-tables"
+          glyph="grid-outline"
+          value={tablesText(total)}
+          label={t("tables")}
+          isOver={isOver}
+        />
+        <Figure
+          testID="occupancy-guests"
+          glyph="people-outline"
+          value={String(guests)}
+          label={t("guestsHere", { count: guests, arrived: guestsArrived })}
+        />
+      </View>
     </View>
   );
 }

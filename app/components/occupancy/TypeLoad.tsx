@@ -17,7 +17,7 @@ export function TypeLoad({ type, load }: { type: TableType; load: TableLoad }): 
     <View className="flex-row items-center gap-2">
       <GlyphTile name={TABLE_GLYPHS[type]} tone={isOver ? "over" : "quiet"} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row flex-wrap items-center gap-x-1.5">
+        <View className="flex-row flex-wrap items-center justify-end gap-x-0.5 min-[360px]:gap-x-1.5">
           <Words size="label" weight="strong" className="grow">
             {t(`type_${type}`)}
           </Words>
@@ -30,16 +30,18 @@ export function TypeLoad({ type, load }: { type: TableType; load: TableLoad }): 
           >
             {tablesText(load)}
           </Words>
-          <Words
-            figure
-            size="label"
-            ink={isOver ? "over" : "quiet"}
-            className="min-w-[2.75rem] text-right"
-          >
-            {load.percent !== null && percentText(t, load)}
-          </Words>
-          <View className="min-w-[5.125rem] items-end">
-            <RoomLeft load={load} />
+          <View className="max-w-full flex-row flex-wrap justify-end gap-x-1">
+            <Words
+              figure
+              size="label"
+              ink={isOver ? "over" : "quiet"}
+              className="min-w-[2.75rem] text-right"
+            >
+              {load.percent !== null && percentText(t, load)}
+            </Words>
+            <View className="min-w-[5.125rem] items-end">
+              <RoomLeft load={load} />
+            </View>
           </View>
         </View>
         <Meter load={load} size="type" />

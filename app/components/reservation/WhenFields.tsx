@@ -19,12 +19,12 @@ export function WhenFields({ stored }: { stored?: WallClock }): ReactNode {
   const time = useField("time");
   const isUnchanged = stored?.date === date.value && stored.time === time.value;
   const hasPassed = useClock((now) => date.value === now.today && time.value < now.time);
-  const weekday = isCalendarDate(date.value) ? dateText(t, date.value, "weekday") : undefined;
+  const spelledOut = isCalendarDate(date.value) ? dateText(t, date.value, "full") : undefined;
   return (
     <>
       <View className="flex-row flex-wrap gap-3">
         <View className="shrink grow-[2] basis-[10rem]">
-          <Labelled label={t("date")} hint={weekday} problem={date.problem}>
+          <Labelled label={t("date")} hint={spelledOut} problem={date.problem}>
             <DayField label={t("date")} {...date} />
           </Labelled>
         </View>

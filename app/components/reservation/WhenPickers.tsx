@@ -84,7 +84,7 @@ export function DayField(field: WhenPickerProps): ReactNode {
   const t = useTranslator();
   return (
     <SystemPicker mode="date" {...field}>
-      <Words size="field">{dateText(t, field.value, "date")}</Words>
+      <Words size="field">{dateText(t, field.value, "short")}</Words>
     </SystemPicker>
   );
 }
