@@ -18,7 +18,7 @@ export const test = base.extend({
   device: async ({ browser, stage }, provide) => {
     const contexts = [];
     const faults = [];
-    await provide(async ({ as = OWNER, prepare, ...options } = {}) => {
+    await provide(async ({ as = OWNER, prepare, ready, ...options } = {}) => {
       const context = await browser.newContext({
         ...PHONE,
         baseURL: stage.url,
@@ -38,7 +38,7 @@ export const test = base.extend({
       });
       await prepare?.(page);
       await page.goto("/");
-      if (as) await signInAs(page, as);
+      if (as) await Promise.all([ready?.(page), signInAs(page, as)]);
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));

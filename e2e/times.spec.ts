@@ -1,0 +1,136 @@
+import { BOOKABLE_TIMES } from "@domain/booking-window";
+import { FRIDAY, SATURDAY } from "./support/desk";
+import { expect, expectFigures, test } from "./support/fixtures";
+import { button, pickStatus } from "./support/screens";
+
+const entriesOf = (page) => page.getByTestId(/^(reservation-time|now-line)$/);
+const chosenDay = (page) => page.getByRole("button", { pressed: true });
+
+test("today and its times are the venue's, on a phone with another zone and a wrong clock", async ({
+  device,
+  owner,
+  stage,
+}) => {
+  await owner.book({ time: "23:00" });
+  stage.setClock("2027-01-15T21:30Z");
+  const page = await device({
+    timezoneId: "Europe/Istanbul",
+    locale: "en-US",
+    prepare: ({ clock }) => clock.install({ time: "2031-07-04T09:00Z" }),
+  });
+  await expect(chosenDay(page)).toHaveAttribute("data-testid", `day-${FRIDAY}`);
+  await expect(entriesOf(page)).toHaveText(["Jetzt22:30", "23:00"]);
+});
+
+for (const [night, date, times, now, entries, countdown] of [
+  [
+    "spring",
+    "2027-03-28",
+    ["01:45", "03:00"],
+    "00:50Z",
+    ["01:45", "Jetzt01:50", "03:00"],
+    "in 10 Min.",
+  ],
+  [
+    "autumn",
+    "2027-10-31",
+    ["02:30", "03:00"],
+    "01:10Z",
+    ["02:30", "Jetzt02:10", "03:00"],
+    "in 50 Min.",
+  ],
+]) {
+  test(`times are right in the night of the ${night} clock change`, async ({
+    device,
+    owner,
+    stage,
+  }) => {
+    for (const time of times) await owner.book({ date, time });
+    stage.setClock(`${date}T${now}`);
+    const page = await device({ timezoneId: "America/Los_Angeles" });
+    await expect(entriesOf(page)).toHaveText(entries);
+    await expect(page.getByTestId("reservation-row").last()).toContainText(countdown);
+  });
+}
+
+test("the now line moves on, and rows keep their place when a status changes", async ({
+  device,
+  owner,
+  stage,
+}) => {
+  for (const [time, guestName] of [
+    ["19:30", "Zeynep"],
+    ["19:30", "Anna"],
+    ["21:00", "Can"],
+    ["19:00", "Bora"],
+  ]) {
+    await owner.book({ time, guestName });
+  }
+  const page = await device({ prepare: ({ clock }) => clock.install() });
+  const rows = page.getByTestId("reservation-row");
+  await expect(entriesOf(page)).toHaveText(["19:00", "Jetzt19:20", "19:30", "19:30", "21:00"]);
+  await expect(rows).toContainText([
+    "Bora20 Min. zu spät",
+    "Zeynepin 10 Min.",
+    "Annain 10 Min.",
+    "Can",
+  ]);
+  await expect(page.getByTestId("next-up")).toContainText("19:30Zeynep+1");
+  await expect(rows.first().getByRole("button").first()).toHaveAccessibleName(
+    "19:00, Bora, 4 Personen, Normaler Tisch, Nicht da, 20 Min. zu spät, +49 171 3920012"
+  );
+
+  await pickStatus(page, "arrived", 1);
+  stage.setClock(`${FRIDAY}T19:35+01:00`);
+  await page.clock.fastForward("15:00");
+  await expect(entriesOf(page)).toHaveText(["19:00", "19:30", "19:30", "Jetzt19:35", "21:00"]);
+  await expect(rows).toContainText([
+    "Bora35 Min.",
+    /Zeynep\D/,
+    "Anna5 Min. zu spät",
+    "Canin 85 Min.",
+  ]);
+});
+
+test("a 00:30 guest stays in sight, and today moves on at midnight", async ({
+  device,
+  owner,
+  stage,
+}) => {
+  await owner.book({ time: "23:30" });
+  await owner.book({ date: SATURDAY, time: "00:30", guestName: "İlker" });
+  await owner.book({ date: SATURDAY, time: "06:00" });
+  stage.setClock(`${FRIDAY}T23:58+01:00`);
+  const page = await device({ prepare: ({ clock }) => clock.install() });
+  await expect(page.getByTestId("after-midnight")).toContainText(
+    "1 weitere nach Mitternacht00:30İlker"
+  );
+  await expect(page.getByTestId("next-up")).toContainText("00:30İlker");
+  await expect(page.getByTestId("evening-before")).toBeHidden();
+
+  stage.setClock(`${SATURDAY}T00:01+01:00`);
+  await page.clock.fastForward("03:00");
+  await expect(entriesOf(page)).toHaveText(["Jetzt00:01", "00:30", "06:00"]);
+  await page.getByTestId("evening-before").click();
+  await expect(page.getByTestId("reservation-row")).toContainText(["23:30Ayşe Öz31 Min. zu spät"]);
+  await page.getByTestId("after-midnight").click();
+  await expect(chosenDay(page)).toHaveAttribute("data-testid", `day-${SATURDAY}`);
+});
+
+test("600 rows are virtualised, and Today finds the now line among them from another week", async ({
+  device,
+  owner,
+}) => {
+  for (let round = 0; round < 10; round++)
+    await Promise.all(BOOKABLE_TIMES.slice(-60).map((time) => owner.book({ time })));
+  const page = await device();
+  await expectFigures(page, { tables: "600 / 14", guests: "2400" });
+  for (const width of [390, 320]) {
+    await page.setViewportSize({ width, height: 760 });
+    await button(page, "Nächste Woche").click();
+    await page.getByTestId("go-to-now").click();
+    await page.waitForTimeout(1500);
+    await expect(page.getByTestId("now-line")).toBeInViewport();
+    expect(await page.getByTestId("reservation-row").count()).toBeLessThan(70);
+  }
+});
