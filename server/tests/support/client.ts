@@ -1,9 +1,14 @@
 import { io, type ManagerOptions, type Socket } from "socket.io-client";
+import { DAY_MS } from "@domain/days";
 import type { LiveEvents } from "@domain/events";
 import type { Invitation, SignedIn } from "@domain/schemas/records";
+import { isoOf } from "@domain/venue-time";
 import type { MemberRole } from "@domain/vocabulary";
 
 export const PASSWORD = "correct horse";
+
+/** For a server process, whose clock nobody can set. */
+export const realTomorrow = (): string => isoOf(Date.now() + DAY_MS).slice(0, 10);
 
 export interface Reply<Body> {
   status: number;

@@ -1,7 +1,6 @@
 import { join } from "node:path";
 import Sqlite from "better-sqlite3";
 import { onTestFinished } from "vitest";
-import { DAY_MS } from "@domain/days";
 import { FRIDAY, fridayAt } from "@domain/tests/fixtures";
 import { readSettings } from "@server/settings";
 import { startServer } from "@server/start";
@@ -10,16 +9,13 @@ import { emptyDatabase, queryPostgres } from "./postgres";
 import { deleteFolder, newFolder, until } from "./processes";
 
 export { FRIDAY, fridayAt, until };
-export { PASSWORD } from "./client";
+export { PASSWORD, realTomorrow } from "./client";
 
 /** Set by `npm run test:postgres`, which runs the same tests on PostgreSQL. */
 export const POSTGRES_URL = process.env.TEST_POSTGRES_URL;
 
 export const OWNER = "owner@example.com";
 export const FRIDAY_LIST = `GET /reservations?from=${FRIDAY}&to=${FRIDAY}`;
-
-/** For a server process, whose clock no test can set. */
-export const realTomorrow = () => new Date(Date.now() + DAY_MS).toISOString().slice(0, 10);
 
 export const guest = (changes = {}) => ({
   tableType: "normal",

@@ -11,6 +11,9 @@ export const LOUNGE_AS_BUILT = [process.execPath, "dist/server/lounge.js"];
 
 type Variables = Record<string, string | undefined>;
 
+const atExit: (() => unknown)[] = [];
+process.on("exit", () => atExit.toReversed().forEach((tidy) => tidy()));
+
 export interface Program {
   child: ChildProcess;
   /** Standard output and standard error so far. */
@@ -30,6 +33,7 @@ export function launch([file = "", ...args]: string[], variables: Variables = {}
   let output = "";
   for (const stream of [child.stdout, child.stderr]) stream.on("data", (text) => (output += text));
   const ended = once(child, "close").then(([code]) => code as number | null);
+  atExit.push(() => child.kill());
   return {
     child,
     output: () => output,
@@ -79,4 +83,21 @@ export function newFolder(): string {
 
 export function deleteFolder(folder: string): void {
   rmSync(folder, { recursive: true, force: true });
+}
+
+/** Lasts until this process ends. */
+export function throwawayFolder(): string {
+  const folder = newFolder();
+  atExit.push(() => deleteFolder(folder));
+  return folder;
+}
+
+/** The production build, with only the rate limit lifted. */
+export function serveBuilt(dataDir: string, variables?: Variables): Promise<ServerProcess> {
+  return launchServer(LOUNGE_AS_BUILT, { DATA_DIR: dataDir, RATE_LIMIT: "0", ...variables });
+}
+
+export async function runBuilt(dataDir: string, ...args: string[]): Promise<void> {
+  const command = launch([...LOUNGE_AS_BUILT, ...args], { DATA_DIR: dataDir });
+  if ((await command.ended) !== 0) throw new Error(command.output());
 }

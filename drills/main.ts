@@ -1,0 +1,26 @@
+import { parseArgs } from "node:util";
+import { backupDrill } from "./backup";
+import { installDrill } from "./install";
+import { killDrill } from "./kill";
+import { malformedDrill } from "./malformed";
+import { nginxDrill } from "./nginx";
+
+/** Each throws on a fault, and otherwise says what it saw. */
+const DRILLS: Record<string, (isQuick: boolean) => Promise<string>> = {
+  kill: (isQuick) => killDrill(isQuick ? 8 : 100),
+  malformed: (isQuick) => malformedDrill(isQuick ? 2000 : 20_000),
+  backup: (isQuick) => backupDrill(isQuick ? 1 : 5),
+  install: installDrill,
+  nginx: nginxDrill,
+};
+
+const { values, positionals } = parseArgs({
+  options: { quick: { type: "boolean", default: false } },
+  allowPositionals: true,
+});
+
+for (const name of positionals.length > 0 ? positionals : Object.keys(DRILLS)) {
+  const drill = DRILLS[name];
+  if (!drill) throw new Error(`No drill "${name}". There are: ${Object.keys(DRILLS).join(", ")}.`);
+  console.log(`${name}: ${await drill(values.quick)}`);
+}

@@ -1,0 +1,117 @@
+import assert from "node:assert/strict";
+import { request } from "node:http";
+import { setImmediate as nextTurn } from "node:timers/promises";
+import fc from "fast-check";
+import pLimit from "p-limit";
+import { connected, PASSWORD, realTomorrow } from "@server/tests/support/client";
+import { serveBuilt, throwawayFolder } from "@server/tests/support/processes";
+import { Desk } from "../e2e/support/desk";
+import { inspect } from "./audit";
+import { spoiled, strayPacket, type RawRequest, type SoundRequest } from "./malformed-requests";
+
+const SEED = 20_000;
+const SHARE_OVER_SOCKETS = 0.2;
+
+type Operations = Record<string, { requestBody?: object; security: object[] }>;
+
+/** One for each route that the server describes. */
+async function soundRequests(owner: Desk): Promise<SoundRequest[]> {
+  const { member } = await owner.hire("staff");
+  const booked = await owner.book({ date: realTomorrow(), status: "arrived" });
+  const { tableType, guestName, phone, partySize, date, time } = booked;
+  const booking = { tableType, guestName, phone, partySize, date, time, note: "Fenster" };
+  const account = { email: "new@example.com", password: PASSWORD };
+  const fieldsOf: Record<string, object> = {
+    "POST /auth/signup": { ...account, venueName: "Zwei", timezone: "Europe/Istanbul" },
+    "POST /auth/signin": { ...account, email: member.email, code: "" },
+    "POST /reservations": { ...booking, id: crypto.randomUUID() },
+    "PATCH /reservations/{id}": booking,
+    "POST /reservations/{id}/status": { status: "cancelled" },
+    "PATCH /venue": { name: "Zwei", timezone: "UTC", capacityNormal: 1, capacityOkey: 1 },
+    "POST /members": { email: account.email, role: "admin", displayName: "Neu" },
+    "PATCH /members/{id}": { role: "admin", displayName: "Neu" },
+    "PATCH /members/me": { pushToken: "phone", notifyNew: false, notifyReminders: false },
+  };
+  const { paths } = await owner.ask<{ paths: Record<string, Operations> }>("GET /openapi.json");
+  return Object.entries(paths).flatMap(([route, operations]) =>
+    Object.entries(operations).map(([verb, { requestBody, security }]) => {
+      const method = verb.toUpperCase();
+      const fields = fieldsOf[`${method} ${route}`];
+      assert(!requestBody || fields, `The drill has no body for ${method} ${route}`);
+      const id = route.startsWith("/members") ? member.id : booked.id;
+      return { method, route, id, fields, token: security.length > 0 ? owner.token : undefined };
+    })
+  );
+}
+
+function statusOf(url: string, { body = "", headers, ...target }: RawRequest): Promise<number> {
+  const sized = { ...headers, "content-length": Buffer.byteLength(body) };
+  return new Promise((resolve, reject) => {
+    request(url, { ...target, headers: sized }, (reply) =>
+      reply.resume().on("end", () => resolve(reply.statusCode ?? 0))
+    )
+      .on("error", reject)
+      .end(body);
+  });
+}
+
+// The server drops a connection on the first bad packet, so each packet gets its own.
+async function sendOverSocket(owner: Desk, packet: string | Uint8Array): Promise<void> {
+  const socket = owner.socket();
+  await connected(socket);
+  socket.io.engine.write(packet);
+  await nextTurn();
+  socket.close();
+}
+
+/** Every row, less the time of a sign-in's last use, which any request moves. */
+function storedData(dataDir: string): string {
+  const tables = inspect(dataDir, (db) =>
+    db
+      .prepare("select name from sqlite_schema where type = 'table'")
+      .pluck()
+      .all()
+      .map((name) => db.prepare(`select * from "${name}"`).all())
+  );
+  return JSON.stringify(tables, (key, value) => (key === "lastUsedAt" ? undefined : value), 1);
+}
+
+export async function malformedDrill(count: number): Promise<string> {
+  const dataDir = throwawayFolder();
+  const server = await serveBuilt(dataDir);
+  const owner = await Desk.open(server.url);
+  const routes = await soundRequests(owner);
+  const before = { data: storedData(dataDir), log: server.output() };
+
+  const packets = fc.sample(strayPacket, { seed: SEED, numRuns: count * SHARE_OVER_SOCKETS });
+  const mostlyWrites = routes.map((route) => ({
+    arbitrary: spoiled(route),
+    weight: route.method === "GET" ? 1 : 4,
+  }));
+  const requests = fc.sample(fc.noBias(fc.oneof(...mostlyWrites)), {
+    seed: SEED,
+    numRuns: count - packets.length,
+  });
+  const inTurn = pLimit(8);
+  const tally: Record<number, number> = {};
+  async function sendOverHttp(raw: RawRequest): Promise<void> {
+    const status = await statusOf(server.url, raw);
+    tally[status] = (tally[status] ?? 0) + 1;
+    // A read ignores a body and parameters that it has no use for.
+    const isRight = status < 500 && (status >= 400 || raw.method === "GET");
+    assert(isRight, `${status} for ${JSON.stringify(raw).slice(0, 1000)}`);
+  }
+  await Promise.all([
+    ...packets.map((packet) => inTurn(sendOverSocket, owner, packet)),
+    ...requests.map((raw) => inTurn(sendOverHttp, raw)),
+  ]).catch((cause: unknown) => {
+    throw new Error(`The server said:\n${server.output()}`, { cause });
+  });
+
+  assert.deepEqual({ data: storedData(dataDir), log: server.output() }, before);
+  assert.equal(await server.stop(), 0);
+  return (
+    `${requests.length} requests over ${routes.length} routes and ${packets.length} socket ` +
+    `messages; no crash and no change; replies ${JSON.stringify(tally)}`
+  );
+}
