@@ -69,12 +69,13 @@ export class Client {
 }
 
 export class SignedInClient extends Client {
-  declare readonly token: string;
+  override readonly token: string;
   readonly member: SignedIn["member"];
   readonly venue: SignedIn["venue"];
 
   constructor(url: string, { token, member, venue }: SignedIn) {
     super(url, token);
+    this.token = token;
     this.member = member;
     this.venue = venue;
   }

@@ -1,0 +1,73 @@
+import { io } from "socket.io-client";
+import { onTestFinished, vi } from "vitest";
+import { PASSWORD, until } from "@server/tests/support/lounge";
+import { InProcessGateway } from "./in-process-gateway";
+
+const bytesOf = (texts) => texts.reduce((sum, text) => sum + Buffer.byteLength(text), 0);
+
+/** With Android's limits: 6 MB in all, and 2 MB for a value to be read back. */
+function androidStorage(values) {
+  return {
+    getAllKeys: async () => [...values.keys()],
+    multiRemove: async (keys) => keys.forEach((key) => values.delete(key)),
+    async getItem(key) {
+      if (bytesOf([values.get(key) ?? ""]) > 2e6) throw new Error("Row too big");
+      return values.get(key) ?? null;
+    },
+    async setItem(key, value) {
+      if (bytesOf([...new Map(values).set(key, value).values()]) > 6e6) throw new Error("Full");
+      values.set(key, value);
+    },
+  };
+}
+
+/**
+ * The app's real stores, client and socket, with no screen. Each call loads its own copy of them,
+ * so calls must not overlap. `deliver` may hold back an event, which is lost with its connection.
+ */
+export async function headlessDevice({ stored = new Map(), deliver = (hand) => hand() } = {}) {
+  const device = { stored, gateway: new InProcessGateway() };
+  const unheard = () => () => {};
+  vi.resetModules();
+  vi.doMock("@react-native-async-storage/async-storage", () => ({
+    default: androidStorage(stored),
+  }));
+  vi.doMock("expo-localization", () => ({ getLocales: () => [] }));
+  vi.doMock("@/services/wake-ups", () => ({
+    onForeground: unheard,
+    onBackground: unheard,
+    onNetworkChange: unheard,
+  }));
+  vi.doMock("@/services/push/gateway", () => ({ createPushGateway: () => device.gateway }));
+  vi.doMock("socket.io-client", () => ({
+    io(...settings) {
+      const socket = (device.socket = io(...settings));
+      const on = socket.on.bind(socket);
+      const heldBack = (listener) => (change) => {
+        const connection = socket.id;
+        deliver(() => socket.id === connection && listener(change));
+      };
+      socket.on = (event, listener) =>
+        on(event, event.endsWith(":changed") ? heldBack(listener) : listener);
+      return socket;
+    },
+  }));
+  Object.assign(
+    device,
+    await import("@/stores/sign-in"),
+    await import("@/stores/reservation-changes"),
+    await import("@/stores/reservations"),
+    await import("@/stores/day-reads"),
+    await import("@/stores/session"),
+    await import("@/stores/connection")
+  );
+  onTestFinished(() => device.signOut());
+  return device;
+}
+
+export async function signedInDevice({ url, member }, options) {
+  const device = await headlessDevice(options);
+  await device.signIn(url, { email: member.email, password: PASSWORD });
+  await until(() => device.useConnection.getState().catchUps > 0);
+  return device;
+}

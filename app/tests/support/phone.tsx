@@ -1,0 +1,89 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { AppState } from "react-native";
+import { LoungeApp } from "@/App";
+import { usePreferences } from "@/stores/preferences";
+import { useSession } from "@/stores/session";
+import { signIn, signOut } from "@/stores/sign-in";
+import { Desk, PASSWORD } from "../../../e2e/support/desk";
+import { centre, resetCentre } from "./notification-centre";
+import { socket } from "./socket-stand-in";
+
+export const SERVER = process.env.EXPO_PUBLIC_API_URL;
+
+/** For what is drawn, though a screen reader hears it as part of a sentence. */
+export const DRAWN = { includeHiddenElements: true };
+
+export const newEmail = () => `${crypto.randomUUID().slice(0, 8)}@example.com`;
+export const openVenue = () => Desk.open(SERVER, newEmail());
+
+const realFetch = fetch;
+const appStateListeners = new Set();
+
+beforeEach(async () => {
+  // Replies of the real server change the stores whenever they come, and not inside `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  jest.clearAllMocks();
+  AppState.addEventListener = (_, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  };
+  resetCentre();
+  centre.isGranted = true;
+  await AsyncStorage.clear();
+});
+
+afterEach(async () => {
+  globalThis.fetch = realFetch;
+  await act(signOut);
+  usePreferences.setState(usePreferences.getInitialState());
+});
+
+export async function launchAs({ member }) {
+  await signIn(SERVER, { email: member.email, password: PASSWORD });
+  launch();
+  await screen.findByTestId("capacity-card");
+}
+
+export const launch = () => render(<LoungeApp />);
+
+/** Starts the app again with nothing but what the device has stored. */
+export async function relaunch(whileClosed) {
+  screen.unmount();
+  const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  useSession.setState({}, true);
+  usePreferences.setState(usePreferences.getInitialState());
+  await new Promise((resolve) => setTimeout(resolve));
+  await AsyncStorage.multiSet(stored);
+  await whileClosed?.();
+  launch();
+}
+
+export function cutNetwork() {
+  globalThis.fetch = () => Promise.reject(new TypeError("Network request failed"));
+  return () => (globalThis.fetch = realFetch);
+}
+
+export const moveApp = (state) => act(() => appStateListeners.forEach((tell) => tell(state)));
+
+export const hear = (event, ...payload) => act(() => void socket.emit(event, ...payload));
+
+export const hearOf = (reservation) =>
+  hear("reservation:changed", { id: reservation.id, reservation });
+
+export async function tap(name, role = "button") {
+  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+}
+
+export async function type(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export const textsOf = (testID) =>
+  screen.queryAllByTestId(testID, DRAWN).map(({ props }) => props.children);
+
+export const expectTexts = (testID, ...texts) =>
+  waitFor(() => expect(textsOf(testID)).toEqual(texts));
+
+export const storedText = async () =>
+  JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
