@@ -1,7 +1,7 @@
 import type { IncomingMessage } from "node:http";
 import cors from "@fastify/cors";
-import helmet from "@fastify/helmet";
 import type { FastifyInstance } from "fastify";
+import helmet from "helmet";
 
 const PLAIN_HOST = /^[\w.-]+(:\d+)?$/;
 
@@ -11,7 +11,8 @@ function ownSockets({ headers: { host = "" } }: IncomingMessage): string {
 }
 
 export async function addSecurityHeaders(app: FastifyInstance): Promise<void> {
-  await app.register(helmet, {
+  // Fastify's own plugin for Helmet would work these headers out again for each request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       // The defaults upgrade requests to HTTPS, which breaks a venue's plain-HTTP network.
       useDefaults: false,
@@ -31,6 +32,9 @@ export async function addSecurityHeaders(app: FastifyInstance): Promise<void> {
     strictTransportSecurity: { includeSubDomains: false },
     xFrameOptions: { action: "deny" },
   });
+  app.addHook("onRequest", (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, (error) => done(error as Error | undefined))
+  );
 
   // Any origin may ask: there are no cookies, so a foreign page has no token to send.
   await app.register(cors, {

@@ -5,6 +5,7 @@ import {
   type Reservation,
   type ReservationWithHistory,
 } from "@domain/schemas/records";
+import { preparedRead } from "@server/infrastructure/database/prepared-read";
 import type { EncodedJson } from "@server/infrastructure/database/store";
 import { reservationOf, type Db } from "@server/infrastructure/database/tables";
 import { notFound } from "@server/refusal";
@@ -30,31 +31,33 @@ export async function storedReservation(db: Db, venueId: string, id: string): Pr
   return reservation;
 }
 
-/** The database writes the JSON, which is several times faster than making an object of each row. */
+// The database writes the JSON, which is several times faster than making an object of each row.
+const encodeDays = preparedRead<"venueId" | keyof DayRange, { list: EncodedJson }>(
+  ({ db, json }, argument) => {
+    const entries = Object.entries(reservationRecord.shape).flatMap(([name, { type }]) => [
+      sql.lit(name),
+      type === "boolean" ? json.boolean(sql.ref(name)) : sql.ref(name),
+    ]);
+    const days = db
+      .selectFrom("reservations")
+      .selectAll()
+      .where("venueId", "=", argument("venueId"))
+      .where("date", ">=", argument("from"))
+      .where("date", "<=", argument("to"))
+      .orderBy("date")
+      .orderBy("time")
+      .orderBy("createdAt")
+      .orderBy("id");
+    return db.selectFrom(days.as("days")).select(json.arrayOfObjects(sql.join(entries)).as("list"));
+  }
+);
+
 export async function listReservations(
-  { store: { db, json } }: Context,
+  { store }: Context,
   { venueId }: Actor,
   { from, to }: DayRange
 ): Promise<EncodedJson> {
-  const entries = Object.entries(reservationRecord.shape).flatMap(([name, { type }]) => [
-    sql.lit(name),
-    type === "boolean" ? json.boolean(sql.ref(name)) : sql.ref(name),
-  ]);
-  const days = db
-    .selectFrom("reservations")
-    .selectAll()
-    .where("venueId", "=", venueId)
-    .where("date", ">=", from)
-    .where("date", "<=", to)
-    .orderBy("date")
-    .orderBy("time")
-    .orderBy("createdAt")
-    .orderBy("id");
-  const { list } = await db
-    .selectFrom(days.as("days"))
-    .select(json.arrayOfObjects(sql.join(entries)).as("list"))
-    .executeTakeFirstOrThrow();
-  return list;
+  return (await encodeDays(store, { venueId, from, to }))!.list;
 }
 
 export async function readReservation(

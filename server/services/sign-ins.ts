@@ -1,8 +1,9 @@
-import type { ExpressionOrFactory, SqlBool } from "kysely";
+import { sql, type ExpressionOrFactory, type SqlBool } from "kysely";
 import { DAY_MS, MINUTE_MS } from "@domain/days";
 import type { SignedIn } from "@domain/schemas/records";
 import { isoOf } from "@domain/venue-time";
 import type { MemberRole } from "@domain/vocabulary";
+import { preparedRead } from "@server/infrastructure/database/prepared-read";
 import { memberOf, type MemberRow, type Tables } from "@server/infrastructure/database/tables";
 import { hashOfToken, randomToken } from "@server/infrastructure/secrets";
 import { transactInVenue, type Actor, type Context, type Work } from "./context";
@@ -60,15 +61,19 @@ function recordUse({ store, report }: Context, signInId: string, now: number): v
     .catch(report);
 }
 
+const findSignIn = preparedRead<"signInId", Omit<Caller, "signInId"> & { lastUsedAt: string }>(
+  ({ db }, argument) =>
+    db
+      .selectFrom("signIns")
+      .innerJoin("members", "members.id", "signIns.memberId")
+      .select(["memberId", "venueId", "role", "lastUsedAt"])
+      .where("signIns.id", "=", argument("signInId"))
+      .where("status", "=", sql.lit("active" as const))
+);
+
 export async function callerOf(context: Context, token: string): Promise<Caller | null> {
   const signInId = hashOfToken(token);
-  const found = await context.store.db
-    .selectFrom("signIns")
-    .innerJoin("members", "members.id", "signIns.memberId")
-    .select(["memberId", "venueId", "role", "lastUsedAt"])
-    .where("signIns.id", "=", signInId)
-    .where("status", "=", "active")
-    .executeTakeFirst();
+  const found = await findSignIn(context.store, { signInId });
   if (!found) return null;
   const now = context.clock.now();
   const unusedMs = now - Date.parse(found.lastUsedAt);
