@@ -1,3 +1,4 @@
+import compress from "@fastify/compress";
 import rateLimit from "@fastify/rate-limit";
 import Fastify, { type FastifyInstance } from "fastify";
 import { serializerCompiler } from "fastify-type-provider-zod";
@@ -39,6 +40,12 @@ export async function addRoutes(
   await app.register(rateLimit, { global: false });
   await serveWebApp(app, webRoot);
   await app.register(async (api) => {
+    // A full week would not cross poor wifi within the app's timeout as plain JSON.
+    await api.register(compress, {
+      encodings: ["gzip"],
+      zlibOptions: { level: 1 },
+      globalDecompression: false,
+    });
     guardRoutes(api, context, settings);
     checkInput(api);
     api.setSerializerCompiler(serializerCompiler);
