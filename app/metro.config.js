@@ -5,6 +5,10 @@ const { withNativeWind } = require("nativewind/metro");
 const config = getDefaultConfig(__dirname);
 config.watchFolders.push(path.join(__dirname, "../domain"));
 config.resolver.assetExts.push("woff2");
+// A module is then run when it is first used, and not as the app starts.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 
 module.exports = withNativeWind(config, {
   input: "./theme/global.css",

@@ -1,5 +1,4 @@
 import type { Reservation } from "@domain/schemas/records";
-import { readablePhone } from "./phone-text";
 import type { Translator } from "./translator";
 
 const MINUTES_ALONE_UP_TO = 99;
@@ -27,7 +26,7 @@ export function rowSentence(t: Translator, reservation: Reservation, timing?: st
     t(`table_${tableType}`),
     t(`status_${status}`),
     timing,
-    readablePhone(phone),
+    phone,
     note && t("hasNote"),
   ];
   return parts.filter(Boolean).join(", ");

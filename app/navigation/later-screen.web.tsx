@@ -1,6 +1,6 @@
 import { useEffect, type ComponentType, type ReactNode } from "react";
-import { View } from "react-native";
 import { create } from "zustand";
+import { Box } from "@/components/common/Elements";
 import { Spinner } from "@/components/common/Spinner";
 import { CrashNotice } from "@/components/shell/CrashGuard";
 import type { LaterScreenName } from "./later-screen";
@@ -22,9 +22,9 @@ function AwaitedScreen(): ReactNode {
   // A new release may have replaced the file, and only a reload learns its new name.
   if (hasFailed) return <CrashNotice onRetry={() => location.reload()} />;
   return (
-    <View className="flex-1 justify-center">
+    <Box className="flex-1 justify-center">
       <Spinner />
-    </View>
+    </Box>
   );
 }
 

@@ -29,6 +29,19 @@
       }
       #root {
         display: flex;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      /* Lays an element out as React Native does. */
+      :where(.box) {
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-content: flex-start;
+        align-items: stretch;
+        min-width: 0;
+        min-height: 0;
+        text-align: start;
       }
     </style>
   </head>

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { monthOf, shiftMonth, withNeighbours } from "@domain/days";
 import { MonthGrid } from "@/components/calendar/MonthGrid";
 import { Action } from "@/components/common/Action";
+import { Box } from "@/components/common/Elements";
 import { TopBar } from "@/components/common/TopBar";
 import { Words } from "@/components/common/Words";
 import { DayList } from "@/components/day-list/DayList";
@@ -21,16 +21,16 @@ export function CalendarScreen(): ReactNode {
   useWatchedDays(withNeighbours(monthOf(date)));
 
   const header = (
-    <View className="gap-2 pb-2">
+    <Box className="gap-2 pb-2">
       <MonthGrid date={date} onChoose={onChoose} />
       <Words role="heading" aria-level={2} weight="strong" className="px-2.5 pt-1">
         {dateText(t, date, "full")}
       </Words>
       {isKnown ? <AsOfLine date={date} /> : <UnknownDay date={date} />}
-    </View>
+    </Box>
   );
   return (
-    <View className="w-full max-w-form flex-1 self-center">
+    <Box className="w-full max-w-form flex-1 self-center">
       <TopBar title={dateText(t, date, "month")}>
         <Action weight="bare" label={t("today")} onPress={followToday} />
         <Action
@@ -49,6 +49,6 @@ export function CalendarScreen(): ReactNode {
         />
       </TopBar>
       <DayList date={date} onChoose={onChoose} header={header} />
-    </View>
+    </Box>
   );
 }

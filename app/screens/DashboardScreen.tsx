@@ -1,6 +1,6 @@
 import { useRef, type ReactNode } from "react";
-import { View } from "react-native";
 import { weekOf, withNeighbours } from "@domain/days";
+import { Box } from "@/components/common/Elements";
 import { DashboardBar } from "@/components/dashboard/DashboardBar";
 import { DayBoard } from "@/components/dashboard/DayBoard";
 import { WeekStrip } from "@/components/dashboard/WeekStrip";
@@ -19,10 +19,10 @@ export function DashboardScreen(): ReactNode {
   }
 
   return (
-    <View className="w-full max-w-page flex-1 self-center">
+    <Box className="w-full max-w-page flex-1 self-center">
       <DashboardBar date={date} onChoose={onChoose} onToday={returnToNow} />
       <WeekStrip date={date} onChoose={onChoose} />
       <DayBoard date={date} onChoose={onChoose} list={list} />
-    </View>
+    </Box>
   );
 }

@@ -12,13 +12,16 @@ export interface LocalPrefs {
 }
 
 export const usePreferences = create<LocalPrefs>(() => ({
-  language: getLocales()[0]?.languageCode === "tr" ? "tr" : "de",
+  language: "de",
   theme: "system",
   serverAddress: DEFAULT_SERVER,
 }));
 
 export async function restorePreferences(): Promise<void> {
-  usePreferences.setState({ ...(await readStored<LocalPrefs>("preferences")) });
+  const stored = await readStored<LocalPrefs>("preferences");
+  usePreferences.setState(
+    stored ?? { language: getLocales()[0]?.languageCode === "tr" ? "tr" : "de" }
+  );
 }
 
 export function choosePreferences(changes: Partial<LocalPrefs>): void {

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { covers, datesIn, monthOf, weekdayOf, weekOf, wholeWeeksOf } from "@domain/days";
 import { holdsTable } from "@domain/occupancy";
 import { DayButton, type ChoosableDay } from "@/components/common/DayButton";
+import { Box } from "@/components/common/Elements";
 import { Glyph } from "@/components/common/Glyph";
 import { Words } from "@/components/common/Words";
 import type { DayChoice } from "@/hooks/use-chosen-day";
@@ -26,10 +26,10 @@ function MonthDay({ date, isChosen, onChoose }: ChoosableDay): ReactNode {
       onChoose={onChoose}
       remarks={[isBooked && t("hasReservations"), isUnknown && t("dayNotCached")]}
     >
-      <View className="h-2 justify-center">
-        {isBooked && <View testID="calendar-dot" className="size-1.5 rounded-full bg-accent-ink" />}
+      <Box className="h-2 justify-center">
+        {isBooked && <Box testID="calendar-dot" className="size-1.5 rounded-full bg-accent-ink" />}
         {isUnknown && <Glyph name="cloud-offline-outline" size="tiny" />}
-      </View>
+      </Box>
     </DayButton>
   );
 }
@@ -39,8 +39,8 @@ export function MonthGrid({ date, onChoose }: DayChoice): ReactNode {
   const month = monthOf(date);
   const mondays = datesIn(wholeWeeksOf(month)).filter((day) => weekdayOf(day) === 0);
   return (
-    <View className="-mx-2 rounded-panel border border-hairline bg-panel py-2 min-[350px]:mx-0 min-[350px]:px-1.5">
-      <View aria-hidden className="flex-row pb-1">
+    <Box className="-mx-2 rounded-panel border border-hairline bg-panel py-2 min-[350px]:mx-0 min-[350px]:px-1.5">
+      <Box aria-hidden className="flex-row pb-1">
         {datesIn(weekOf(date)).map((day) => (
           <Words
             key={day}
@@ -52,18 +52,18 @@ export function MonthGrid({ date, onChoose }: DayChoice): ReactNode {
             {dateText(t, day, "weekdayShort")}
           </Words>
         ))}
-      </View>
+      </Box>
       {mondays.map((monday) => (
-        <View key={monday} className="flex-row">
+        <Box key={monday} className="flex-row">
           {datesIn(weekOf(monday)).map((day) =>
             covers(month, day) ? (
               <MonthDay key={day} date={day} isChosen={day === date} onChoose={onChoose} />
             ) : (
-              <View key={day} className="flex-1 border-2 border-transparent" />
+              <Box key={day} className="flex-1 border-2 border-transparent" />
             )
           )}
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }

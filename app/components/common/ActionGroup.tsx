@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { View } from "react-native";
+import { Box } from "./Elements";
 
 export function ActionGroup({ children }: PropsWithChildren): ReactNode {
-  return <View className="flex-row flex-wrap justify-end gap-2">{children}</View>;
+  return <Box className="flex-row flex-wrap justify-end gap-2">{children}</Box>;
 }

@@ -1,7 +1,7 @@
 import { clsx } from "clsx";
 import type { PropsWithChildren, ReactNode } from "react";
-import { View } from "react-native";
 import { useAnnouncement } from "@/hooks/use-announcement";
+import { Box } from "./Elements";
 import { Glyph, type GlyphName } from "./Glyph";
 import { WASHES, type Tone } from "@/theme/tones";
 import { Words } from "./Words";
@@ -15,14 +15,14 @@ interface CalloutProps extends PropsWithChildren {
 export function Callout({ text, tone, glyph, children }: CalloutProps): ReactNode {
   useAnnouncement(text);
   return (
-    <View role="alert" className={clsx("gap-2 rounded-field p-2.5", WASHES[tone])}>
-      <View className="flex-row gap-2">
+    <Box role="alert" className={clsx("gap-2 rounded-field p-2.5", WASHES[tone])}>
+      <Box className="flex-row gap-2">
         <Glyph name={glyph} ink={tone} />
         <Words size="label" weight="strong" ink={tone} className="flex-1">
           {text}
         </Words>
-      </View>
+      </Box>
       {children}
-    </View>
+    </Box>
   );
 }

@@ -43,7 +43,7 @@ export function DayButton({
       {...{ [CHOSEN_STATE]: isChosen }}
       onPress={() => onChoose(date)}
       className={clsx(
-        "flex-1 items-center rounded-field border-2 pb-1 pt-0.5",
+        "relative flex-1 items-center rounded-field border-2 pb-1 pt-0.5",
         isChosen ? "border-accent-ink bg-panel" : "border-transparent"
       )}
     >

@@ -1,8 +1,8 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { Text } from "react-native";
 import glyphs from "@/assets/glyphs.json";
 import { INKS, type Ink } from "@/theme/tones";
+import { BareText } from "./Elements";
 
 /** The Ionicons that the web's font subset holds. `npm run assets` makes both. */
 export type GlyphName = keyof typeof glyphs;
@@ -22,12 +22,12 @@ interface GlyphProps {
 
 export function Glyph({ name, size = "medium", ink = "quiet" }: GlyphProps): ReactNode {
   return (
-    <Text
+    <BareText
       aria-hidden
-      allowFontScaling={false}
+      maxFontSizeMultiplier={1}
       className={clsx("shrink-0 select-none font-glyph", SIZES[size], INKS[ink])}
     >
       {String.fromCodePoint(glyphs[name])}
-    </Text>
+    </BareText>
   );
 }

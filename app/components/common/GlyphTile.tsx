@@ -1,7 +1,7 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { WASHES, type Tone } from "@/theme/tones";
+import { Box } from "./Elements";
 import { Glyph, type GlyphName } from "./Glyph";
 
 const SHAPES = { small: "rounded-md p-1", medium: "rounded-field p-[5px]" };
@@ -14,8 +14,8 @@ interface GlyphTileProps {
 
 export function GlyphTile({ name, tone = "accent", size = "medium" }: GlyphTileProps): ReactNode {
   return (
-    <View className={clsx(SHAPES[size], WASHES[tone])}>
+    <Box className={clsx(SHAPES[size], WASHES[tone])}>
       <Glyph name={name} ink={tone} size={size} />
-    </View>
+    </Box>
   );
 }

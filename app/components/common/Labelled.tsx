@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { View } from "react-native";
 import { useAnnouncement } from "@/hooks/use-announcement";
+import { Box } from "./Elements";
 import { Words } from "./Words";
 
 export interface LabelledProps extends PropsWithChildren {
@@ -15,18 +15,18 @@ export function Labelled({ label, hint, problem, inline, children }: LabelledPro
   useAnnouncement(problem && `${label}: ${problem}`);
   const remark = problem ?? hint;
   return (
-    <View className="gap-1">
-      <View className={inline ? "flex-row flex-wrap items-center justify-between gap-1" : "gap-1"}>
+    <Box className="gap-1">
+      <Box className={inline ? "flex-row flex-wrap items-center justify-between gap-1" : "gap-1"}>
         <Words size={inline ? "body" : "label"} weight="strong" ink="quiet">
           {label}
         </Words>
         {children}
-      </View>
+      </Box>
       {remark !== undefined && (
         <Words role={problem ? "alert" : undefined} size="label" ink={problem ? "alert" : "quiet"}>
           {remark}
         </Words>
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Box } from "./Elements";
 import { Glyph, type GlyphName } from "./Glyph";
 import { GlyphTile } from "./GlyphTile";
 import { Touch } from "./Touch";
@@ -17,14 +17,14 @@ export function LinkLine({ title, detail, glyph, disabled, onPress }: LinkLinePr
   return (
     <Touch disabled={disabled} onPress={onPress} className="flex-row items-center gap-2.5">
       {glyph && <GlyphTile name={glyph} tone={disabled ? "quiet" : "accent"} />}
-      <View className="flex-1">
+      <Box className="flex-1">
         <Words weight="strong">{title}</Words>
         {detail && (
           <Words size="label" ink="quiet">
             {detail}
           </Words>
         )}
-      </View>
+      </Box>
       {!disabled && <Glyph name="chevron-forward" />}
     </Touch>
   );

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { wallClockAt } from "@domain/venue-time";
 import { useTranslator } from "@/hooks/use-translator";
 import { dateText } from "@/i18n/date-text";
 import { useClock } from "@/stores/clock";
 import { ClockTime } from "./ClockTime";
+import { Box } from "./Elements";
 import { Words } from "./Words";
 
 /** An instant on the venue's clock, with its day unless that is today. */
@@ -13,13 +13,13 @@ export function Moment({ instant }: { instant: number }): ReactNode {
   const { offsets, today } = useClock();
   const { date, time } = wallClockAt(instant, offsets);
   return (
-    <View className="shrink flex-row flex-wrap gap-x-1">
+    <Box className="shrink flex-row flex-wrap gap-x-1">
       {date !== today && (
         <Words size="label" weight="strong">
           {dateText(t, date, "short")}
         </Words>
       )}
       <ClockTime time={time} size="label" weight="strong" />
-    </View>
+    </Box>
   );
 }

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { View } from "react-native";
+import { Box } from "./Elements";
 import { Words } from "./Words";
 
 interface PanelProps extends PropsWithChildren {
@@ -10,16 +10,16 @@ interface PanelProps extends PropsWithChildren {
 
 export function Panel({ title, aside, children }: PanelProps): ReactNode {
   return (
-    <View className="gap-3 rounded-panel border border-hairline bg-panel p-3">
+    <Box className="gap-3 rounded-panel border border-hairline bg-panel p-3">
       {title && (
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Box className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Words role="heading" aria-level={2} size="heading" weight="heavy" className="shrink">
             {title}
           </Words>
           {aside}
-        </View>
+        </Box>
       )}
       {children}
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import type { Attempt } from "@/hooks/use-attempt";
 import { useTranslator } from "@/hooks/use-translator";
+import { Box } from "./Elements";
 import { Glyph } from "./Glyph";
 import { Spinner } from "./Spinner";
 import { Words } from "./Words";
@@ -13,11 +13,11 @@ export function SavedMark({
   const t = useTranslator();
   if (!hasSucceeded) return isBusy && <Spinner />;
   return (
-    <View role="status" className="flex-row items-center gap-1">
+    <Box role="status" className="flex-row items-center gap-1">
       <Glyph name="checkmark" size="small" ink="good" />
       <Words size="label" weight="strong" ink="good">
         {t("saved")}
       </Words>
-    </View>
+    </Box>
   );
 }

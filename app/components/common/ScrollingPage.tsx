@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from "react";
-import { Platform, ScrollView, View } from "react-native";
+import { Platform, ScrollView } from "react-native";
+import { Box } from "./Elements";
 import { TopBar, type TopBarProps } from "./TopBar";
 
 interface ScrollingPageProps extends TopBarProps {
@@ -17,11 +18,11 @@ export function ScrollingPage({
   ...bar
 }: ScrollingPageProps): ReactNode {
   return (
-    <View className="flex-1">
-      <View className="w-full max-w-form self-center">
+    <Box className="flex-1">
+      <Box className="w-full max-w-form self-center">
         <TopBar {...bar}>{actions}</TopBar>
-        <View className="px-3 pb-1">{pinned}</View>
-      </View>
+        <Box className="px-3 pb-1">{pinned}</Box>
+      </Box>
       <ScrollView
         ref={ref}
         automaticallyAdjustKeyboardInsets
@@ -31,6 +32,6 @@ export function ScrollingPage({
       >
         {children}
       </ScrollView>
-    </View>
+    </Box>
   );
 }

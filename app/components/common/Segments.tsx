@@ -1,6 +1,6 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Box } from "./Elements";
 import { Labelled } from "./Labelled";
 import { Touch } from "./Touch";
 import { Words } from "./Words";
@@ -28,7 +28,7 @@ export function Segments<Value extends string>({
 }: SegmentsProps<Value>): ReactNode {
   return (
     <Labelled label={label} hint={hint}>
-      <View
+      <Box
         role="radiogroup"
         aria-label={label}
         className={clsx("flex-row flex-wrap gap-1.5", disabled && "opacity-40")}
@@ -55,7 +55,7 @@ export function Segments<Value extends string>({
             {detailOf?.(option)}
           </Touch>
         ))}
-      </View>
+      </Box>
     </Labelled>
   );
 }

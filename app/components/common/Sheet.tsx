@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTranslator } from "@/hooks/use-translator";
 import { Action } from "./Action";
+import { Box } from "./Elements";
 import { GestureRoot, PullDown } from "./Gestures";
 import { Words } from "./Words";
 
@@ -33,12 +34,12 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
             className="min-h-touch grow"
             style={{ marginTop: top }}
           />
-          <View
+          <Box
             className="w-full max-w-form shrink self-center rounded-t-sheet border border-hairline bg-panel"
             style={{ paddingBottom: bottom }}
           >
             <PullDown onPulled={onClose}>
-              <View className="flex-row items-center gap-2 pl-4 pr-2 pt-2">
+              <Box className="flex-row items-center gap-2 pl-4 pr-2 pt-2">
                 <Words
                   role="heading"
                   aria-level={2}
@@ -56,7 +57,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
                   label={t("close")}
                   onPress={onClose}
                 />
-              </View>
+              </Box>
             </PullDown>
             <ScrollView
               keyboardShouldPersistTaps="handled"
@@ -64,7 +65,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
             >
               {children}
             </ScrollView>
-          </View>
+          </Box>
         </KeyboardAvoidingView>
       </GestureRoot>
     </Modal>

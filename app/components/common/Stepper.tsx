@@ -1,10 +1,11 @@
 import type { ReactNode, Ref } from "react";
-import { View, type TextInput } from "react-native";
+import { type TextInput } from "react-native";
 import type { Bounds } from "@domain/limits";
 import { countOf } from "@domain/text";
 import type { BoundField } from "@/hooks/use-field";
 import { useTranslator } from "@/hooks/use-translator";
 import { Action } from "./Action";
+import { Box } from "./Elements";
 import { Entry } from "./Entry";
 import { Labelled } from "./Labelled";
 
@@ -30,7 +31,7 @@ export function Stepper({
     onChange(String(Math.min(bounds.max, Math.max(bounds.min, count + by))));
   return (
     <Labelled inline label={label} problem={problem}>
-      <View className="flex-row gap-1.5">
+      <Box className="flex-row gap-1.5">
         <Action
           glyphOnly
           glyph="remove"
@@ -56,7 +57,7 @@ export function Stepper({
           disabled={disabled || count >= bounds.max}
           onPress={() => step(1)}
         />
-      </View>
+      </Box>
     </Labelled>
   );
 }

@@ -1,6 +1,6 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Box } from "./Elements";
 import { Touch } from "./Touch";
 import { Words } from "./Words";
 
@@ -22,9 +22,9 @@ export function Toggle({ label, isOn, disabled, onChange }: ToggleProps): ReactN
       className={clsx("flex-row items-center gap-3", disabled && "opacity-40")}
     >
       <Words className="flex-1">{label}</Words>
-      <View className={clsx("w-touch rounded-full p-1", isOn ? "items-end bg-accent" : "bg-quiet")}>
-        <View className="size-5 rounded-full bg-on-fill" />
-      </View>
+      <Box className={clsx("w-touch rounded-full p-1", isOn ? "items-end bg-accent" : "bg-quiet")}>
+        <Box className="size-5 rounded-full bg-on-fill" />
+      </Box>
     </Touch>
   );
 }

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { View } from "react-native";
 import { useTranslator } from "@/hooks/use-translator";
 import { Action } from "./Action";
+import { Box } from "./Elements";
 import { Words } from "./Words";
 
 export interface TopBarProps extends PropsWithChildren {
@@ -13,13 +13,13 @@ export interface TopBarProps extends PropsWithChildren {
 export function TopBar({ title, subtitle, onBack, children }: TopBarProps): ReactNode {
   const t = useTranslator();
   return (
-    <View className="flex-row flex-wrap items-center justify-end px-3 py-1.5">
+    <Box className="flex-row flex-wrap items-center justify-end px-3 py-1.5">
       {onBack && (
-        <View className="-ml-3">
+        <Box className="-ml-3">
           <Action glyphOnly glyph="chevron-back" weight="bare" label={t("back")} onPress={onBack} />
-        </View>
+        </Box>
       )}
-      <View className="min-h-touch shrink grow basis-[6.5rem] justify-center">
+      <Box className="min-h-touch shrink grow basis-[6.5rem] justify-center">
         <Words
           role="heading"
           aria-level={1}
@@ -33,8 +33,8 @@ export function TopBar({ title, subtitle, onBack, children }: TopBarProps): Reac
             {subtitle}
           </Words>
         )}
-      </View>
-      <View className="flex-row">{children}</View>
-    </View>
+      </Box>
+      <Box className="flex-row">{children}</Box>
+    </Box>
   );
 }

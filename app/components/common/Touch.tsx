@@ -1,11 +1,11 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { Pressable, type PressableProps } from "react-native";
+import { BarePress, type BarePressProps } from "./Elements";
 
 /** Everything that can be tapped: large enough for a thumb, and dimmed while pressed. */
-export function Touch({ className, ...pressable }: PressableProps): ReactNode {
+export function Touch({ className, ...pressable }: BarePressProps): ReactNode {
   return (
-    <Pressable
+    <BarePress
       role="button"
       className={clsx("min-h-touch min-w-touch active:opacity-60", className)}
       {...pressable}

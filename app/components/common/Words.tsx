@@ -1,7 +1,7 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { StyleSheet, Text, type TextProps } from "react-native";
 import { INKS, type Ink } from "@/theme/tones";
+import { BareText, type BareTextProps } from "./Elements";
 
 const SIZES = {
   hero: "text-hero tracking-tight",
@@ -19,9 +19,9 @@ const GRID_SCALE_LIMIT = 1.35;
 
 const WEIGHTS = { regular: "font-regular", strong: "font-strong", heavy: "font-heavy" };
 
-const digits = StyleSheet.create({ tabular: { fontVariant: ["tabular-nums"] } });
+const TABULAR: BareTextProps["style"] = { fontVariant: ["tabular-nums"] };
 
-export interface WordsProps extends Omit<TextProps, "style"> {
+export interface WordsProps extends Omit<BareTextProps, "style"> {
   size?: keyof typeof SIZES;
   weight?: keyof typeof WEIGHTS;
   ink?: Ink;
@@ -38,7 +38,7 @@ export function Words({
   ...text
 }: WordsProps): ReactNode {
   return (
-    <Text
+    <BareText
       className={clsx(
         SIZES[size],
         WEIGHTS[weight],
@@ -46,7 +46,7 @@ export function Words({
         figure && "web:whitespace-nowrap",
         className
       )}
-      style={figure ? digits.tabular : undefined}
+      style={figure ? TABULAR : undefined}
       maxFontSizeMultiplier={size.startsWith("grid") ? GRID_SCALE_LIMIT : undefined}
       {...text}
     />

@@ -1,5 +1,6 @@
 import { useState, type ReactNode, type RefObject } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
+import { Box } from "@/components/common/Elements";
 import { DayList, type DayListHandle } from "@/components/day-list/DayList";
 import type { DayChoice } from "@/hooks/use-chosen-day";
 import { CapacityCard } from "@/components/occupancy/CapacityCard";
@@ -33,13 +34,13 @@ export function DayBoard({
     </>
   );
   return (
-    <View className="flex-1 flex-row">
+    <Box className="flex-1 flex-row">
       {isWide && (
         <ScrollView tabIndex={0} className="w-[24rem] max-w-[45%] shrink-0 grow-0 pl-3">
           {overview}
         </ScrollView>
       )}
-      <View className="flex-1">
+      <Box className="relative flex-1">
         <DayList
           ref={list}
           date={date}
@@ -49,11 +50,11 @@ export function DayBoard({
           onScroll={(offset) => setScrolledDate(offset > FIGURES_GONE_AT ? date : null)}
         />
         {!isWide && scrolledDate === date && (
-          <View className="absolute inset-x-0 top-0 bg-floor px-3 pb-1.5">
+          <Box className="absolute inset-x-0 top-0 bg-floor px-3 pb-1.5">
             <OccupancyLine date={date} onPress={() => list.current?.showTop()} />
-          </View>
+          </Box>
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

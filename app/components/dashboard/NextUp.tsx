@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Box } from "@/components/common/Elements";
 import { Words } from "@/components/common/Words";
 import { FirstParty } from "@/components/day-list/FirstParty";
 import { ListLink } from "@/components/day-list/ListLink";
@@ -12,7 +12,7 @@ export function NextUp({ date, onPress }: { date: string; onPress: () => void })
   const t = useTranslator();
   const isToday = useClock(({ today }) => today === date);
   const parties = useNextArrivals();
-  if (!isToday || parties.length === 0) return <View className="h-2" />;
+  if (!isToday || parties.length === 0) return <Box className="h-2" />;
   return (
     <ListLink testID="next-up" glyph="arrow-down" onPress={onPress}>
       <Words size="label" weight="strong" ink="accent">

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { datesIn, weekOf } from "@domain/days";
 import { DayButton, type ChoosableDay } from "@/components/common/DayButton";
+import { Box } from "@/components/common/Elements";
 import { Glyph } from "@/components/common/Glyph";
 import type { DayChoice } from "@/hooks/use-chosen-day";
 import { Meter } from "@/components/occupancy/Meter";
@@ -24,14 +24,14 @@ function StripDay({ date, isChosen, onChoose }: ChoosableDay): ReactNode {
       onChoose={onChoose}
       remarks={remarks}
     >
-      <View className="h-1 w-3/4">{occupancy && <Meter load={occupancy.total} size="day" />}</View>
+      <Box className="h-1 w-3/4">{occupancy && <Meter load={occupancy.total} size="day" />}</Box>
       {occupancy !== undefined && occupancy.overbookedTypes.length > 0 && (
-        <View
+        <Box
           testID="overbooked-mark"
           className="absolute -right-1 -top-1.5 rounded-full bg-over p-0.5"
         >
           <Glyph name="warning" size="tiny" ink="onOver" />
-        </View>
+        </Box>
       )}
     </DayButton>
   );
@@ -39,10 +39,10 @@ function StripDay({ date, isChosen, onChoose }: ChoosableDay): ReactNode {
 
 export function WeekStrip({ date, onChoose }: DayChoice): ReactNode {
   return (
-    <View className="flex-row px-1.5 pb-2 pt-1 min-[340px]:px-3">
+    <Box className="flex-row px-1.5 pb-2 pt-1 min-[340px]:px-3">
       {datesIn(weekOf(date)).map((day) => (
         <StripDay key={day} date={day} isChosen={day === date} onChoose={onChoose} />
       ))}
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,21 @@
 import { clsx } from "clsx";
-import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from "react";
-import { FlatList, View, type ListRenderItemInfo } from "react-native";
+import {
+  useDeferredValue,
+  useEffect,
+  useLayoutEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from "react";
+import {
+  FlatList,
+  View,
+  type ListRenderItemInfo,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from "react-native";
 import type { DayChoice } from "@/hooks/use-chosen-day";
 import { NOW_ENTRY, useListEntries } from "@/hooks/use-list-entries";
 import { EmptyDay } from "./EmptyDay";
@@ -8,10 +23,12 @@ import { ListRuler } from "./ListRuler";
 import { AfterMidnightLink, EveningBeforeLink } from "./MidnightLinks";
 import { NowLine } from "./NowLine";
 import { ReservationRow } from "./ReservationRow";
+import { RowKeys } from "./RowKeys";
 
 // The first jump aims by guessed heights. The later ones correct it once the rows are measured.
 const AIM_AFTER_MS = [0, 150, 400];
 const NOW_LINE_POSITION = 0.35;
+const FIRST_SCREENFUL = 5;
 
 export interface DayListHandle {
   showTop(): void;
@@ -33,15 +50,29 @@ export function DayList({
   onScroll,
   ref,
 }: DayListProps): ReactNode {
-  const entries = useListEntries(date);
+  const allEntries = useListEntries(date);
+  const hasJustSwitched = useDeferredValue(date) !== date;
+  const entries = hasJustSwitched ? allEntries.slice(0, FIRST_SCREENFUL) : allEntries;
   const list = useRef<FlatList<string>>(null);
   const [ruler] = useState(() => new ListRuler());
+  const [rowKeys] = useState(() => new RowKeys());
   const aims = useRef<ReturnType<typeof setTimeout>[]>([]);
 
   const stopAiming = (): void => aims.current.splice(0).forEach(clearTimeout);
+  const isScrolled = useRef(false);
+  function noteScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    isScrolled.current = nativeEvent.contentOffset.y > 0;
+    onScroll?.(nativeEvent.contentOffset.y);
+  }
+  // In a browser even a scroll that moves nothing lays the page out again.
+  function showTop(): void {
+    if (isScrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
   useEffect(() => stopAiming, []);
+  useLayoutEffect(showTop, [date]);
   useImperativeHandle(ref, () => ({
-    showTop: () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    showTop,
     showNow() {
       const aim = (): void =>
         list.current?.scrollToItem({
@@ -68,17 +99,16 @@ export function DayList({
 
   return (
     <FlatList
-      key={date}
       ref={list}
       testID="day-list"
       data={entries}
-      keyExtractor={(entry) => entry}
+      keyExtractor={(entry) => (entry === NOW_ENTRY ? entry : rowKeys.keyOf(date, entry))}
       renderItem={renderEntry}
       getItemLayout={(_, index) => ruler.layoutOf(entries, index)}
-      initialNumToRender={5}
+      initialNumToRender={FIRST_SCREENFUL}
       maxToRenderPerBatch={5}
       windowSize={5}
-      onScroll={onScroll && (({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y))}
+      onScroll={noteScroll}
       scrollEventThrottle={32}
       contentContainerClassName="px-3 pb-3"
       ListHeaderComponent={

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Box } from "@/components/common/Elements";
 import { GlyphTile } from "@/components/common/GlyphTile";
 import { Words } from "@/components/common/Words";
 import { useTranslator } from "@/hooks/use-translator";
@@ -10,7 +10,7 @@ export function EmptyDay({ date, hint }: { date: string; hint?: string }): React
   const isKnownEmpty = useReservations(({ days }) => days[date]?.length === 0);
   if (!isKnownEmpty) return null;
   return (
-    <View className="items-center gap-2 rounded-panel border border-hairline bg-panel px-4 py-8">
+    <Box className="items-center gap-2 rounded-panel border border-hairline bg-panel px-4 py-8">
       <GlyphTile name="calendar-outline" tone="quiet" />
       <Words weight="strong" className="text-center">
         {t("emptyDay")}
@@ -20,6 +20,6 @@ export function EmptyDay({ date, hint }: { date: string; hint?: string }): React
           {hint}
         </Words>
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import type { Reservation } from "@domain/schemas/records";
 import { ClockTime } from "@/components/common/ClockTime";
+import { Box } from "@/components/common/Elements";
 import { Words } from "@/components/common/Words";
 
 /** "21:30 Ayşe Öz +1" */
 export function FirstParty({ of: [first, ...others] }: { of: Reservation[] }): ReactNode {
   if (!first) return null;
   return (
-    <View className="shrink grow basis-[7rem] flex-row items-center gap-1.5">
+    <Box className="shrink grow basis-[7rem] flex-row items-center gap-1.5">
       <ClockTime time={first.time} weight="heavy" />
       <Words weight="strong" numberOfLines={1} className="shrink">
         {first.guestName}
@@ -18,6 +18,6 @@ export function FirstParty({ of: [first, ...others] }: { of: Reservation[] }): R
           +{others.length}
         </Words>
       )}
-    </View>
+    </Box>
   );
 }

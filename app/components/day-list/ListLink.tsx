@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { View } from "react-native";
+import { Box } from "@/components/common/Elements";
 import { Glyph, type GlyphName } from "@/components/common/Glyph";
 import { Touch } from "@/components/common/Touch";
 
@@ -14,7 +14,7 @@ export function ListLink({ testID, glyph, onPress, children }: ListLinkProps): R
   return (
     <Touch testID={testID} onPress={onPress} className="flex-row items-center gap-1.5 px-2.5">
       <Glyph name={glyph} ink="accent" />
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-1.5">{children}</View>
+      <Box className="flex-1 flex-row flex-wrap items-center gap-x-1.5">{children}</Box>
     </Touch>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { ClockTime } from "@/components/common/ClockTime";
+import { Box } from "@/components/common/Elements";
 import { Words } from "@/components/common/Words";
 import { useTranslator } from "@/hooks/use-translator";
 import { useClock } from "@/stores/clock";
@@ -9,7 +9,7 @@ export function NowLine(): ReactNode {
   const t = useTranslator();
   const time = useClock((clock) => clock.time);
   return (
-    <View
+    <Box
       testID="now-line"
       accessible
       className="flex-row items-center gap-1 bg-accent-wash py-0.5 pl-2.5"
@@ -18,7 +18,7 @@ export function NowLine(): ReactNode {
         {t("now")}
       </Words>
       <ClockTime time={time} size="caption" weight="heavy" ink="accent" />
-      <View className="ml-1 h-0.5 flex-1 bg-accent-ink" />
-    </View>
+      <Box className="ml-1 h-0.5 flex-1 bg-accent-ink" />
+    </Box>
   );
 }

@@ -1,14 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
 import { holdsTable } from "@domain/occupancy";
 import type { Reservation } from "@domain/schemas/records";
 import { ClockTime } from "@/components/common/ClockTime";
+import { BarePress, Box } from "@/components/common/Elements";
 import { Words } from "@/components/common/Words";
 import { useReservation } from "@/hooks/use-day";
 import { useTiming } from "@/hooks/use-timing";
 import { useTranslator } from "@/hooks/use-translator";
+import { readablePhone } from "@/i18n/phone-text";
 import { rowSentence } from "@/i18n/row-text";
 import { FILLS, WASHES } from "@/theme/tones";
 import { RowActions } from "./RowActions";
@@ -20,18 +21,18 @@ function RowContent({ reservation }: { reservation: Reservation }): ReactNode {
   const t = useTranslator();
   const navigation = useNavigation();
   const { isNext, text: timing } = useTiming(reservation);
+  const phone = readablePhone(reservation.phone);
   const isMuted = !holdsTable(reservation);
   const tone = isMuted ? "quiet" : "accent";
   const open = (): void => navigation.navigate("Detail", { id: reservation.id });
   return (
-    <Pressable
+    <BarePress
       testID="reservation-row"
       accessible={false}
-      tabIndex={-1}
       onPress={open}
       className="flex-row flex-wrap items-start gap-x-2.5 gap-y-1 pb-1 pl-2.5 pr-1 pt-2 active:bg-quiet-wash"
     >
-      <View
+      <Box
         aria-hidden
         className={clsx("rounded-field px-1.5 py-2", (isNext ? FILLS : WASHES)[tone])}
       >
@@ -42,11 +43,11 @@ function RowContent({ reservation }: { reservation: Reservation }): ReactNode {
           weight="heavy"
           ink={isNext ? "onFill" : tone}
         />
-      </View>
-      <View className="shrink grow basis-[10rem]">
-        <Pressable
+      </Box>
+      <Box className="shrink grow basis-[10rem]">
+        <BarePress
           role="button"
-          aria-label={rowSentence(t, reservation, timing)}
+          aria-label={rowSentence(t, { ...reservation, phone }, timing)}
           onPress={open}
           className="flex-row items-center gap-2 pr-1.5"
         >
@@ -63,13 +64,13 @@ function RowContent({ reservation }: { reservation: Reservation }): ReactNode {
               {timing}
             </Words>
           )}
-        </Pressable>
-        <View className="flex-row flex-wrap items-center justify-end">
-          <RowFacts reservation={reservation} />
+        </BarePress>
+        <Box className="flex-row flex-wrap items-center justify-end">
+          <RowFacts {...reservation} phone={phone} />
           <RowActions reservation={reservation} />
-        </View>
-      </View>
-    </Pressable>
+        </Box>
+      </Box>
+    </BarePress>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import type { Reservation } from "@domain/schemas/records";
+import { Box } from "@/components/common/Elements";
 import { Glyph } from "@/components/common/Glyph";
 import { Touch } from "@/components/common/Touch";
 import { useOffline } from "@/hooks/use-offline";
@@ -15,7 +15,7 @@ export function RowActions({ reservation }: { reservation: Reservation }): React
   const offline = useOffline();
   const { id, guestName: name, status, phone } = reservation;
   return (
-    <View className="max-w-full flex-row flex-wrap items-center justify-end">
+    <Box className="max-w-full flex-row flex-wrap items-center justify-end">
       {mayEdit ? (
         <Touch
           testID="reservation-status"
@@ -27,9 +27,9 @@ export function RowActions({ reservation }: { reservation: Reservation }): React
           <StatusChip status={status} />
         </Touch>
       ) : (
-        <View testID="reservation-status" aria-hidden>
+        <Box testID="reservation-status" aria-hidden>
           <StatusChip status={status} />
-        </View>
+        </Box>
       )}
       <Touch
         testID="reservation-call"
@@ -37,10 +37,10 @@ export function RowActions({ reservation }: { reservation: Reservation }): React
         onPress={() => callGuest(phone)}
         className="items-center justify-center"
       >
-        <View className="rounded-full bg-accent-wash p-2">
+        <Box className="rounded-full bg-accent-wash p-2">
           <Glyph name="call" ink="accent" />
-        </View>
+        </Box>
       </Touch>
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,8 @@
 import { clsx } from "clsx";
 import { useEffect, type ReactNode } from "react";
-import { View } from "react-native";
 import { STATUSES } from "@domain/vocabulary";
 import { ClockTime } from "@/components/common/ClockTime";
+import { Box } from "@/components/common/Elements";
 import { Glyph } from "@/components/common/Glyph";
 import { Sheet } from "@/components/common/Sheet";
 import { Touch } from "@/components/common/Touch";
@@ -28,13 +28,13 @@ export function StatusSheet(): ReactNode {
   if (!isOpen) return null;
   return (
     <Sheet title={reservation.guestName} onClose={close}>
-      <View className="-mt-2 flex-row flex-wrap gap-x-2">
+      <Box className="-mt-2 flex-row flex-wrap gap-x-2">
         <ClockTime time={reservation.time} weight="heavy" />
         <Words ink="quiet">
           {t("people", { count: reservation.partySize })} · {t(`table_${reservation.tableType}`)}
         </Words>
-      </View>
-      <View
+      </Box>
+      <Box
         role="radiogroup"
         aria-label={t("status")}
         className={clsx("gap-2", offline && "opacity-40")}
@@ -58,7 +58,7 @@ export function StatusSheet(): ReactNode {
             {status === reservation.status && <Glyph name="checkmark" ink={STATUS_TONES[status]} />}
           </Touch>
         ))}
-      </View>
+      </Box>
     </Sheet>
   );
 }

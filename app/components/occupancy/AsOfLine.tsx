@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Box } from "@/components/common/Elements";
 import { Glyph } from "@/components/common/Glyph";
 import { Moment } from "@/components/common/Moment";
 import { Words } from "@/components/common/Words";
@@ -18,7 +18,7 @@ export function AsOfLine({ date }: { date: string }): ReactNode {
   );
   if (rightAt === undefined) return null;
   return (
-    <View
+    <Box
       testID="as-of"
       accessible
       className="flex-row items-center justify-center gap-1 rounded-field bg-quiet-wash p-1"
@@ -28,6 +28,6 @@ export function AsOfLine({ date }: { date: string }): ReactNode {
         {t("asOf")}
       </Words>
       <Moment instant={rightAt} />
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { Platform, View } from "react-native";
+import { Platform } from "react-native";
 import { TABLE_TYPES } from "@domain/vocabulary";
+import { Box } from "@/components/common/Elements";
 import { useOccupancy } from "@/hooks/use-day";
 import { useTranslator } from "@/hooks/use-translator";
 import { occupancySentence } from "@/i18n/occupancy-text";
@@ -19,11 +20,11 @@ export function CapacityCard({ date }: { date: string }): ReactNode {
   const occupancy = useOccupancy(date);
   if (!occupancy) return <UnknownDay date={date} />;
   return (
-    <View
+    <Box
       testID="capacity-card"
       className="gap-2 rounded-panel border border-hairline bg-panel px-3 pb-3 pt-2"
     >
-      <View
+      <Box
         accessible
         role={READ_AS_ONE}
         aria-label={occupancySentence(t, occupancy)}
@@ -34,9 +35,9 @@ export function CapacityCard({ date }: { date: string }): ReactNode {
         {TABLE_TYPES.map((type) => (
           <TypeLoad key={type} type={type} load={occupancy.byType[type]} />
         ))}
-      </View>
+      </Box>
       {occupancy.total.capacity === 0 && <CapacityPrompt />}
       <AsOfLine date={date} />
-    </View>
+    </Box>
   );
 }

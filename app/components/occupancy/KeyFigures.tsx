@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import type { DayOccupancy } from "@domain/occupancy";
+import { Box } from "@/components/common/Elements";
 import type { GlyphName } from "@/components/common/Glyph";
 import { GlyphTile } from "@/components/common/GlyphTile";
 import { Words } from "@/components/common/Words";
@@ -17,17 +17,17 @@ interface FigureProps {
 
 function Figure({ testID, glyph, value, label, isOver }: FigureProps): ReactNode {
   return (
-    <View className="flex-row items-center gap-1.5">
+    <Box className="flex-row items-center gap-1.5">
       <GlyphTile size="small" name={isOver ? "warning" : glyph} tone={isOver ? "over" : "accent"} />
-      <View className="shrink flex-row flex-wrap items-baseline gap-x-1">
+      <Box className="shrink flex-row flex-wrap items-baseline gap-x-1">
         <Words testID={testID} figure size="heading" weight="heavy" ink={isOver ? "over" : "plain"}>
           {value}
         </Words>
         <Words size="caption" ink="quiet">
           {label}
         </Words>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -36,7 +36,7 @@ export function KeyFigures({ occupancy }: { occupancy: DayOccupancy }): ReactNod
   const { total, guests, guestsArrived } = occupancy;
   const isOver = total.over > 0;
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+    <Box className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
       <Words
         testID="occupancy-percent"
         figure
@@ -46,7 +46,7 @@ export function KeyFigures({ occupancy }: { occupancy: DayOccupancy }): ReactNod
       >
         {percentText(t, total)}
       </Words>
-      <View className="max-w-full gap-0.5">
+      <Box className="max-w-full gap-0.5">
         <Figure
           testID="occupancy-tables"
           glyph="grid-outline"
@@ -60,7 +60,7 @@ export function KeyFigures({ occupancy }: { occupancy: DayOccupancy }): ReactNod
           value={String(guests)}
           label={t("guestsHere", { count: guests, arrived: guestsArrived })}
         />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

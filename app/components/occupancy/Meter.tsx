@@ -1,7 +1,7 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import type { TableLoad } from "@domain/occupancy";
+import { Box } from "@/components/common/Elements";
 import { MeterSpan } from "./MeterSpan";
 
 const SIZES = {
@@ -17,7 +17,7 @@ export function Meter({ load, size }: { load: TableLoad; size: keyof typeof SIZE
   const arrived = Math.min(load.arrived, capacity);
   const stripes = Math.ceil((SIZES[size].stripes * percentOf(over)) / 100);
   return (
-    <View
+    <Box
       testID={`meter-${size}`}
       className={clsx("flex-row overflow-hidden rounded-full bg-track", SIZES[size].height)}
     >
@@ -37,9 +37,9 @@ export function Meter({ load, size }: { load: TableLoad; size: keyof typeof SIZE
         percent={percentOf(over)}
       >
         {Array.from({ length: stripes }, (_, index) => (
-          <View key={index} className="w-0.5 bg-on-over opacity-50" />
+          <Box key={index} className="w-0.5 bg-on-over opacity-50" />
         ))}
       </MeterSpan>
-    </View>
+    </Box>
   );
 }

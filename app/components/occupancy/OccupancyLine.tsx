@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Box } from "@/components/common/Elements";
 import { Glyph } from "@/components/common/Glyph";
 import { Touch } from "@/components/common/Touch";
 import { Words } from "@/components/common/Words";
@@ -33,7 +33,7 @@ export function OccupancyLine({ date, onPress }: { date: string; onPress: () => 
         {t("guests", { count: guests })}
       </Words>
       {overbookedTypes.map((type) => (
-        <View key={type} className="flex-row items-center gap-1 rounded-full bg-over px-1.5">
+        <Box key={type} className="flex-row items-center gap-1 rounded-full bg-over px-1.5">
           <Glyph
             name={overbookedTypes.length === 1 ? "warning" : TABLE_GLYPHS[type]}
             size="tiny"
@@ -42,7 +42,7 @@ export function OccupancyLine({ date, onPress }: { date: string; onPress: () => 
           <Words figure size="label" weight="strong" ink="onOver">
             {overbookedTypes.length === 1 && `${t(`type_${type}`)} `}+{byType[type].over}
           </Words>
-        </View>
+        </Box>
       ))}
     </Touch>
   );

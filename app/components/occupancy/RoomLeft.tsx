@@ -1,7 +1,7 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import type { TableLoad } from "@domain/occupancy";
+import { Box } from "@/components/common/Elements";
 import { Glyph } from "@/components/common/Glyph";
 import { Words } from "@/components/common/Words";
 import { useTranslator } from "@/hooks/use-translator";
@@ -13,11 +13,11 @@ export function RoomLeft({ load }: { load: TableLoad }): ReactNode {
   const isOver = load.over > 0;
   const calmInk = load.capacity === 0 ? "quiet" : load.free > 0 ? "good" : "plain";
   return (
-    <View className={clsx("flex-row items-center gap-1 rounded-full", isOver && "bg-over px-1.5")}>
+    <Box className={clsx("flex-row items-center gap-1 rounded-full", isOver && "bg-over px-1.5")}>
       {isOver && <Glyph name="warning" size="tiny" ink="onOver" />}
       <Words figure size="label" weight="strong" ink={isOver ? "onOver" : calmInk}>
         {roomText(t, load)}
       </Words>
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import type { TableLoad } from "@domain/occupancy";
 import type { TableType } from "@domain/vocabulary";
+import { Box } from "@/components/common/Elements";
 import { GlyphTile } from "@/components/common/GlyphTile";
 import { Words } from "@/components/common/Words";
 import { useTranslator } from "@/hooks/use-translator";
@@ -14,10 +14,10 @@ export function TypeLoad({ type, load }: { type: TableType; load: TableLoad }): 
   const t = useTranslator();
   const isOver = load.over > 0;
   return (
-    <View className="flex-row items-center gap-2">
+    <Box className="flex-row items-center gap-2">
       <GlyphTile name={TABLE_GLYPHS[type]} tone={isOver ? "over" : "quiet"} />
-      <View className="flex-1 gap-0.5">
-        <View className="flex-row flex-wrap items-center justify-end gap-x-0.5 min-[360px]:gap-x-1.5">
+      <Box className="flex-1 gap-0.5">
+        <Box className="flex-row flex-wrap items-center justify-end gap-x-0.5 min-[360px]:gap-x-1.5">
           <Words size="label" weight="strong" className="grow">
             {t(`type_${type}`)}
           </Words>
@@ -30,7 +30,7 @@ export function TypeLoad({ type, load }: { type: TableType; load: TableLoad }): 
           >
             {tablesText(load)}
           </Words>
-          <View className="max-w-full flex-row flex-wrap justify-end gap-x-1">
+          <Box className="max-w-full flex-row flex-wrap justify-end gap-x-1">
             <Words
               figure
               size="label"
@@ -39,13 +39,13 @@ export function TypeLoad({ type, load }: { type: TableType; load: TableLoad }): 
             >
               {load.percent !== null && percentText(t, load)}
             </Words>
-            <View className="min-w-[5.125rem] items-end">
+            <Box className="min-w-[5.125rem] items-end">
               <RoomLeft load={load} />
-            </View>
-          </View>
-        </View>
+            </Box>
+          </Box>
+        </Box>
         <Meter load={load} size="type" />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

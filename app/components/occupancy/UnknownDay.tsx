@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { Action } from "@/components/common/Action";
+import { Box } from "@/components/common/Elements";
 import { GlyphTile } from "@/components/common/GlyphTile";
 import { Spinner } from "@/components/common/Spinner";
 import { Words } from "@/components/common/Words";
@@ -16,7 +16,7 @@ export function UnknownDay({ date }: { date: string }): ReactNode {
   const hasFailed = useReservations(({ reads }) => reads[date] === "failed");
   const isMissing = offline || hasFailed;
   return (
-    <View className="min-h-[14rem] items-center justify-center gap-3 rounded-panel border border-hairline bg-panel p-4">
+    <Box className="min-h-[14rem] items-center justify-center gap-3 rounded-panel border border-hairline bg-panel p-4">
       {isMissing ? (
         <GlyphTile
           name={offline ? "cloud-offline-outline" : "alert-circle"}
@@ -29,6 +29,6 @@ export function UnknownDay({ date }: { date: string }): ReactNode {
         {t(offline ? "dayNotCached" : hasFailed ? "dayFailed" : "loading")}
       </Words>
       {isMissing && <Action label={t("retry")} onPress={reconnectNow} />}
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import type { Reservation } from "@domain/schemas/records";
 import { ClockTime } from "@/components/common/ClockTime";
+import { Box } from "@/components/common/Elements";
 import { Labelled } from "@/components/common/Labelled";
 import { Panel } from "@/components/common/Panel";
 import { Words } from "@/components/common/Words";
@@ -21,10 +21,10 @@ export function ReservationFacts({ reservation }: { reservation: Reservation }):
   ];
   return (
     <Panel>
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
+      <Box className="flex-row flex-wrap items-center justify-between gap-2">
         <ClockTime time={reservation.time} size="title" weight="heavy" ink="accent" />
         <StatusChip status={reservation.status} />
-      </View>
+      </Box>
       <Words selectable size="heading" weight="heavy">
         {reservation.guestName}
       </Words>

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import type { StatusChange } from "@domain/schemas/records";
+import { Box } from "@/components/common/Elements";
 import { Moment } from "@/components/common/Moment";
 import { Panel } from "@/components/common/Panel";
 import { ReadProgress } from "@/components/common/ReadProgress";
@@ -15,7 +15,7 @@ export function StatusHistory({ history }: { history: ServerRead<StatusChange[]>
     <Panel title={t("history")}>
       {history.value?.length === 0 && <Words ink="quiet">{t("noHistory")}</Words>}
       {history.value?.map(({ id, at, byName, to }) => (
-        <View
+        <Box
           key={id}
           testID="history-entry"
           accessible
@@ -26,7 +26,7 @@ export function StatusHistory({ history }: { history: ServerRead<StatusChange[]>
             {byName}
           </Words>
           <StatusChip status={to} />
-        </View>
+        </Box>
       ))}
       <ReadProgress read={history} />
     </Panel>

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { shiftDay } from "@domain/days";
 import { isCalendarDate } from "@domain/schemas/fields";
 import { isAfterMidnight } from "@domain/timeline";
 import type { WallClock } from "@domain/venue-time";
 import { Action } from "@/components/common/Action";
 import { Callout } from "@/components/common/Callout";
+import { Box } from "@/components/common/Elements";
 import { Labelled } from "@/components/common/Labelled";
 import { useField } from "@/hooks/use-field";
 import { useTranslator } from "@/hooks/use-translator";
@@ -22,18 +22,18 @@ export function WhenFields({ stored }: { stored?: WallClock }): ReactNode {
   const spelledOut = isCalendarDate(date.value) ? dateText(t, date.value, "full") : undefined;
   return (
     <>
-      <View className="flex-row flex-wrap gap-3">
-        <View className="shrink grow-[2] basis-[10rem]">
+      <Box className="flex-row flex-wrap gap-3">
+        <Box className="shrink grow-[2] basis-[10rem]">
           <Labelled label={t("date")} hint={spelledOut} problem={date.problem}>
             <DayField label={t("date")} {...date} />
           </Labelled>
-        </View>
-        <View className="shrink grow basis-[6rem]">
+        </Box>
+        <Box className="shrink grow basis-[6rem]">
           <Labelled label={t("time")} problem={time.problem}>
             <QuarterHourField label={t("time")} {...time} />
           </Labelled>
-        </View>
-      </View>
+        </Box>
+      </Box>
       {hasPassed && !isUnchanged && (
         <Callout tone="over" glyph="time-outline" text={t("timeHasPassed")}>
           {isAfterMidnight(time.value) && (

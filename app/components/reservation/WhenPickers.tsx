@@ -57,7 +57,7 @@ function SystemPicker({
     <>
       <Touch
         aria-label={label}
-        aria-valuetext={mode === "date" ? dateText(t, value, "full") : value}
+        accessibilityValue={{ text: mode === "date" ? dateText(t, value, "full") : value }}
         onPress={open}
         className={`${fieldLook(problem)} justify-center`}
       >

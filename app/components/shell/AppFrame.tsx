@@ -1,8 +1,9 @@
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { useLayoutEffect, type PropsWithChildren, type ReactNode } from "react";
-import { KeyboardAvoidingView, Platform, View } from "react-native";
+import { KeyboardAvoidingView, Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Box } from "@/components/common/Elements";
 import { useScheme } from "@/hooks/use-scheme";
 import { dressWindow } from "@/services/app-window";
 import { usePreferences } from "@/stores/preferences";
@@ -28,15 +29,15 @@ export function AppFrame({ children }: PropsWithChildren): ReactNode {
       className="flex-1 bg-floor"
     >
       <StatusBar style={scheme === "dark" ? "light" : "dark"} />
-      <View
+      <Box
         role="main"
-        className="flex-1"
+        className="relative flex-1"
         style={{ marginTop: top, marginRight: right, marginBottom: bottom, marginLeft: left }}
       >
         <OfflineStrip />
         {children}
         <ToastBar />
-      </View>
+      </Box>
     </KeyboardAvoidingView>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Box } from "@/components/common/Elements";
 import { Glyph } from "@/components/common/Glyph";
 import { Words } from "@/components/common/Words";
 import { useAnnouncement } from "@/hooks/use-announcement";
@@ -12,7 +12,7 @@ export function OfflineStrip(): ReactNode {
   useAnnouncement(offline ? t("offline") : undefined);
   if (!offline) return null;
   return (
-    <View
+    <Box
       testID="offline-banner"
       role="alert"
       className="flex-row items-center justify-center gap-1.5 bg-track px-3 py-1"
@@ -24,6 +24,6 @@ export function OfflineStrip(): ReactNode {
       <Words size="caption" className="shrink">
         {t("offlineDetail")}
       </Words>
-    </View>
+    </Box>
   );
 }

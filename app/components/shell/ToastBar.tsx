@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { Action } from "@/components/common/Action";
+import { Box } from "@/components/common/Elements";
 import { Words } from "@/components/common/Words";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useTranslator } from "@/hooks/use-translator";
@@ -12,8 +12,8 @@ export function ToastBar(): ReactNode {
   useAnnouncement(toast?.text);
   if (!toast) return null;
   return (
-    <View className="absolute bottom-[68px] w-full max-w-form self-center px-3">
-      <View
+    <Box className="absolute bottom-[68px] w-full max-w-form self-center px-3">
+      <Box
         testID="toast"
         role="alert"
         className="flex-row flex-wrap items-center justify-end rounded-panel border border-accent-ink bg-accent-wash py-1 pl-3 pr-1"
@@ -25,7 +25,7 @@ export function ToastBar(): ReactNode {
           <Action weight="bare" label={toast.action.label} onPress={toast.action.run} />
         )}
         <Action glyphOnly glyph="close" weight="bare" label={t("close")} onPress={dismissToast} />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 import type { Member } from "@domain/schemas/records";
 import { Action } from "@/components/common/Action";
 import { Confirmation } from "@/components/common/Confirmation";
+import { Box } from "@/components/common/Elements";
 import { FailureNote } from "@/components/common/FailureNote";
 import { Sheet } from "@/components/common/Sheet";
 import { useAttempt } from "@/hooks/use-attempt";
@@ -45,7 +45,7 @@ export function MemberSheet({
       {code === null && !isRemoving && (
         <>
           <MemberForm member={member} onSaved={onClose} />
-          <View className="gap-2 border-t border-hairline pt-3">
+          <Box className="gap-2 border-t border-hairline pt-3">
             <FailureNote failure={failure} />
             <Action
               glyph="key-outline"
@@ -61,7 +61,7 @@ export function MemberSheet({
               disabled={offline}
               onPress={() => setRemoving(true)}
             />
-          </View>
+          </Box>
         </>
       )}
     </Sheet>
