@@ -1,9 +1,8 @@
-import { useEffect, useState, type ReactNode } from "react";
+import { useEffect, useLayoutEffect, useState, type ReactNode } from "react";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { AppFrame } from "@/components/shell/AppFrame";
 import { CrashGuard } from "@/components/shell/CrashGuard";
 import { AppNavigator } from "@/navigation/app-navigator";
-import { preloadScreens } from "@/navigation/later-screen";
 import { finishLaunch } from "@/services/app-window";
 import { loadTypefaces } from "@/services/fonts";
 import { restorePreferences } from "@/stores/preferences";
@@ -12,14 +11,14 @@ import { resumeSession } from "@/stores/sign-in";
 export function LoungeApp(): ReactNode {
   const [isRestored, setRestored] = useState(false);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     void Promise.allSettled([loadTypefaces(), restorePreferences().then(resumeSession)]).then(() =>
       setRestored(true)
     );
   }, []);
 
   useEffect(() => {
-    if (isRestored) finishLaunch(preloadScreens);
+    if (isRestored) finishLaunch();
   }, [isRestored]);
 
   // Nothing is drawn before the stored language and theme are known.

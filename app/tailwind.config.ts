@@ -36,6 +36,8 @@ export default {
   },
   presets: [require("nativewind/preset")],
   darkMode: "class",
+  // Otherwise every element on the web carries fifty variables of utilities that the app never uses.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: {
       ...mapValues(SHADES.light, (_, name) => `var(--${name})`),

@@ -1,7 +1,7 @@
 import { MINUTE_MS, shiftDay } from "./days";
 import { holdsTable } from "./occupancy";
 import type { Reservation } from "./schemas/records";
-import type { WallClock } from "./venue-time";
+import { isoOf, type WallClock } from "./venue-time";
 
 const SHIFT_ENDS_AT = "06:00";
 
@@ -43,7 +43,8 @@ export function minutesOverdue(reservation: Reservation, now: number): number {
 
 /** How many of a day's reservations, in list order, stand above the "now" line. */
 export function countStarted(day: readonly Reservation[], now: number): number {
-  const firstAhead = day.findIndex((entry) => minutesToStart(entry, now) >= 0);
+  const thisMinute = isoOf(now - (now % MINUTE_MS));
+  const firstAhead = day.findIndex(({ startsAt }) => startsAt >= thisMinute);
   return firstAhead === -1 ? day.length : firstAhead;
 }
 

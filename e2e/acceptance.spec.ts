@@ -218,7 +218,7 @@ test("10: a cold start without network shows the cached day, read-only", async (
   await expect(page.getByTestId("reservation-call")).toBeEnabled();
   await button(page, "Nächste Woche").click();
   await expectFigures(page, { percent: "0 %" });
-  await button(page, "Nächste Woche").click();
+  await button(page, "Nächste Woche").click({ clickCount: 2 });
   await expect(page.getByText("Dieser Tag ist auf dem Gerät nicht gespeichert")).toBeVisible();
   await expect(page.getByTestId("occupancy-percent")).toHaveCount(0);
   await openTab(page, "Einstellungen");

@@ -113,7 +113,7 @@ test("half past midnight today offers tomorrow, and a Turkish mobile offers +90"
   await expect(page.getByText("Diese Uhrzeit ist heute schon vorbei.")).toBeVisible();
   await button(page, "Auf Samstag legen").click();
   await field(page, "Telefon").fill("0532 123 45 67");
-  await expect(page.getByText("Gewählt wird +49 5321 234567")).toBeVisible();
+  await expect(page.getByText("Gewählt wird +49 5321234567")).toBeVisible();
   await page.getByText("Türkisches Handy?").click();
   await save(page);
   expect(await owner.list(SATURDAY)).toMatchObject([{ time: "00:30", phone: "+905321234567" }]);

@@ -1,7 +1,7 @@
 import { gate, UNAVAILABLE } from "./support/browser-state";
 import { FRIDAY, SATURDAY } from "./support/desk";
 import { expect, expectFigures, test } from "./support/fixtures";
-import { button, pickStatus } from "./support/screens";
+import { button, pickStatus, shown } from "./support/screens";
 
 const AMBER = "rgb(151, 90, 0)";
 const bookMany = (desk, count, fields) =>
@@ -97,7 +97,7 @@ test("a day that is loading or has failed shows no figures and is not called emp
   device,
   owner,
 }) => {
-  await owner.book({ date: "2027-01-29" });
+  await owner.book({ date: "2027-02-05" });
   const page = await device();
   await button(page, "Nächste Woche").click();
   await expectFigures(page, { percent: "0 %" });
@@ -105,11 +105,11 @@ test("a day that is loading or has failed shows no figures and is not called emp
   await page.route("**/reservations?*", (route) =>
     answer.opened.then(() => route.fulfill(UNAVAILABLE))
   );
-  await button(page, "Nächste Woche").click();
+  await button(page, "Nächste Woche").click({ clickCount: 2 });
   await expect(page.getByTestId("spinner")).toBeVisible();
-  await expect(page.getByTestId("day-list")).toHaveText("Wird geladen …");
+  await expect(shown(page, "day-list")).toHaveText("Wird geladen …");
   answer.open();
-  await expect(page.getByTestId("day-list")).toHaveText(
+  await expect(shown(page, "day-list")).toHaveText(
     /^.Dieser Tag konnte nicht geladen werdenErneut versuchen$/
   );
   await page.unrouteAll();
@@ -122,7 +122,7 @@ test("one live line stays in view when the card scrolls away", async ({ device, 
   const page = await device();
   const line = page.getByTestId("occupancy-line");
   await expect(line).toBeHidden();
-  await page.getByTestId("day-list").evaluate((list) => (list.scrollTop = 500));
+  await shown(page, "day-list").evaluate((list) => (list.scrollTop = 500));
   await expect(line).toHaveText(/79 %11 \/ 1444 Gäste.Normal \+1/);
   await owner.book({ tableType: "okey" });
   await expect(line).toContainText("86 %");
@@ -139,4 +139,15 @@ test("meters move briefly, unless motion is reduced", async ({ device, owner }) 
   await expect(span).toHaveCSS("transition-duration", "0.2s");
   await page.emulateMedia({ reducedMotion: "reduce" });
   await expect(span).toHaveCSS("transition-property", "none");
+});
+
+test("another day opens at its top, and goes on to its last row", async ({ device, owner }) => {
+  await Promise.all([bookMany(owner, 11), bookMany(owner, 11, { date: SATURDAY })]);
+  await owner.book({ date: SATURDAY, time: "23:45" });
+  const page = await device();
+  await shown(page, "day-list").evaluate((list) => (list.scrollTop = 500));
+  await page.getByTestId("occupancy-line").waitFor();
+  await page.getByTestId(`day-${SATURDAY}`).click();
+  await expect(page.getByTestId("capacity-card")).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId("reservation-time").last()).toHaveText("23:45");
 });

@@ -1,7 +1,15 @@
-import { parsePhoneNumberFromString } from "libphonenumber-js/min";
+const GROUPINGS = [
+  /^(\+49)(1[5-7]\d)(\d+)$/,
+  /^(\+90)(\d{3})(\d{3})(\d\d)(\d\d)$/,
+  /^(\+49|\+90)(\d+)$/,
+];
 
-/** Grouped for reading aloud where the country's plan is known. The digits are never changed. */
+/** German and Turkish numbers are grouped for reading aloud. The digits are never changed. */
 export function readablePhone(phone: string): string {
-  const grouped = parsePhoneNumberFromString(phone)?.formatInternational();
-  return grouped?.replaceAll(" ", "") === phone ? grouped : phone;
+  return (
+    GROUPINGS.find((groups) => groups.test(phone))
+      ?.exec(phone)
+      ?.slice(1)
+      .join(" ") ?? phone
+  );
 }

@@ -1,4 +1,5 @@
 import type { Reservation } from "@domain/schemas/records";
+import { readablePhone } from "./phone-text";
 import type { Translator } from "./translator";
 
 const MINUTES_ALONE_UP_TO = 99;
@@ -26,7 +27,7 @@ export function rowSentence(t: Translator, reservation: Reservation, timing?: st
     t(`table_${tableType}`),
     t(`status_${status}`),
     timing,
-    phone,
+    readablePhone(phone),
     note && t("hasNote"),
   ];
   return parts.filter(Boolean).join(", ");

@@ -6,5 +6,3 @@ export type LaterScreenName = keyof typeof screens;
 export function laterScreen(name: LaterScreenName): ComponentType {
   return { ...screens }[name] as ComponentType;
 }
-
-export function preloadScreens(): void {}

@@ -9,7 +9,7 @@ const useLoaded = create<{ screens?: Record<LaterScreenName, unknown>; hasFailed
   () => ({})
 );
 
-export function preloadScreens(): void {
+function loadScreens(): void {
   import("./other-screens").then(
     (screens) => useLoaded.setState({ screens }),
     () => useLoaded.setState({ hasFailed: true })
@@ -18,7 +18,7 @@ export function preloadScreens(): void {
 
 function AwaitedScreen(): ReactNode {
   const hasFailed = useLoaded((loaded) => loaded.hasFailed);
-  useEffect(preloadScreens, []);
+  useEffect(loadScreens, []);
   // A new release may have replaced the file, and only a reload learns its new name.
   if (hasFailed) return <CrashNotice onRetry={() => location.reload()} />;
   return (

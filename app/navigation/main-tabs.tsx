@@ -3,14 +3,19 @@ import {
   type BottomTabNavigationOptions,
 } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
+import { enableScreens } from "react-native-screens";
 import { Glyph, type GlyphName } from "@/components/common/Glyph";
 import { Words } from "@/components/common/Words";
 import { useShades } from "@/hooks/use-scheme";
+import { useSlow } from "@/hooks/use-slow";
 import { useTranslator } from "@/hooks/use-translator";
 import { useWideWindow } from "@/hooks/use-wide-window";
 import { DashboardScreen } from "@/screens/DashboardScreen";
 import { laterScreen } from "./later-screen";
 import type { TabRoutes } from "./routes";
+
+// Off by default on the web, where a closed tab would stay painted, and in reach of the Tab key.
+enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Calendar = laterScreen("CalendarScreen");
@@ -43,6 +48,8 @@ function tab(title: string, glyph: GlyphName): BottomTabNavigationOptions {
 export function MainTabs(): ReactNode {
   const t = useTranslator();
   const shades = useShades();
+  // Tonight's list has the wifi to itself at first. Then the month is read and drawn out of sight.
+  const isSettled = useSlow(true);
   const layout: BottomTabNavigationOptions = useWideWindow()
     ? {
         tabBarPosition: "left",
@@ -64,7 +71,7 @@ export function MainTabs(): ReactNode {
       <Tab.Screen
         name="Calendar"
         component={Calendar}
-        options={tab(t("calendar"), "calendar-outline")}
+        options={{ ...tab(t("calendar"), "calendar-outline"), lazy: !isSettled }}
       />
       <Tab.Screen
         name="Settings"

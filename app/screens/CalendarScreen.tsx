@@ -1,32 +1,27 @@
+import { useNavigationState } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { monthOf, shiftMonth, withNeighbours } from "@domain/days";
+import { DayHeading } from "@/components/calendar/DayHeading";
 import { MonthGrid } from "@/components/calendar/MonthGrid";
 import { Action } from "@/components/common/Action";
 import { Box } from "@/components/common/Elements";
 import { TopBar } from "@/components/common/TopBar";
-import { Words } from "@/components/common/Words";
 import { DayList } from "@/components/day-list/DayList";
-import { AsOfLine } from "@/components/occupancy/AsOfLine";
-import { UnknownDay } from "@/components/occupancy/UnknownDay";
 import { useChosenDay } from "@/hooks/use-chosen-day";
 import { useWatchedDays } from "@/hooks/use-day";
 import { useTranslator } from "@/hooks/use-translator";
 import { dateText } from "@/i18n/date-text";
-import { useReservations } from "@/stores/reservations";
 
 export function CalendarScreen(): ReactNode {
   const t = useTranslator();
   const { date, onChoose, followToday } = useChosenDay();
-  const isKnown = useReservations(({ days }) => date in days);
+  const isOpenTab = useNavigationState(({ routes, index }) => routes[index]?.name === "Calendar");
   useWatchedDays(withNeighbours(monthOf(date)));
 
   const header = (
     <Box className="gap-2 pb-2">
       <MonthGrid date={date} onChoose={onChoose} />
-      <Words role="heading" aria-level={2} weight="strong" className="px-2.5 pt-1">
-        {dateText(t, date, "full")}
-      </Words>
-      {isKnown ? <AsOfLine date={date} /> : <UnknownDay date={date} />}
+      {isOpenTab && <DayHeading date={date} />}
     </Box>
   );
   return (
@@ -48,7 +43,7 @@ export function CalendarScreen(): ReactNode {
           onPress={() => onChoose(shiftMonth(date, 1))}
         />
       </TopBar>
-      <DayList date={date} onChoose={onChoose} header={header} />
+      <DayList date={date} onChoose={onChoose} header={header} isOutOfSight={!isOpenTab} />
     </Box>
   );
 }

@@ -12,9 +12,8 @@ export function holdSplash(): void {
   preventAutoHideAsync().catch(() => {});
 }
 
-export function finishLaunch(loadTheRest: () => void): void {
+export function finishLaunch(): void {
   hide();
-  loadTheRest();
 }
 
 export function dressWindow({ choice }: WindowLook): void {

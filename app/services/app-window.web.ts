@@ -28,9 +28,8 @@ async function installForOfflineUse(workers: ServiceWorkerContainer): Promise<vo
 // Tonight's list has the wifi to itself at first.
 const HEAD_START_MS = 1000;
 
-export function finishLaunch(loadTheRest: () => void): void {
+export function finishLaunch(): void {
   setTimeout(() => {
-    loadTheRest();
     // Pages on plain HTTP have no service workers.
     if (!__DEV__ && navigator.serviceWorker)
       installForOfflineUse(navigator.serviceWorker).catch(() => {});

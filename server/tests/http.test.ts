@@ -4,7 +4,7 @@ import { once } from "node:events";
 import { join } from "node:path";
 import { brotliCompressSync } from "node:zlib";
 import { describe, expect, test } from "vitest";
-import { book, guest, openLounge, outcome, scratchFolder } from "./support/lounge";
+import { book, FRIDAY_LIST, guest, openLounge, outcome, scratchFolder } from "./support/lounge";
 
 const JSON_TYPE = { "content-type": "application/json" };
 
@@ -82,6 +82,18 @@ test("another origin, such as Expo's development server, may call the API", asyn
     "access-control-allow-methods": expect.stringContaining("PATCH"),
     "access-control-allow-headers": "authorization,content-type",
   });
+});
+
+test("a list is compressed for a client that accepts it", async () => {
+  const { admin } = await openLounge();
+  await Promise.all([book(admin), book(admin), book(admin)]);
+  const read = (encoding) => admin.send(FRIDAY_LIST, undefined, { "accept-encoding": encoding });
+  const [packed, plain] = await Promise.all([read("gzip"), read("identity")]);
+  expect([packed, plain].map(({ headers }) => headers.get("content-encoding"))).toEqual([
+    "gzip",
+    null,
+  ]);
+  expect(packed.body).toEqual(plain.body);
 });
 
 describe("the web app", () => {

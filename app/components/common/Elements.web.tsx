@@ -20,7 +20,6 @@ export function BareText({
 }: BareTextProps): ReactNode {
   return (
     <div
-      dir="auto"
       className={clsx(className, numberOfLines && LINE_LIMITS[numberOfLines])}
       data-testid={testID}
       style={style && { fontVariant: style.fontVariant.join(" ") }}

@@ -38,6 +38,8 @@ export interface DayListHandle {
 interface DayListProps extends DayChoice {
   header: ReactNode;
   emptyHint?: string;
+  /** Draws the header alone. */
+  isOutOfSight?: boolean;
   onScroll?: (offset: number) => void;
   ref?: Ref<DayListHandle>;
 }
@@ -47,12 +49,12 @@ export function DayList({
   onChoose,
   header,
   emptyHint,
+  isOutOfSight,
   onScroll,
   ref,
 }: DayListProps): ReactNode {
-  const allEntries = useListEntries(date);
-  const hasJustSwitched = useDeferredValue(date) !== date;
-  const entries = hasJustSwitched ? allEntries.slice(0, FIRST_SCREENFUL) : allEntries;
+  const limit = useDeferredValue(date) === date ? Infinity : FIRST_SCREENFUL;
+  const entries = useListEntries(date, isOutOfSight ? 0 : limit);
   const list = useRef<FlatList<string>>(null);
   const [ruler] = useState(() => new ListRuler());
   const [rowKeys] = useState(() => new RowKeys());
@@ -89,6 +91,8 @@ export function DayList({
       onLayout={({ nativeEvent }) => ruler.measure(item, nativeEvent.layout.height)}
       className={clsx(
         "overflow-hidden border-x border-b border-hairline bg-panel",
+        index >= FIRST_SCREENFUL &&
+          "web:[contain-intrinsic-height:auto_76px] web:[content-visibility:auto]",
         index === 0 && "rounded-t-panel border-t",
         index === entries.length - 1 && "rounded-b-panel"
       )}
@@ -114,11 +118,13 @@ export function DayList({
       ListHeaderComponent={
         <View onLayout={({ nativeEvent }) => ruler.measureHeader(nativeEvent.layout.height)}>
           {header}
-          <EveningBeforeLink date={date} onChoose={onChoose} />
+          {!isOutOfSight && <EveningBeforeLink date={date} onChoose={onChoose} />}
         </View>
       }
-      ListEmptyComponent={<EmptyDay date={date} hint={emptyHint} />}
-      ListFooterComponent={<AfterMidnightLink date={date} onChoose={onChoose} />}
+      ListEmptyComponent={isOutOfSight ? null : <EmptyDay date={date} hint={emptyHint} />}
+      ListFooterComponent={
+        isOutOfSight ? null : <AfterMidnightLink date={date} onChoose={onChoose} />
+      }
     />
   );
 }

@@ -9,7 +9,6 @@ import { Words } from "@/components/common/Words";
 import { useReservation } from "@/hooks/use-day";
 import { useTiming } from "@/hooks/use-timing";
 import { useTranslator } from "@/hooks/use-translator";
-import { readablePhone } from "@/i18n/phone-text";
 import { rowSentence } from "@/i18n/row-text";
 import { FILLS, WASHES } from "@/theme/tones";
 import { RowActions } from "./RowActions";
@@ -21,7 +20,6 @@ function RowContent({ reservation }: { reservation: Reservation }): ReactNode {
   const t = useTranslator();
   const navigation = useNavigation();
   const { isNext, text: timing } = useTiming(reservation);
-  const phone = readablePhone(reservation.phone);
   const isMuted = !holdsTable(reservation);
   const tone = isMuted ? "quiet" : "accent";
   const open = (): void => navigation.navigate("Detail", { id: reservation.id });
@@ -47,7 +45,7 @@ function RowContent({ reservation }: { reservation: Reservation }): ReactNode {
       <Box className="shrink grow basis-[10rem]">
         <BarePress
           role="button"
-          aria-label={rowSentence(t, { ...reservation, phone }, timing)}
+          aria-label={rowSentence(t, reservation, timing)}
           onPress={open}
           className="flex-row items-center gap-2 pr-1.5"
         >
@@ -66,7 +64,7 @@ function RowContent({ reservation }: { reservation: Reservation }): ReactNode {
           )}
         </BarePress>
         <Box className="flex-row flex-wrap items-center justify-end">
-          <RowFacts {...reservation} phone={phone} />
+          <RowFacts reservation={reservation} />
           <RowActions reservation={reservation} />
         </Box>
       </Box>

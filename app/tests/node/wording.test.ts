@@ -46,6 +46,7 @@ test("a notification names the day only when it isn't today, and leaves the gues
 test.each([
   ["+491713920012", "+49 171 3920012"],
   ["+905321234567", "+90 532 123 45 67"],
+  ["+493012345678", "+49 3012345678"],
   ["+999123456", "+999123456"],
 ])("%s is read as %s", (phone, grouped) => {
   expect(readablePhone(phone)).toBe(grouped);
