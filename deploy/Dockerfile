@@ -1,7 +1,8 @@
 # Installs the packed package, which `npm pack --pack-destination deploy` puts beside this file.
 FROM node:22-bookworm AS install
 COPY lounge-reservations-*.tgz /tmp/packed/
-RUN npm install --global --prefix /opt/lounge "$(ls -v /tmp/packed/*.tgz | tail -n 1)"
+RUN npm install --global --prefix /opt/lounge --allow-scripts=better-sqlite3 \
+  "$(ls -v /tmp/packed/*.tgz | tail -n 1)"
 
 FROM node:22-bookworm-slim
 COPY --from=install /opt/lounge /opt/lounge

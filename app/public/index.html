@@ -29,8 +29,6 @@
       }
       #root {
         display: flex;
-        white-space: pre-wrap;
-        overflow-wrap: break-word;
       }
       /* Lays an element out as React Native does. */
       :where(.box) {
@@ -42,6 +40,8 @@
         min-width: 0;
         min-height: 0;
         text-align: start;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
       }
     </style>
   </head>

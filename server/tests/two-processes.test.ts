@@ -49,7 +49,7 @@ describe.runIf(POSTGRES_URL)("two processes on one PostgreSQL", () => {
   });
 
   test("send each reminder once", async () => {
-    const { admin, colleague, query } = await twoProcesses("coadmin");
+    const { colleague, query } = await twoProcesses("coadmin");
     const device = await listen(colleague);
     const booked = await Promise.all(Array.from({ length: 40 }, () => book(colleague, tomorrow)));
     // These processes run on the real clock, so the reservations are brought to it.

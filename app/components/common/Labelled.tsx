@@ -17,7 +17,12 @@ export function Labelled({ label, hint, problem, inline, children }: LabelledPro
   return (
     <Box className="gap-1">
       <Box className={inline ? "flex-row flex-wrap items-center justify-between gap-1" : "gap-1"}>
-        <Words size={inline ? "body" : "label"} weight="strong" ink="quiet">
+        <Words
+          size={inline ? "body" : "label"}
+          weight="strong"
+          ink="quiet"
+          className={inline ? "shrink grow basis-[7rem]" : undefined}
+        >
           {label}
         </Words>
         {children}
