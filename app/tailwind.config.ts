@@ -28,6 +28,10 @@ const variablesOf = (scheme: Scheme): Record<string, string> =>
 
 const SPACING_STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 9];
 
+// Used or not, these put fifty variables on every element of the web build.
+const COSTLY_UTILITIES = `backdropFilter borderSpacing boxShadow contain filter fontVariantNumeric
+  gradientColorStops ringWidth scrollSnapType touchAction transform`.split(/\s+/);
+
 // Text is in rem and spacing in px, so that a browser's text size acts as a phone's does.
 export default {
   content: {
@@ -36,8 +40,7 @@ export default {
   },
   presets: [require("nativewind/preset")],
   darkMode: "class",
-  // Otherwise every element on the web carries fifty variables of utilities that the app never uses.
-  experimental: { optimizeUniversalDefaults: true },
+  corePlugins: Object.fromEntries(COSTLY_UTILITIES.map((name) => [name, false])),
   theme: {
     colors: {
       ...mapValues(SHADES.light, (_, name) => `var(--${name})`),

@@ -43,7 +43,7 @@ export function BarePress({
   }
   return (
     <Tag
-      className={clsx("box web:cursor-pointer web:touch-manipulation", className)}
+      className={clsx("box web:cursor-pointer web:[touch-action:manipulation]", className)}
       data-testid={testID}
       title={accessibilityHint}
       onClick={press}
