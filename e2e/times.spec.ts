@@ -134,3 +134,17 @@ test("600 rows are virtualised, and Today finds the now line among them from ano
     expect(await page.getByTestId("reservation-row").count()).toBeLessThan(70);
   }
 });
+
+test("at 200 % text, Today finds the now line from another busy day", async ({ device, owner }) => {
+  for (const time of ["17:00", "18:00", "19:00", "20:00", "21:00"]) {
+    await Promise.all(
+      [FRIDAY, FRIDAY, SATURDAY].map((date) => owner.book({ date, time, status: "arrived" }))
+    );
+  }
+  const page = await device();
+  await page.getByTestId(`day-${SATURDAY}`).click();
+  await page.evaluate(() => (document.documentElement.style.fontSize = "200%"));
+  await page.getByTestId("go-to-now").click();
+  await page.waitForTimeout(1500);
+  await expect(page.getByTestId("now-line")).toBeInViewport();
+});

@@ -3,6 +3,7 @@ import {
   type BottomTabNavigationOptions,
 } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
+import { Platform } from "react-native";
 import { enableScreens } from "react-native-screens";
 import { Glyph, type GlyphName } from "@/components/common/Glyph";
 import { Words } from "@/components/common/Words";
@@ -15,7 +16,7 @@ import { laterScreen } from "./later-screen";
 import type { TabRoutes } from "./routes";
 
 // Off by default on the web, where a closed tab would stay painted, and in reach of the Tab key.
-enableScreens();
+if (Platform.OS === "web") enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Calendar = laterScreen("CalendarScreen");

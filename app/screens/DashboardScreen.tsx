@@ -4,9 +4,9 @@ import { Box } from "@/components/common/Elements";
 import { DashboardBar } from "@/components/dashboard/DashboardBar";
 import { DayBoard } from "@/components/dashboard/DayBoard";
 import { WeekStrip } from "@/components/dashboard/WeekStrip";
-import type { DayListHandle } from "@/components/day-list/DayList";
 import { useChosenDay } from "@/hooks/use-chosen-day";
 import { useWatchedDays } from "@/hooks/use-day";
+import type { DayListHandle } from "@/hooks/use-list-scroll";
 
 export function DashboardScreen(): ReactNode {
   const { date, onChoose, followToday } = useChosenDay();

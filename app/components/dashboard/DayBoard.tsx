@@ -1,10 +1,11 @@
 import { useState, type ReactNode, type RefObject } from "react";
 import { ScrollView } from "react-native";
 import { Box } from "@/components/common/Elements";
-import { DayList, type DayListHandle } from "@/components/day-list/DayList";
+import { DayList } from "@/components/day-list/DayList";
 import type { DayChoice } from "@/hooks/use-chosen-day";
 import { CapacityCard } from "@/components/occupancy/CapacityCard";
 import { OccupancyLine } from "@/components/occupancy/OccupancyLine";
+import type { DayListHandle } from "@/hooks/use-list-scroll";
 import { usePermission } from "@/hooks/use-permission";
 import { useTranslator } from "@/hooks/use-translator";
 import { useWideWindow } from "@/hooks/use-wide-window";

@@ -65,6 +65,7 @@ test("a status buzzes, shows at once, and renders its own row and not the list",
   const late = await owner.book({ time: "19:00", guestName: "Bora" });
   await Promise.all([owner.book(), owner.book({ time: "21:00" })]);
   await launchAs(owner);
+  await screen.findByTestId(`calendar-${SATURDAY}`, DRAWN);
   await tap(/Status von Bora/);
   const rows = jest.spyOn(timing, "useTiming");
   const lists = jest.spyOn(listEntries, "useListEntries");
