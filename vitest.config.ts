@@ -5,7 +5,12 @@ const folder = (name: string): string => fileURLToPath(new URL(name, import.meta
 
 export default defineConfig({
   resolve: {
-    alias: { "@domain": folder("domain"), "@server": folder("server"), "@": folder("app") },
+    alias: {
+      "@domain": folder("domain"),
+      "@server": folder("server"),
+      "@testing": folder("testing"),
+      "@": folder("app"),
+    },
   },
   test: {
     include: ["{domain,server}/tests/**/*.test.ts", "app/tests/node/**/*.test.ts"],

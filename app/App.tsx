@@ -6,7 +6,7 @@ import { AppNavigator } from "@/navigation/app-navigator";
 import { finishLaunch } from "@/services/app-window";
 import { loadTypefaces } from "@/services/fonts";
 import { restorePreferences } from "@/stores/preferences";
-import { resumeSession } from "@/stores/sign-in";
+import { resumeSession } from "@/actions/session";
 
 export function LoungeApp(): ReactNode {
   const [isRestored, setRestored] = useState(false);

@@ -10,7 +10,10 @@ function projectOf({ watchPlugins, ...preset }) {
     testMatch: ["<rootDir>/tests/native/*.test.ts?(x)"],
     resolver: "react-native-worklets/jest/resolver",
     setupFilesAfterEnv: ["<rootDir>/tests/support/native-modules.ts"],
-    moduleNameMapper: { "^@/(.*)": "<rootDir>/$1", "^@(domain|server)/(.*)": "<rootDir>/../$1/$2" },
+    moduleNameMapper: {
+      "^@/(.*)": "<rootDir>/$1",
+      "^@(domain|server|testing)/(.*)": "<rootDir>/../$1/$2",
+    },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace("(?!(", "(?!(uuid|")
     ),

@@ -1,4 +1,4 @@
-import type { Notice } from "./notices";
+import type { TeamNotification } from "./notifications";
 import type { Reservation, Venue } from "./schemas/records";
 
 /** What the server sends over Socket.IO. Devices send nothing but acknowledgements. */
@@ -6,5 +6,5 @@ export interface LiveEvents {
   "reservation:changed": (change: { id: string; reservation: Reservation | null }) => void;
   "member:changed": (change: { id: string }) => void;
   "venue:changed": (change: { id: string; venue: Venue }) => void;
-  notification: (notice: Notice, acknowledge: () => void) => void;
+  notification: (notification: TeamNotification, acknowledge: () => void) => void;
 }

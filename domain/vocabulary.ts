@@ -12,4 +12,4 @@ export type MemberStatus = (typeof MEMBER_STATUSES)[number];
 
 export const REMINDER_KINDS = ["reminder30", "reminder15"] as const;
 export type ReminderKind = (typeof REMINDER_KINDS)[number];
-export type NoticeKind = "new" | "cancelled" | ReminderKind;
+export type NotificationKind = "new" | "cancelled" | ReminderKind;

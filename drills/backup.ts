@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { join } from "node:path";
-import { realTomorrow } from "@server/tests/support/client";
-import { runBuilt, serveBuilt, throwawayFolder, until } from "@server/tests/support/processes";
-import { Desk } from "../e2e/support/desk";
+import { openVenueAt, SignedInClient } from "@testing/client";
+import { realTomorrow } from "@testing/fixtures";
+import { runBuilt, serveBuilt, throwawayFolder, until } from "@testing/processes";
 import { auditDatabase } from "./audit";
 import { Answers, writeUntilCutOff } from "./writers";
 
@@ -11,7 +11,7 @@ const WRITES_BETWEEN_BACKUPS = 3000;
 export async function backupDrill(rounds: number): Promise<string> {
   const dataDir = throwawayFolder();
   const server = await serveBuilt(dataDir);
-  const owner = await Desk.open(server.url);
+  const owner = await openVenueAt(server.url);
   const answers = new Answers();
   const writing = writeUntilCutOff(owner, answers);
   const backups = [];
@@ -33,7 +33,7 @@ export async function backupDrill(rounds: number): Promise<string> {
     await runBuilt(dataDir, "restore", file);
     const restored = await serveBuilt(dataDir);
     auditDatabase(dataDir, promised);
-    const served = await new Desk(restored.url, owner).list(realTomorrow());
+    const served = await new SignedInClient(restored.url, owner).list(realTomorrow());
     assert(served.length > 0);
     await restored.stop();
   }

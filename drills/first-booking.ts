@@ -8,7 +8,7 @@ import {
   shown,
   signUpAs,
   startReservation,
-} from "../e2e/support/screens";
+} from "@testing/screens";
 
 /** In a browser: signs up, sets 10 / 2 / 2 tables, books a party of four for today and sees 7 %. */
 export async function takeFirstBooking(url: string, watch?: (page: Page) => void): Promise<void> {

@@ -3,7 +3,7 @@ import { execFileSync } from "node:child_process";
 import { readdirSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { pathToFileURL } from "node:url";
-import { launchServer, throwawayFolder } from "@server/tests/support/processes";
+import { launchServer, throwawayFolder } from "@testing/processes";
 import { takeFirstBooking } from "./first-booking";
 
 const BUILD_TOOL = /^(@?expo|react|metro|tsx|@?esbuild|typescript|@babel)/;

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import fc from "fast-check";
-import { serveBuilt, throwawayFolder, until } from "@server/tests/support/processes";
-import { Desk } from "../e2e/support/desk";
+import { openVenueAt, SignedInClient } from "@testing/client";
+import { serveBuilt, throwawayFolder, until } from "@testing/processes";
 import { auditDatabase } from "./audit";
 import { Answers, writeUntilCutOff } from "./writers";
 
@@ -9,11 +9,11 @@ export async function killDrill(kills: number): Promise<string> {
   const dataDir = throwawayFolder();
   const answers = new Answers();
   let server = await serveBuilt(dataDir);
-  const owner = await Desk.open(server.url);
+  const owner = await openVenueAt(server.url);
 
   for (const delayMs of fc.sample(fc.noBias(fc.nat(500)), { seed: 9, numRuns: kills })) {
     const before = answers.count;
-    const writing = writeUntilCutOff(new Desk(server.url, owner), answers);
+    const writing = writeUntilCutOff(new SignedInClient(server.url, owner), answers);
     await until(() => answers.count > before);
     await sleep(delayMs);
     await Promise.all([server.stop("SIGKILL"), writing]);

@@ -87,7 +87,14 @@ export const strayPacket: Arbitrary<string | Uint8Array> = fc.oneof(
   fc.jsonValue().map((token) => `0${JSON.stringify({ token })}`),
   fc
     .tuple(
-      fc.constantFrom("error", "disconnect", "join", "notice", "reservation:changed", "__proto__"),
+      fc.constantFrom(
+        "error",
+        "disconnect",
+        "join",
+        "notification",
+        "reservation:changed",
+        "__proto__"
+      ),
       fc.jsonValue()
     )
     .map((event) => `2${JSON.stringify(event)}`)

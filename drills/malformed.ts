@@ -3,9 +3,9 @@ import { request } from "node:http";
 import { setImmediate as nextTurn } from "node:timers/promises";
 import fc from "fast-check";
 import pLimit from "p-limit";
-import { connected, PASSWORD, realTomorrow } from "@server/tests/support/client";
-import { serveBuilt, throwawayFolder } from "@server/tests/support/processes";
-import { Desk } from "../e2e/support/desk";
+import { connected, openVenueAt, type SignedInClient } from "@testing/client";
+import { PASSWORD, realTomorrow } from "@testing/fixtures";
+import { serveBuilt, throwawayFolder } from "@testing/processes";
 import { inspect } from "./audit";
 import { spoiled, strayPacket, type RawRequest, type SoundRequest } from "./malformed-requests";
 
@@ -15,7 +15,7 @@ const SHARE_OVER_SOCKETS = 0.2;
 type Operations = Record<string, { requestBody?: object; security: object[] }>;
 
 /** One for each route that the server describes. */
-async function soundRequests(owner: Desk): Promise<SoundRequest[]> {
+async function soundRequests(owner: SignedInClient): Promise<SoundRequest[]> {
   const { member } = await owner.hire("staff");
   const booked = await owner.book({ date: realTomorrow(), status: "arrived" });
   const { tableType, guestName, phone, partySize, date, time } = booked;
@@ -56,7 +56,7 @@ function statusOf(url: string, { body = "", headers, ...target }: RawRequest): P
 }
 
 // The server drops a connection on the first bad packet, so each packet gets its own.
-async function sendOverSocket(owner: Desk, packet: string | Uint8Array): Promise<void> {
+async function sendOverSocket(owner: SignedInClient, packet: string | Uint8Array): Promise<void> {
   const socket = owner.socket();
   await connected(socket);
   socket.io.engine.write(packet);
@@ -79,7 +79,7 @@ function storedData(dataDir: string): string {
 export async function malformedDrill(count: number): Promise<string> {
   const dataDir = throwawayFolder();
   const server = await serveBuilt(dataDir);
-  const owner = await Desk.open(server.url);
+  const owner = await openVenueAt(server.url);
   const routes = await soundRequests(owner);
   const before = { data: storedData(dataDir), log: server.output() };
 

@@ -10,7 +10,7 @@ import {
   throwawayFolder,
   until,
   type Program,
-} from "@server/tests/support/processes";
+} from "@testing/processes";
 import { takeFirstBooking } from "./first-booking";
 
 const TEMPORARY_FILES = ["client_body", "proxy", "fastcgi", "uwsgi", "scgi"];

@@ -1,15 +1,7 @@
 import { NOTIFIED, shownNotifications, storedText } from "./support/browser-state";
-import { OWNER } from "./support/desk";
+import { OWNER } from "@testing/fixtures";
+import { button, field, openTab, shown, signInAs, signUpAs, submitAccount } from "@testing/screens";
 import { expect, expectFigures, test } from "./support/fixtures";
-import {
-  button,
-  field,
-  openTab,
-  shown,
-  signInAs,
-  signUpAs,
-  submitAccount,
-} from "./support/screens";
 
 test("a wrong password and an e-mail in use say so, and keep what was typed", async ({
   device,

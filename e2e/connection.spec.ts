@@ -21,7 +21,7 @@ test("a device that was away shows what it missed, and the next change live", as
 test("offline means that the server is silent, whatever the device says", async ({
   device,
   owner,
-  stage,
+  server,
 }) => {
   const page = await device();
   const deviceSays = (isOnline) =>
@@ -36,10 +36,10 @@ test("offline means that the server is silent, whatever the device says", async 
   await expect(page.getByTestId("offline-banner")).toBeHidden();
 
   await deviceSays(true);
-  await stage.stop();
+  await server.stop();
   await expect(page.getByTestId("offline-banner")).toBeVisible();
   await expect(page.getByTestId("reservation-time")).toHaveText("20:00");
-  await stage.start();
+  await server.start();
   await expect(page.getByTestId("offline-banner")).toBeHidden();
 });
 
@@ -57,7 +57,7 @@ test("a network that blocks sockets still gets changes", async ({ device, owner 
 
 test("the web app installs, and a new release replaces the old one by itself", async ({
   device,
-  stage,
+  server,
 }, { outputDir }) => {
   const page = await device({ as: null, serviceWorkers: "allow" });
   await awaitInstalled(page);
@@ -75,8 +75,8 @@ test("the web app installs, and a new release replaces the old one by itself", a
     );
   rewrite("index.html", "<body>", '<body data-release="next">');
   rewrite("sw.js", /(url:"index\.html",revision:")/, "$1next");
-  await stage.stop();
-  await stage.start(outputDir);
+  await server.stop();
+  await server.start(outputDir);
 
   await page.evaluate(() => {
     Object.defineProperty(document, "hidden", { value: true });

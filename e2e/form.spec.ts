@@ -1,7 +1,7 @@
 import { NOTIFIED, shownNotifications, UNAVAILABLE } from "./support/browser-state";
-import { SATURDAY } from "./support/desk";
+import { SATURDAY } from "@testing/fixtures";
+import { button, field, shown, startReservation } from "@testing/screens";
 import { expect, expectFigures, test } from "./support/fixtures";
-import { button, field, shown, startReservation } from "./support/screens";
 
 const fullWarning = (page) => page.getByText("keiner mehr frei");
 const okeyChoice = (page) => page.getByRole("radio", { name: "OKEY" });

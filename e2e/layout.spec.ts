@@ -1,5 +1,5 @@
 import { AxeBuilder } from "@axe-core/playwright";
-import { SATURDAY } from "./support/desk";
+import { SATURDAY } from "@testing/fixtures";
 import { expect, test } from "./support/fixtures";
 
 const LONGEST_NAME = "Şükrüye Gülsüm Çağlayangil-Müller von Hohenzollern-Sigmaring";
@@ -99,7 +99,7 @@ for (const locale of ["de-DE", "tr-TR"]) {
   test(`the strip, the card and three rows fit a phone in ${locale}, even after midnight`, async ({
     device,
     owner,
-    stage,
+    server,
   }) => {
     for (const time of ["00:00", "00:30", "01:00"]) {
       await owner.book({
@@ -110,7 +110,7 @@ for (const locale of ["de-DE", "tr-TR"]) {
         phone: "+905321234567",
       });
     }
-    stage.setClock(`${SATURDAY}T00:10+01:00`);
+    server.setClock(`${SATURDAY}T00:10+01:00`);
     const page = await device({ locale });
     await expect(page.getByTestId("reservation-row")).toHaveCount(3);
     for (const part of await page.getByTestId(/^(day-\d|capacity-card|reservation-row)/).all()) {

@@ -1,11 +1,11 @@
 import { gate, UNAVAILABLE } from "./support/browser-state";
-import { FRIDAY, SATURDAY } from "./support/desk";
+import { FRIDAY, SATURDAY } from "@testing/fixtures";
+import { button, pickStatus, shown } from "@testing/screens";
 import { expect, expectFigures, test } from "./support/fixtures";
-import { button, pickStatus, shown } from "./support/screens";
 
 const AMBER = "rgb(151, 90, 0)";
-const bookMany = (desk, count, fields) =>
-  Promise.all(Array.from({ length: count }, () => desk.book(fields)));
+const bookMany = (client, count, fields) =>
+  Promise.all(Array.from({ length: count }, () => client.book(fields)));
 
 const spansOf = (meter) =>
   meter.evaluate((bar) =>

@@ -1,7 +1,7 @@
 import { BOOKABLE_TIMES } from "@domain/booking-window";
-import { FRIDAY, SATURDAY } from "./support/desk";
+import { FRIDAY, SATURDAY } from "@testing/fixtures";
+import { button, pickStatus } from "@testing/screens";
 import { expect, expectFigures, test } from "./support/fixtures";
-import { button, pickStatus } from "./support/screens";
 
 const entriesOf = (page) => page.getByTestId(/^(reservation-time|now-line)$/);
 const chosenDay = (page) => page.getByRole("button", { pressed: true });
@@ -9,10 +9,10 @@ const chosenDay = (page) => page.getByRole("button", { pressed: true });
 test("today and its times are the venue's, on a phone with another zone and a wrong clock", async ({
   device,
   owner,
-  stage,
+  server,
 }) => {
   await owner.book({ time: "23:00" });
-  stage.setClock("2027-01-15T21:30Z");
+  server.setClock("2027-01-15T21:30Z");
   const page = await device({
     timezoneId: "Europe/Istanbul",
     locale: "en-US",
@@ -43,10 +43,10 @@ for (const [night, date, times, now, entries, countdown] of [
   test(`times are right in the night of the ${night} clock change`, async ({
     device,
     owner,
-    stage,
+    server,
   }) => {
     for (const time of times) await owner.book({ date, time });
-    stage.setClock(`${date}T${now}`);
+    server.setClock(`${date}T${now}`);
     const page = await device({ timezoneId: "America/Los_Angeles" });
     await expect(entriesOf(page)).toHaveText(entries);
     await expect(page.getByTestId("reservation-row").last()).toContainText(countdown);
@@ -56,7 +56,7 @@ for (const [night, date, times, now, entries, countdown] of [
 test("the now line moves on, and rows keep their place when a status changes", async ({
   device,
   owner,
-  stage,
+  server,
 }) => {
   for (const [time, guestName] of [
     ["19:30", "Zeynep"],
@@ -81,7 +81,7 @@ test("the now line moves on, and rows keep their place when a status changes", a
   );
 
   await pickStatus(page, "arrived", 1);
-  stage.setClock(`${FRIDAY}T19:35+01:00`);
+  server.setClock(`${FRIDAY}T19:35+01:00`);
   await page.clock.fastForward("15:00");
   await expect(entriesOf(page)).toHaveText(["19:00", "19:30", "19:30", "Jetzt19:35", "21:00"]);
   await expect(rows).toContainText([
@@ -95,12 +95,12 @@ test("the now line moves on, and rows keep their place when a status changes", a
 test("a 00:30 guest stays in sight, and today moves on at midnight", async ({
   device,
   owner,
-  stage,
+  server,
 }) => {
   await owner.book({ time: "23:30" });
   await owner.book({ date: SATURDAY, time: "00:30", guestName: "İlker" });
   await owner.book({ date: SATURDAY, time: "06:00" });
-  stage.setClock(`${FRIDAY}T23:58+01:00`);
+  server.setClock(`${FRIDAY}T23:58+01:00`);
   const page = await device({ prepare: ({ clock }) => clock.install() });
   await expect(page.getByTestId("after-midnight")).toContainText(
     "1 weitere nach Mitternacht00:30İlker"
@@ -108,7 +108,7 @@ test("a 00:30 guest stays in sight, and today moves on at midnight", async ({
   await expect(page.getByTestId("next-up")).toContainText("00:30İlker");
   await expect(page.getByTestId("evening-before")).toBeHidden();
 
-  stage.setClock(`${SATURDAY}T00:01+01:00`);
+  server.setClock(`${SATURDAY}T00:01+01:00`);
   await page.clock.fastForward("03:00");
   await expect(entriesOf(page)).toHaveText(["Jetzt00:01", "00:30", "06:00"]);
   await page.getByTestId("evening-before").click();

@@ -35,11 +35,11 @@ export async function subsetWebFonts(): Promise<void> {
     await writeSubset(`@expo-google-fonts/inter/${weight}/${name}.ttf`, name, GERMAN_AND_TURKISH);
   }
   const codePoints: Record<string, number> = require(`${IONICONS}/glyphmaps/Ionicons.json`);
-  const glyphs = Object.fromEntries(ICONS.map((name) => [name, Number(codePoints[name])]));
+  const icons = Object.fromEntries(ICONS.map((name) => [name, Number(codePoints[name])]));
   await writeSubset(
     `${IONICONS}/Fonts/Ionicons.ttf`,
     "Ionicons",
-    String.fromCodePoint(...Object.values(glyphs))
+    String.fromCodePoint(...Object.values(icons))
   );
-  writeFileSync("app/assets/glyphs.json", `${JSON.stringify(glyphs, null, 2)}\n`);
+  writeFileSync("app/assets/icons.json", `${JSON.stringify(icons, null, 2)}\n`);
 }

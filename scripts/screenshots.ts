@@ -1,7 +1,7 @@
 import { resolve } from "node:path";
 import { startDemo } from "@server/demo";
 import { readSettings } from "@server/settings";
-import { PHONE, signInAs } from "../e2e/support/screens";
+import { PHONE, signInAs } from "@testing/screens";
 import { launchChromium } from "./chromium";
 
 const PICTURES = [

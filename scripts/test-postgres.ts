@@ -1,5 +1,5 @@
 import { spawnSync } from "node:child_process";
-import { throwawayPostgres } from "@server/tests/support/postgres";
+import { throwawayPostgres } from "@testing/postgres";
 
 const postgres = await throwawayPostgres();
 const files = process.argv.length > 2 ? process.argv.slice(2) : ["server/tests"];

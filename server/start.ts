@@ -1,19 +1,19 @@
 import { isIPv6, type AddressInfo } from "node:net";
 import type { FastifyInstance } from "fastify";
 import { MINUTE_MS } from "@domain/days";
-import { addRoutes, emptyApp } from "./http/app";
+import { addRoutes, emptyApp } from "./app";
 import { trackConnections } from "./http/connections";
 import { machineClock, type Clock } from "./infrastructure/clock";
 import { keepBackup } from "./infrastructure/database/backups";
 import { lockDataDir } from "./infrastructure/database/data-dir";
 import { openStore, storePlaceOf, type StorePlace } from "./infrastructure/database/open-store";
 import { loggableFault, type FaultReporter } from "./infrastructure/faults";
-import { attachSockets, socketChannel, socketCourier } from "./infrastructure/realtime/sockets";
+import { attachSockets, socketChannel, socketSender } from "./infrastructure/realtime/sockets";
 import { schedule, type RecurringJob } from "./infrastructure/scheduler";
 import { codeOfError, OperatorError } from "./operator-error";
 import { socketRoute } from "./routes/socket";
 import type { Context } from "./services/context";
-import { sendDueReminders } from "./services/reminders";
+import { sendDueReminders } from "./services/notifications/reminders";
 import { dropExpired } from "./services/upkeep";
 import type { Settings } from "./settings";
 
@@ -84,11 +84,11 @@ async function assemble(
   // Before Socket.IO attaches, so that its long polls do not count as open requests.
   const cutConnections = trackConnections(app.server);
   const io = attachSockets(app.server);
-  const context = { store, clock, report, live: socketChannel(io), courier: socketCourier(io) };
+  const context = { store, clock, report, live: socketChannel(io), sender: socketSender(io) };
   if (place.databaseUrl) {
     const { joinPeers } = await import("./infrastructure/realtime/peers");
     const peers = await joinPeers(io, place.databaseUrl, report);
-    context.courier = peers.courier;
+    context.sender = peers.sender;
     onClose(peers.leave);
   }
   onClose(() => app.close());

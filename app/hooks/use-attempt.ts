@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { oneAtATime } from "@/services/one-at-a-time";
+import { oneAtATime } from "@/utils/one-at-a-time";
 
 export interface Attempt {
   isBusy: boolean;

@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import type { DayRange } from "@domain/days";
 import { occupancyOf, type DayOccupancy } from "@domain/occupancy";
 import type { Reservation } from "@domain/schemas/records";
-import { watchDays } from "@/stores/day-reads";
+import { watchDays } from "@/sync/day-reads";
 import { useReservations, type DayReservations } from "@/stores/reservations";
 import { useSession } from "@/stores/session";
 
@@ -22,5 +22,5 @@ export function useOccupancy(date: string): DayOccupancy | undefined {
 }
 
 export function useReservation(id: string): Reservation | undefined {
-  return useReservations(({ ledger }) => ledger.find(id));
+  return useReservations(({ replica }) => replica.find(id));
 }

@@ -1,6 +1,6 @@
 import { useCallback } from "react";
 import type { StatusChange } from "@domain/schemas/records";
-import { readHistory } from "@/stores/reservation-changes";
+import { readHistory } from "@/actions/reservations";
 import { useReservation } from "./use-day";
 import { useServerRead, type ServerRead } from "./use-server-read";
 

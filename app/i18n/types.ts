@@ -4,8 +4,8 @@ type German = typeof de;
 
 export type PhraseKey = keyof German;
 
-export type Phrases = {
-  [Key in PhraseKey]: German[Key] extends string ? string : { one: string; other: string };
+export type TranslationOf<Phrases> = {
+  [Key in keyof Phrases]: Phrases[Key] extends string ? string : { one: string; other: string };
 };
 
 type PlaceholdersIn<Phrase> = Phrase extends { other: infer Plural }

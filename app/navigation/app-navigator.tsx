@@ -5,7 +5,7 @@ import { StatusSheet } from "@/components/day-list/StatusSheet";
 import { usePermission } from "@/hooks/use-permission";
 import { useScheme } from "@/hooks/use-scheme";
 import type { PushMessage } from "@/services/push/types";
-import { pushGateway } from "@/stores/push-registration";
+import { pushGateway } from "@/sync/notifications/registration";
 import { useSession } from "@/stores/session";
 import { SHADES, type Scheme } from "@/theme/tokens";
 import { laterScreen } from "./later-screen";
@@ -21,13 +21,13 @@ const EditReservation = laterScreen("EditReservationScreen");
 const Team = laterScreen("TeamScreen");
 
 function navigationTheme(scheme: Scheme): Theme {
-  const { floor, panel, ink, hairline, alert, "accent-ink": primary } = SHADES[scheme];
+  const { floor, panel, ink, divider, alert, "accent-ink": primary } = SHADES[scheme];
   const colors = {
     primary,
     background: floor,
     card: panel,
     text: ink,
-    border: hairline,
+    border: divider,
     notification: alert,
   };
   return { ...DefaultTheme, dark: scheme === "dark", colors };

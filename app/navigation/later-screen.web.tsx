@@ -2,7 +2,7 @@ import { useEffect, type ComponentType, type ReactNode } from "react";
 import { create } from "zustand";
 import { Box } from "@/components/common/Elements";
 import { Spinner } from "@/components/common/Spinner";
-import { CrashNotice } from "@/components/shell/CrashGuard";
+import { CrashMessage } from "@/components/shell/CrashGuard";
 import type { LaterScreenName } from "./later-screen";
 
 const useLoaded = create<{ screens?: Record<LaterScreenName, unknown>; hasFailed?: boolean }>(
@@ -20,7 +20,7 @@ function AwaitedScreen(): ReactNode {
   const hasFailed = useLoaded((loaded) => loaded.hasFailed);
   useEffect(loadScreens, []);
   // A new release may have replaced the file, and only a reload learns its new name.
-  if (hasFailed) return <CrashNotice onRetry={() => location.reload()} />;
+  if (hasFailed) return <CrashMessage onRetry={() => location.reload()} />;
   return (
     <Box className="flex-1 justify-center">
       <Spinner />

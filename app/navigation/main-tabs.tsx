@@ -5,8 +5,8 @@ import {
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
 import { enableScreens } from "react-native-screens";
-import { Glyph, type GlyphName } from "@/components/common/Glyph";
-import { Words } from "@/components/common/Words";
+import { AppIcon, type IconName } from "@/components/common/AppIcon";
+import { AppText } from "@/components/common/AppText";
 import { useShades } from "@/hooks/use-scheme";
 import { useSlow } from "@/hooks/use-slow";
 import { useTranslator } from "@/hooks/use-translator";
@@ -25,15 +25,15 @@ const Settings = laterScreen("SettingsScreen");
 // The app's frame has already stepped back from the system's bars.
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
-function tab(title: string, glyph: GlyphName): BottomTabNavigationOptions {
+function tab(title: string, icon: IconName): BottomTabNavigationOptions {
   return {
     title,
     tabBarAccessibilityLabel: title,
     tabBarIcon: ({ focused }) => (
-      <Glyph name={glyph} size="large" ink={focused ? "accent" : "quiet"} />
+      <AppIcon name={icon} size="large" ink={focused ? "accent" : "quiet"} />
     ),
     tabBarLabel: ({ focused, position }) => (
-      <Words
+      <AppText
         size="gridLabel"
         weight="strong"
         ink={focused ? "accent" : "quiet"}
@@ -41,7 +41,7 @@ function tab(title: string, glyph: GlyphName): BottomTabNavigationOptions {
         className={position === "beside-icon" ? "ml-3 py-2" : undefined}
       >
         {title}
-      </Words>
+      </AppText>
     ),
   };
 }

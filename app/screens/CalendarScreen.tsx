@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { monthOf, shiftMonth, withNeighbours } from "@domain/days";
 import { DayHeading } from "@/components/calendar/DayHeading";
 import { MonthGrid } from "@/components/calendar/MonthGrid";
-import { Action } from "@/components/common/Action";
+import { AppButton } from "@/components/common/AppButton";
 import { Box } from "@/components/common/Elements";
 import { TopBar } from "@/components/common/TopBar";
 import { DayList } from "@/components/day-list/DayList";
@@ -27,17 +27,17 @@ export function CalendarScreen(): ReactNode {
   return (
     <Box className="w-full max-w-form flex-1 self-center">
       <TopBar title={dateText(t, date, "month")}>
-        <Action weight="bare" label={t("today")} onPress={followToday} />
-        <Action
-          glyphOnly
-          glyph="chevron-back"
+        <AppButton weight="bare" label={t("today")} onPress={followToday} />
+        <AppButton
+          iconOnly
+          icon="chevron-back"
           weight="bare"
           label={t("previousMonth")}
           onPress={() => onChoose(shiftMonth(date, -1))}
         />
-        <Action
-          glyphOnly
-          glyph="chevron-forward"
+        <AppButton
+          iconOnly
+          icon="chevron-forward"
           weight="bare"
           label={t("nextMonth")}
           onPress={() => onChoose(shiftMonth(date, 1))}

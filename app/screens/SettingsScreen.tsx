@@ -1,18 +1,18 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useEffect, useRef, type ReactNode } from "react";
 import type { ScrollView, TextInput } from "react-native";
-import { Action } from "@/components/common/Action";
+import { AppButton } from "@/components/common/AppButton";
 import { ScrollingPage } from "@/components/common/ScrollingPage";
 import { CapacitySettings } from "@/components/settings/CapacitySettings";
 import { DeviceSettings } from "@/components/settings/DeviceSettings";
-import { NoticeSettings } from "@/components/settings/NoticeSettings";
-import { PermissionNotice } from "@/components/settings/PermissionNotice";
+import { NotificationSettings } from "@/components/settings/NotificationSettings";
+import { PermissionWarning } from "@/components/settings/PermissionWarning";
 import { VenueLinks } from "@/components/settings/VenueLinks";
 import { usePermission } from "@/hooks/use-permission";
 import { useTranslator } from "@/hooks/use-translator";
 import type { TabRoutes } from "@/navigation/routes";
 import { useSession } from "@/stores/session";
-import { signOut } from "@/stores/sign-in";
+import { signOut } from "@/actions/session";
 
 export function SettingsScreen({
   route,
@@ -38,9 +38,9 @@ export function SettingsScreen({
       {mayEditVenue && <CapacitySettings firstField={firstCapacity} />}
       {mayEditVenue && <VenueLinks />}
       <DeviceSettings />
-      <PermissionNotice />
-      {seesToggles && <NoticeSettings />}
-      <Action tone="alert" glyph="log-out-outline" label={t("signOut")} onPress={signOut} />
+      <PermissionWarning />
+      {seesToggles && <NotificationSettings />}
+      <AppButton tone="alert" icon="log-out-outline" label={t("signOut")} onPress={signOut} />
     </ScrollingPage>
   );
 }

@@ -4,10 +4,10 @@ import { signInBody } from "@domain/schemas/requests";
 import { failureCodeOf } from "@/api/client";
 import { AccountFields } from "@/components/auth/AccountFields";
 import { WelcomeMark } from "@/components/auth/WelcomeMark";
-import { Action } from "@/components/common/Action";
+import { AppButton } from "@/components/common/AppButton";
 import { Callout } from "@/components/common/Callout";
 import { FailureNote } from "@/components/common/FailureNote";
-import { FormEntry } from "@/components/common/FormEntry";
+import { FormTextField } from "@/components/common/FormTextField";
 import { Panel } from "@/components/common/Panel";
 import { ScrollingPage } from "@/components/common/ScrollingPage";
 import { LanguageChoice } from "@/components/settings/DeviceSettings";
@@ -15,7 +15,7 @@ import { useAccountForm } from "@/hooks/use-account-form";
 import { useTranslator } from "@/hooks/use-translator";
 import type { StackProps } from "@/navigation/routes";
 import { useSession } from "@/stores/session";
-import { signIn } from "@/stores/sign-in";
+import { signIn } from "@/actions/session";
 
 export function SignInScreen({ navigation }: StackProps<"SignIn">): ReactNode {
   const t = useTranslator();
@@ -33,12 +33,12 @@ export function SignInScreen({ navigation }: StackProps<"SignIn">): ReactNode {
       <ScrollingPage title={t("signIn")}>
         <WelcomeMark text={t("signInLead")} />
         {wasEnded && (
-          <Callout tone="over" glyph="log-out-outline" text={t("failure_unauthenticated")} />
+          <Callout tone="over" icon="log-out-outline" text={t("failure_unauthenticated")} />
         )}
         <Panel>
           <AccountFields isNewPassword={hasCode} onSubmit={submit} />
           {hasCode && (
-            <FormEntry
+            <FormTextField
               testID="auth-code"
               name="code"
               label={t("code")}
@@ -52,9 +52,9 @@ export function SignInScreen({ navigation }: StackProps<"SignIn">): ReactNode {
           )}
           <FailureNote failure={failure} />
           {!hasCode && (
-            <Action weight="bare" label={t("haveCode")} onPress={() => setHasCode(true)} />
+            <AppButton weight="bare" label={t("haveCode")} onPress={() => setHasCode(true)} />
           )}
-          <Action
+          <AppButton
             testID="auth-submit"
             weight="filled"
             label={t("signIn")}
@@ -62,7 +62,7 @@ export function SignInScreen({ navigation }: StackProps<"SignIn">): ReactNode {
             onPress={submit}
           />
         </Panel>
-        <Action label={t("toSignUp")} onPress={() => navigation.navigate("SignUp")} />
+        <AppButton label={t("toSignUp")} onPress={() => navigation.navigate("SignUp")} />
         <LanguageChoice />
       </ScrollingPage>
     </FormProvider>

@@ -4,15 +4,15 @@ import { FormProvider } from "react-hook-form";
 import { signUpBody } from "@domain/schemas/requests";
 import { AccountFields } from "@/components/auth/AccountFields";
 import { WelcomeMark } from "@/components/auth/WelcomeMark";
-import { Action } from "@/components/common/Action";
+import { AppButton } from "@/components/common/AppButton";
 import { FailureNote } from "@/components/common/FailureNote";
-import { FormEntry } from "@/components/common/FormEntry";
+import { FormTextField } from "@/components/common/FormTextField";
 import { Panel } from "@/components/common/Panel";
 import { ScrollingPage } from "@/components/common/ScrollingPage";
 import { useAccountForm } from "@/hooks/use-account-form";
 import { useTranslator } from "@/hooks/use-translator";
 import type { StackProps } from "@/navigation/routes";
-import { signUp } from "@/stores/sign-in";
+import { signUp } from "@/actions/session";
 
 export function SignUpScreen({ navigation }: StackProps<"SignUp">): ReactNode {
   const t = useTranslator();
@@ -27,7 +27,7 @@ export function SignUpScreen({ navigation }: StackProps<"SignUp">): ReactNode {
       <ScrollingPage title={t("signUp")} onBack={navigation.goBack}>
         <WelcomeMark text={t("signUpLead")} />
         <Panel>
-          <FormEntry
+          <FormTextField
             testID="auth-venue"
             name="venueName"
             next="email"
@@ -36,7 +36,7 @@ export function SignUpScreen({ navigation }: StackProps<"SignUp">): ReactNode {
           />
           <AccountFields isNewPassword onSubmit={submit} />
           <FailureNote failure={failure} />
-          <Action
+          <AppButton
             testID="auth-submit"
             weight="filled"
             label={t("signUp")}

@@ -11,7 +11,7 @@ import { useTranslator } from "@/hooks/use-translator";
 import type { StackProps } from "@/navigation/routes";
 import { useConnection } from "@/stores/connection";
 import { useSession } from "@/stores/session";
-import { team } from "@/stores/team";
+import { team } from "@/actions/team";
 
 export function TeamScreen({ navigation }: StackProps<"Team">): ReactNode {
   const t = useTranslator();

@@ -10,6 +10,6 @@ export function loadTypefaces(): Promise<void> {
     [TYPEFACES.regular]: Inter_400Regular,
     [TYPEFACES.strong]: Inter_600SemiBold,
     [TYPEFACES.heavy]: Inter_800ExtraBold,
-    [TYPEFACES.glyph]: Ionicons.font.ionicons,
+    [TYPEFACES.icon]: Ionicons.font.ionicons,
   });
 }

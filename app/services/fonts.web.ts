@@ -1,14 +1,14 @@
 import regular from "@/assets/fonts/Inter_400Regular.woff2";
 import strong from "@/assets/fonts/Inter_600SemiBold.woff2";
 import heavy from "@/assets/fonts/Inter_800ExtraBold.woff2";
-import glyph from "@/assets/fonts/Ionicons.woff2";
+import icon from "@/assets/fonts/Ionicons.woff2";
 import { TYPEFACES } from "@/theme/tokens";
 
 const FACES: [family: string, address: string, display: FontDisplay][] = [
   [TYPEFACES.regular, regular, "swap"],
   [TYPEFACES.strong, strong, "swap"],
   [TYPEFACES.heavy, heavy, "swap"],
-  [TYPEFACES.glyph, glyph, "block"],
+  [TYPEFACES.icon, icon, "block"],
 ];
 
 /** Doesn't wait: on poor wifi the list shows in the system's font until Inter has come. */

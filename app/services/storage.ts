@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { oneAtATime } from "./one-at-a-time";
+import { oneAtATime } from "@/utils/one-at-a-time";
 import { STORAGE_PREFIX, type StorageKey } from "./storage-keys";
 
 const inOrder = oneAtATime();

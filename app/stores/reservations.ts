@@ -1,12 +1,12 @@
 import { create } from "zustand";
 import type { Reservation } from "@domain/schemas/records";
-import { Ledger } from "./ledger";
+import { Replica } from "@/sync/replica";
 
 export type DayReservations = readonly Reservation[];
 export type ReadProgress = "reading" | "done" | "failed";
 
 export interface ReservationsState {
-  ledger: Ledger;
+  replica: Replica;
   /** Each day that is known whole, in list order. Every list and figure is derived from these. */
   days: Record<string, DayReservations>;
   /** How the latest read of each day went. A day from the cache has had none. */
@@ -16,7 +16,7 @@ export interface ReservationsState {
 }
 
 const emptyState = (): ReservationsState => ({
-  ledger: new Ledger(),
+  replica: new Replica(),
   days: {},
   reads: {},
   rightAt: {},
@@ -28,10 +28,10 @@ export function forgetReservations(): void {
   useReservations.setState(emptyState());
 }
 
-export function updateLedger(change: (ledger: Ledger) => void): void {
-  const { ledger, days } = useReservations.getState();
-  change(ledger);
-  useReservations.setState({ days: { ...days, ...ledger.takeChangedDays() } });
+export function updateReplica(change: (replica: Replica) => void): void {
+  const { replica, days } = useReservations.getState();
+  change(replica);
+  useReservations.setState({ days: { ...days, ...replica.takeChangedDays() } });
 }
 
 export function markDays<Field extends "reads" | "rightAt">(

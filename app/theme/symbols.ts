@@ -1,7 +1,7 @@
 import type { Status, TableType } from "@domain/vocabulary";
 import type { Tone } from "./tones";
 
-export const TABLE_GLYPHS = {
+export const TABLE_ICONS = {
   normal: "cafe-outline",
   okey: "dice-outline",
   game: "game-controller-outline",

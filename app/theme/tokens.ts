@@ -12,7 +12,7 @@ const LIGHT = {
   floor: "#f2f3f5",
   panel: "#ffffff",
   well: "#eef0f3",
-  hairline: "rgba(0, 0, 0, 0.12)",
+  divider: "rgba(0, 0, 0, 0.12)",
   veil: "rgba(0, 0, 0, 0.5)",
   track: "#dde1e6",
   ink: "#111827",
@@ -38,7 +38,7 @@ export const SHADES: Record<Scheme, Record<Shade, string>> = {
     floor: "#111214",
     panel: "#1e2022",
     well: "#1b1e23",
-    hairline: "rgba(255, 255, 255, 0.16)",
+    divider: "rgba(255, 255, 255, 0.16)",
     veil: "rgba(0, 0, 0, 0.7)",
     track: "#3a3e44",
     ink: "#f3f4f6",
@@ -73,7 +73,7 @@ export const TYPEFACES = {
   regular: "Inter_400Regular",
   strong: "Inter_600SemiBold",
   heavy: "Inter_800ExtraBold",
-  glyph: "Ionicons",
+  icon: "Ionicons",
 } as const;
 
 export const TOUCH_SIZE = 44;

@@ -1,6 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { occupancyOf, wouldOverbook } from "../occupancy";
-import { CAPACITIES, fc, FRIDAY, reservationAt } from "./fixtures";
+import { FRIDAY } from "@testing/fixtures";
+import { CAPACITIES, fc, reservationAt } from "@testing/vitest/records";
 
 const many = (count, changes) => Array(count).fill(reservationAt("20:00", changes));
 const onlyNormal = (capacityNormal) => ({ capacityNormal, capacityOkey: 0, capacityGame: 0 });

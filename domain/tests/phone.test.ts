@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { dialableNumber, phoneProblem, turkishReading } from "../phone";
-import { fc } from "./fixtures";
+import { fc } from "@testing/vitest/records";
 
 test.each([
   "+49 (0)171 3920012",

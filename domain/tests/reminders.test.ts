@@ -1,7 +1,8 @@
 import { expect, test } from "vitest";
-import { isStillTrue, noticeKey } from "../notices";
+import { isStillTrue, notificationKey } from "../notifications";
 import { comingReminders, dueReminder, flagsOnScheduling, REMINDER_FLAG } from "../reminders";
-import { fc, fridayAt, reservationAt } from "./fixtures";
+import { fridayAt } from "@testing/fixtures";
+import { fc, reservationAt } from "@testing/vitest/records";
 
 const eight = reservationAt("20:00");
 
@@ -60,7 +61,14 @@ test.each([
   ["reminder30", {}, "20:00", false],
   ["reminder30", { status: "cancelled" }, "19:40", false],
   ["reminder30", { startsAt: reservationAt("22:00").startsAt }, "19:40", false],
-])("a missed %s notice, after %j, at %s: still true is %s", (kind, changes, time, expected) => {
-  const notice = { key: noticeKey(kind, eight), kind, reservation: { ...eight, ...changes } };
-  expect(isStillTrue(notice, fridayAt(time))).toBe(expected);
-});
+])(
+  "a missed %s notification, after %j, at %s: still true is %s",
+  (kind, changes, time, expected) => {
+    const notification = {
+      key: notificationKey(kind, eight),
+      kind,
+      reservation: { ...eight, ...changes },
+    };
+    expect(isStillTrue(notification, fridayAt(time))).toBe(expected);
+  }
+);

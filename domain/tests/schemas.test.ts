@@ -7,7 +7,8 @@ import {
   signUpBody,
   venueEditBody,
 } from "../schemas/requests";
-import { fc, FRIDAY } from "./fixtures";
+import { FRIDAY } from "@testing/fixtures";
+import { fc } from "@testing/vitest/records";
 
 const valid = {
   tableType: "okey",

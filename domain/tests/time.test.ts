@@ -2,7 +2,8 @@ import { describe, expect, test } from "vitest";
 import { BOOKABLE_TIMES, bookingProblems } from "../booking-window";
 import { covers, datesIn, monthOf, runsOf, shiftDay, shiftMonth, weekOf } from "../days";
 import { instantOf, isoOf, isSkipped, wallClockAt } from "../venue-time";
-import { BERLIN, fc, FRIDAY } from "./fixtures";
+import { FRIDAY } from "@testing/fixtures";
+import { BERLIN, fc } from "@testing/vitest/records";
 
 const anyDate = fc.nat(450).map((days) => shiftDay("2027-01-01", days));
 

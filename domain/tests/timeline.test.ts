@@ -7,7 +7,8 @@ import {
   minutesOverdue,
   nextArrivals,
 } from "../timeline";
-import { fridayAt, reservationAt } from "./fixtures";
+import { fridayAt } from "@testing/fixtures";
+import { reservationAt } from "@testing/vitest/records";
 
 const ids = (reservations) => reservations.map(({ id }) => id);
 

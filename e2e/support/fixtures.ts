@@ -1,27 +1,28 @@
 import { test as base, expect } from "@playwright/test";
-import { Desk, OWNER } from "./desk";
-import { PHONE, signInAs } from "./screens";
-import { Stage } from "./stage";
+import { openVenueAt } from "@testing/client";
+import { OWNER } from "@testing/fixtures";
+import { PHONE, signInAs } from "@testing/screens";
+import { FRIDAY_EVENING, TestServer } from "@testing/server";
 
 export const test = base.extend({
   // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  stage: async ({}, provide) => {
-    const stage = new Stage();
-    await stage.start();
-    await provide(stage);
-    await stage.strike();
+  server: async ({}, provide) => {
+    const server = new TestServer({ ...FRIDAY_EVENING, webRoot: "dist/web" });
+    await server.start();
+    await provide(server);
+    await server.dispose();
   },
 
-  owner: ({ stage }, provide) => Desk.open(stage.url).then(provide),
+  owner: ({ server }, provide) => openVenueAt(server.url).then(provide),
 
   /** Opens a browser context of its own, signed in unless `as` is null. */
-  device: async ({ browser, stage }, provide) => {
+  device: async ({ browser, server }, provide) => {
     const contexts = [];
     const faults = [];
     await provide(async ({ as = OWNER, prepare, ready, ...options } = {}) => {
       const context = await browser.newContext({
         ...PHONE,
-        baseURL: stage.url,
+        baseURL: server.url,
         serviceWorkers: "block",
         ...options,
       });
@@ -33,7 +34,7 @@ export const test = base.extend({
         (line) => /Content Security Policy/.test(line.text()) && faults.push(line.text())
       );
       page.on("request", (request) => {
-        if (request.url().startsWith("http") && !request.url().startsWith(stage.url))
+        if (request.url().startsWith("http") && !request.url().startsWith(server.url))
           faults.push(`Left the server: ${request.url()}`);
       });
       await prepare?.(page);

@@ -6,7 +6,7 @@ import { copyDatabase, restoreBackup } from "@server/infrastructure/database/bac
 import { databaseFileIn } from "@server/infrastructure/database/data-dir";
 import { openStore, storePlaceOf } from "@server/infrastructure/database/open-store";
 import { codeOfError, OperatorError } from "@server/operator-error";
-import { issueCodeByAddress } from "@server/services/codes";
+import { issueCodeByAddress } from "@server/services/accounts/codes";
 import type { Settings } from "@server/settings";
 
 function refusePostgres({ databaseUrl }: Settings, tool: string): void {

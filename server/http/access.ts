@@ -2,7 +2,7 @@ import type { FastifyInstance } from "fastify";
 import { may, type Permission } from "@domain/permissions";
 import { Refusal } from "@server/refusal";
 import type { Context } from "@server/services/context";
-import { callerOf, type Caller } from "@server/services/sign-ins";
+import { callerOf, type Caller } from "@server/services/accounts/sessions";
 import type { Settings } from "@server/settings";
 import { requestLimit } from "./limits";
 

@@ -41,7 +41,7 @@ export function requestLimit(api: FastifyInstance, { rateLimit }: Settings): Lim
   return limitOf(api, {
     max: rateLimit,
     timeWindow: MINUTE_MS,
-    keyGenerator: (request) => request.caller?.signInId ?? networkOf(request),
+    keyGenerator: (request) => request.caller?.sessionId ?? networkOf(request),
   });
 }
 

@@ -3,9 +3,9 @@ import { signInBody, signUpBody } from "@domain/schemas/requests";
 import { emptyReply, type Api } from "@server/http/api";
 import { signInThrottle, signUpLimit } from "@server/http/limits";
 import { Refusal } from "@server/refusal";
-import { admit, foundVenue } from "@server/services/accounts";
+import { signIn, signUp } from "@server/services/accounts/accounts";
 import type { Context } from "@server/services/context";
-import { endOwnSignIn } from "@server/services/sign-ins";
+import { endOwnSession } from "@server/services/accounts/sessions";
 import type { Settings } from "@server/settings";
 
 export function accountRoutes(api: Api, context: Context, settings: Settings): void {
@@ -24,7 +24,7 @@ export function accountRoutes(api: Api, context: Context, settings: Settings): v
     async handler(request, reply) {
       if (!settings.signUpOpen) throw new Refusal("signup_closed");
       await countSignUp(request);
-      return reply.code(201).send(await foundVenue(context, request.body));
+      return reply.code(201).send(await signUp(context, request.body));
     },
   });
 
@@ -37,7 +37,7 @@ export function accountRoutes(api: Api, context: Context, settings: Settings): v
       body: signInBody,
       response: { 200: signedInRecord },
     },
-    handler: (request) => throttled(request, () => admit(context, request.body)),
+    handler: (request) => throttled(request, () => signIn(context, request.body)),
   });
 
   api.route({
@@ -46,7 +46,7 @@ export function accountRoutes(api: Api, context: Context, settings: Settings): v
     config: { permission: "editSelf" },
     schema: { summary: "End this sign-in", response: emptyReply },
     async handler({ caller }, reply) {
-      await endOwnSignIn(context, caller);
+      await endOwnSession(context, caller);
       return reply.code(204).send();
     },
   });

@@ -2,7 +2,7 @@ import * as z from "zod";
 import { codeRecord, invitationRecord, memberRecord } from "@domain/schemas/records";
 import { inviteBody, memberEditBody, selfEditBody } from "@domain/schemas/requests";
 import { emptyReply, idInPath, type Api } from "@server/http/api";
-import { issueCode } from "@server/services/codes";
+import { issueCode } from "@server/services/accounts/codes";
 import type { Context } from "@server/services/context";
 import {
   editMember,
@@ -11,7 +11,7 @@ import {
   listTeam,
   readSelf,
   removeMember,
-} from "@server/services/team";
+} from "@server/services/accounts/team";
 
 export function memberRoutes(api: Api, context: Context): void {
   api.route({

@@ -9,13 +9,13 @@ import {
 } from "@domain/schemas/requests";
 import { emptyReply, idInPath, type Api } from "@server/http/api";
 import type { Context } from "@server/services/context";
-import { listReservations, readReservation } from "@server/services/reservation-reads";
+import { listReservations, readReservation } from "@server/services/reservations/reads";
 import {
   editReservation,
-  eraseReservation,
-  moveToStatus,
-  takeReservation,
-} from "@server/services/reservations";
+  deleteReservation,
+  setReservationStatus,
+  createReservation,
+} from "@server/services/reservations/reservations";
 
 export function reservationRoutes(api: Api, context: Context): void {
   api.route({
@@ -55,7 +55,7 @@ export function reservationRoutes(api: Api, context: Context): void {
       response: { 200: reservationRecord, 201: reservationRecord },
     },
     async handler({ caller, body }, reply) {
-      const { reservation, isNew } = await takeReservation(context, caller, body);
+      const { reservation, isNew } = await createReservation(context, caller, body);
       return reply.code(isNew ? 201 : 200).send(reservation);
     },
   });
@@ -83,7 +83,8 @@ export function reservationRoutes(api: Api, context: Context): void {
       body: statusBody,
       response: { 200: reservationRecord },
     },
-    handler: ({ caller, params, body }) => moveToStatus(context, caller, params.id, body.status),
+    handler: ({ caller, params, body }) =>
+      setReservationStatus(context, caller, params.id, body.status),
   });
 
   api.route({
@@ -96,7 +97,7 @@ export function reservationRoutes(api: Api, context: Context): void {
       response: emptyReply,
     },
     async handler({ caller, params }, reply) {
-      await eraseReservation(context, caller, params.id);
+      await deleteReservation(context, caller, params.id);
       return reply.code(204).send();
     },
   });

@@ -1,36 +1,39 @@
 import type { RefusalCode } from "@domain/errors";
-import type { Notice } from "@domain/notices";
+import type { TeamNotification } from "@domain/notifications";
 import {
   joinRooms,
-  socketsOfSignIn,
+  socketsOfSession,
   type DeviceSocket,
   type SocketServer,
 } from "@server/infrastructure/realtime/sockets";
 import type { Context } from "@server/services/context";
-import { missedNotices, settleNotice } from "@server/services/notices";
-import { callerOf, type Caller } from "@server/services/sign-ins";
+import {
+  missedNotifications,
+  settleNotification,
+} from "@server/services/notifications/notifications";
+import { callerOf, type Caller } from "@server/services/accounts/sessions";
 import type { Settings } from "@server/settings";
 
-const SOCKETS_PER_SIGN_IN = 20;
+const SOCKETS_PER_SESSION = 20;
 
 async function callerOfSocket(context: Context, socket: DeviceSocket): Promise<Caller | null> {
   const token: unknown = socket.handshake.auth.token;
   return typeof token === "string" ? callerOf(context, token) : null;
 }
 
-/** A notice that is stored while a device connects reaches it both live and as a missed one. */
+/** A notification that is stored while a device connects reaches it both live and as a missed one. */
 function notifyingOnce(
   context: Context,
   socket: DeviceSocket,
   caller: Caller
-): (notice: Notice) => void {
+): (notification: TeamNotification) => void {
   const underWay = new Set<string>();
-  return (notice) => {
-    if (underWay.has(notice.key)) return;
-    underWay.add(notice.key);
-    socket.emit("notification", notice, () => {
-      settleNotice(context, caller, notice.key).then(
-        () => underWay.delete(notice.key),
+  return (notification) => {
+    if (underWay.has(notification.key)) return;
+    underWay.add(notification.key);
+    socket.emit("notification", notification, () => {
+      settleNotification(context, caller, notification.key).then(
+        () => underWay.delete(notification.key),
         context.report
       );
     });
@@ -42,7 +45,8 @@ async function welcome(context: Context, socket: DeviceSocket): Promise<void> {
   // A sign-in that ended during the handshake found no socket in its room to close.
   const caller = await callerOfSocket(context, socket);
   if (!caller) return void socket.disconnect(true);
-  for (const notice of await missedNotices(context, caller)) socket.data.notify(notice);
+  for (const notification of await missedNotifications(context, caller))
+    socket.data.notify(notification);
 }
 
 export function socketRoute(io: SocketServer, context: Context, { rateLimit }: Settings): void {
@@ -50,10 +54,10 @@ export function socketRoute(io: SocketServer, context: Context, { rateLimit }: S
     const caller = await callerOfSocket(context, socket);
     if (!caller) return "unauthenticated";
     const isCrowded =
-      rateLimit > 0 && socketsOfSignIn(io, caller.signInId).length >= SOCKETS_PER_SIGN_IN;
+      rateLimit > 0 && socketsOfSession(io, caller.sessionId).length >= SOCKETS_PER_SESSION;
     if (isCrowded) return "rate_limited";
-    const { signInId, venueId } = caller;
-    socket.data = { signInId, venueId, notify: notifyingOnce(context, socket, caller) };
+    const { sessionId, venueId } = caller;
+    socket.data = { sessionId, venueId, notify: notifyingOnce(context, socket, caller) };
     return null;
   }
 

@@ -3,8 +3,8 @@ import { venueClockRecord, venueRecord } from "@domain/schemas/records";
 import { venueEditBody } from "@domain/schemas/requests";
 import type { Api } from "@server/http/api";
 import type { Context } from "@server/services/context";
-import { zoneNames } from "@server/services/venue-zone";
-import { editVenue, readVenue, readVenueClock } from "@server/services/venues";
+import { zoneNames } from "@server/services/venues/zone";
+import { editVenue, readVenue, readVenueClock } from "@server/services/venues/venues";
 
 export function venueRoutes(api: Api, context: Context): void {
   api.route({

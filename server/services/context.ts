@@ -3,32 +3,32 @@ import type { Clock } from "@server/infrastructure/clock";
 import type { Store } from "@server/infrastructure/database/store";
 import type { Db } from "@server/infrastructure/database/tables";
 import type { FaultReporter } from "@server/infrastructure/faults";
-import type { LiveChannel, NoticeCourier } from "@server/infrastructure/realtime/channels";
+import type { LiveChannel, NotificationSender } from "@server/infrastructure/realtime/channels";
 import { notFound } from "@server/refusal";
 
 export interface Context {
   store: Store;
   clock: Clock;
   live: LiveChannel;
-  courier: NoticeCourier;
+  sender: NotificationSender;
   report: FaultReporter;
 }
 
 /** Whoever a use case acts for. It has no role: routes decide what is allowed. */
 export interface Actor {
-  signInId: string;
+  sessionId: string;
   memberId: string;
   venueId: string;
 }
 
-/** One transaction. What is said through `live` and `courier` leaves only after its commit. */
-export interface Work extends Pick<Context, "live" | "courier"> {
+/** One transaction. What is said through `live` and `sender` leaves only after its commit. */
+export interface Work extends Pick<Context, "live" | "sender"> {
   db: Db;
   now: number;
 }
 
 export async function transact<Result>(
-  { store, clock, live, courier, report }: Context,
+  { store, clock, live, sender, report }: Context,
   run: (work: Work) => Promise<Result>
 ): Promise<Result> {
   const { result, outbox } = await store.write(async (db) => {
@@ -39,9 +39,12 @@ export async function transact<Result>(
       live: {
         announce: (venueId, event, ...payload) =>
           outbox.push(() => live.announce(venueId, event, ...payload)),
-        disconnect: (signInIds) => outbox.push(() => live.disconnect(signInIds)),
+        disconnect: (sessionIds) => outbox.push(() => live.disconnect(sessionIds)),
       },
-      courier: { send: (signInIds, notice) => outbox.push(() => courier.send(signInIds, notice)) },
+      sender: {
+        send: (sessionIds, notification) =>
+          outbox.push(() => sender.send(sessionIds, notification)),
+      },
     });
     return { result, outbox };
   });

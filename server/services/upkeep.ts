@@ -1,11 +1,11 @@
 import { transact, type Context } from "./context";
-import { dropOldNotices } from "./notices";
-import { endUnusedSignIns } from "./sign-ins";
+import { dropOldNotifications } from "@server/services/notifications/notifications";
+import { endUnusedSessions } from "@server/services/accounts/sessions";
 
 export function dropExpired(context: Context): Promise<void> {
   return transact(context, async (work) => {
-    await dropOldNotices(work);
-    await endUnusedSignIns(work);
+    await dropOldNotifications(work);
+    await endUnusedSessions(work);
   });
 }
 

@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
-import { book, FRIDAY, guest, openLounge, outcome, OWNER, PASSWORD } from "./support/lounge";
+import { FRIDAY, guest, OWNER, PASSWORD } from "@testing/fixtures";
+import { openLounge, outcome } from "@testing/vitest/lounge";
 
 const NO = "403 forbidden";
 const OUT = "401 unauthenticated";
@@ -51,7 +52,7 @@ async function requestFor(route, admin) {
   if (!route.includes("{id}")) return route;
   const target = route.includes("/members")
     ? admin.ask("POST /members", bodyFor("POST /members"))
-    : book(admin);
+    : admin.book();
   return route.replace("{id}", (await target).id);
 }
 

@@ -1,17 +1,8 @@
 import { describe, expect, test } from "vitest";
 import { DAY_MS } from "@domain/days";
-import {
-  book,
-  FRIDAY_LIST,
-  fieldsOf,
-  fridayAt,
-  listen,
-  openLounge,
-  outcome,
-  OWNER,
-  PASSWORD,
-  until,
-} from "./support/lounge";
+import { fridayAt, OWNER, PASSWORD } from "@testing/fixtures";
+import { until } from "@testing/processes";
+import { FRIDAY_LIST, fieldsOf, listen, openLounge, outcome } from "@testing/vitest/lounge";
 
 const NOON = fridayAt("12:00");
 const ILKER = "ilker@example.com";
@@ -135,13 +126,15 @@ describe("signing in", () => {
     setClock(NOON + 90 * DAY_MS - 1);
     expect(await outcome(admin.send("GET /venue"))).toBe("200");
     await until(
-      async () => (await query(`select id from "signIns" where "lastUsedAt" > '2027-04'`)).length
+      async () => (await query(`select id from "sessions" where "lastUsedAt" > '2027-04'`)).length
     );
     setClock(NOON + 90 * DAY_MS);
     expect(await outcome(unused.send("GET /venue"))).toBe("401 unauthenticated");
     setClock(NOON + 179 * DAY_MS);
     expect(await outcome(admin.send("GET /venue"))).toBe("200");
-    await expect.poll(() => query(`select id from "signIns"`), { timeout: 30_000 }).toHaveLength(1);
+    await expect
+      .poll(() => query(`select id from "sessions"`), { timeout: 30_000 })
+      .toHaveLength(1);
   });
 
   test("ends with signing out, on that device alone", async () => {
@@ -157,7 +150,7 @@ describe("signing in", () => {
   test("leaves no password, token or code in the database", async () => {
     const { admin, query } = await openLounge();
     const { code } = await inviteIlker(admin);
-    const tables = ["accounts", "members", "signIns"];
+    const tables = ["accounts", "members", "sessions"];
     const stored = JSON.stringify(
       await Promise.all(tables.map((table) => query(`select * from "${table}"`)))
     );
@@ -238,7 +231,7 @@ describe("an invitation", () => {
   });
 
   test.each([
-    ["a reservation", (owner) => book(owner)],
+    ["a reservation", (owner) => owner.book()],
     ["another member", (owner) => owner.hire("staff")],
   ])("never deletes a venue with %s", async (_, use) => {
     const { admin, nobody } = await openLounge();

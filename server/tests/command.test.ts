@@ -5,23 +5,19 @@ import { join } from "node:path";
 import { describe, expect, test } from "vitest";
 import { readSettings } from "@server/settings";
 import manifest from "../../package.json";
-import { runLounge, serveLounge } from "./support/command";
+import { guest, OWNER, PASSWORD, realTomorrow } from "@testing/fixtures";
+import { until } from "@testing/processes";
+import { runLounge, serveLounge } from "@testing/vitest/command";
 import {
-  guest,
   openLounge,
   outcome,
   ownDatabase,
-  OWNER,
-  PASSWORD,
   POSTGRES_URL,
-  book,
   FRIDAY_LIST,
   queryDatabase,
   querySqlite,
-  realTomorrow,
   scratchFolder,
-  until,
-} from "./support/lounge";
+} from "@testing/vitest/lounge";
 
 const failure = (line) => ({
   exitCode: 1,
@@ -110,7 +106,7 @@ test("the log tells of a fault, and holds no guest data, code or token", async (
     database,
     `create unique index sabotage on reservations ("guestName", phone)`
   );
-  await book(admin, { date: realTomorrow() });
+  await admin.book({ date: realTomorrow() });
   expect(await outcome(admin.send("POST /reservations", guest({ date: realTomorrow() })))).toBe(
     "500 internal"
   );
@@ -148,7 +144,7 @@ test.runIf(POSTGRES_URL)("backup and restore leave PostgreSQL to its own tools",
 describe.skipIf(POSTGRES_URL)("backup and restore", () => {
   async function withBackup() {
     const lounge = await openLounge();
-    const saved = await book(lounge.admin);
+    const saved = await lounge.admin.book();
     const file = join(scratchFolder(), "friday.db");
     expect(await runLounge(["backup", file], lounge.database)).toMatchObject({ exitCode: 0 });
     return { ...lounge, saved, file };
@@ -156,7 +152,7 @@ describe.skipIf(POSTGRES_URL)("backup and restore", () => {
 
   test("bring back the saved state once the server is stopped, and set the other aside", async () => {
     const { admin, database, saved, file, stop, startAgain } = await withBackup();
-    await book(admin);
+    await admin.book();
     expect(statSync(file).mode & 0o777).toBe(0o600);
     expect(await runLounge(["backup", file], database)).toEqual(failure("exists already"));
     expect(await runLounge(["restore", file], database)).toEqual(failure("A server is running"));

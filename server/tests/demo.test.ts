@@ -8,8 +8,8 @@ import { MEMBER_ROLES, STATUSES } from "@domain/vocabulary";
 import { startDemo } from "@server/demo";
 import { sampleReservations } from "@server/demo/sample-days";
 import { readSettings } from "@server/settings";
-import { Client } from "./support/client";
-import { FRIDAY, fridayAt } from "./support/lounge";
+import { Client } from "@testing/client";
+import { FRIDAY, fridayAt } from "@testing/fixtures";
 
 test("the demo has a sign-in for each role, and shows every state", async () => {
   const now = fridayAt("19:20");

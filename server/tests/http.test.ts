@@ -4,7 +4,8 @@ import { once } from "node:events";
 import { join } from "node:path";
 import { brotliCompressSync } from "node:zlib";
 import { describe, expect, test } from "vitest";
-import { book, FRIDAY_LIST, guest, openLounge, outcome, scratchFolder } from "./support/lounge";
+import { guest } from "@testing/fixtures";
+import { FRIDAY_LIST, openLounge, outcome, scratchFolder } from "@testing/vitest/lounge";
 
 const JSON_TYPE = { "content-type": "application/json" };
 
@@ -29,7 +30,7 @@ describe("a body", () => {
 
   test("may be left out under a JSON content type, and holds no field that the route does not take", async () => {
     const { admin } = await openLounge();
-    const { id } = await book(admin);
+    const { id } = await admin.book();
     expect(await outcome(admin.send(`DELETE /reservations/${id}`, { force: true }))).toBe(
       "422 invalid"
     );
@@ -86,7 +87,7 @@ test("another origin, such as Expo's development server, may call the API", asyn
 
 test("a list is compressed for a client that accepts it", async () => {
   const { admin } = await openLounge();
-  await Promise.all([book(admin), book(admin), book(admin)]);
+  await Promise.all([admin.book(), admin.book(), admin.book()]);
   const read = (encoding) => admin.send(FRIDAY_LIST, undefined, { "accept-encoding": encoding });
   const [packed, plain] = await Promise.all([read("gzip"), read("identity")]);
   expect([packed, plain].map(({ headers }) => headers.get("content-encoding"))).toEqual([

@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
-import { listen, openLounge, outcome, OWNER, PASSWORD } from "./support/lounge";
+import { OWNER, PASSWORD } from "@testing/fixtures";
+import { listen, openLounge, outcome } from "@testing/vitest/lounge";
 
 async function tally(count, request) {
   const counts = {};

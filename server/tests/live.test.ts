@@ -1,26 +1,18 @@
 import { expect, test } from "vitest";
-import { Client } from "./support/client";
-import {
-  allowNotices,
-  book,
-  edit,
-  FRIDAY_LIST,
-  listen,
-  openLounge,
-  setStatus,
-  until,
-} from "./support/lounge";
+import { Client } from "@testing/client";
+import { until } from "@testing/processes";
+import { allowNotifications, FRIDAY_LIST, listen, openLounge } from "@testing/vitest/lounge";
 
 test.each(["websocket", "polling"])(
   "each change of a reservation reaches a second device over %s",
   async (transport) => {
     const { admin } = await openLounge();
     const device = await listen(await admin.hire("staff"), { transports: [transport] });
-    const booked = await book(admin);
+    const booked = await admin.book();
     const steps = [
       () => booked,
-      () => edit(admin, booked, { partySize: 2 }),
-      () => setStatus(admin, booked, "cancelled"),
+      () => admin.edit(booked, { partySize: 2 }),
+      () => admin.setStatus(booked, "cancelled"),
       () => admin.ask(`DELETE /reservations/${booked.id}`).then(() => null),
     ];
     for (const [index, step] of steps.entries()) {
@@ -43,12 +35,12 @@ test("a change of the venue carries the venue", async () => {
 test("a member's invitation, joining, toggle, role and removal carry only the id, and a push token nothing", async () => {
   const { admin } = await openLounge();
   const device = await listen(admin);
-  const staff = await allowNotices(await admin.hire("staff"));
+  const staff = await allowNotifications(await admin.hire("staff"));
   const { id } = staff.member;
   await staff.ask("PATCH /members/me", { notifyNew: false });
   await admin.ask(`PATCH /members/${id}`, { role: "coadmin" });
   await admin.ask(`DELETE /members/${id}`);
-  await book(admin);
+  await admin.book();
   await device.hears("reservation:changed");
   expect(await device.hears("member:changed", 5)).toEqual(Array(5).fill({ id }));
 });
@@ -56,7 +48,7 @@ test("a member's invitation, joining, toggle, role and removal carry only the id
 test("a refused write and a status that stays announce nothing", async () => {
   const { admin } = await openLounge();
   const device = await listen(admin);
-  await setStatus(admin, await book(admin), "not_arrived");
+  await admin.setStatus(await admin.book(), "not_arrived");
   await admin.send(`DELETE /members/${admin.member.id}`);
   await device.catchUp();
   expect(await device.hears("reservation:changed")).toHaveLength(1);
@@ -65,15 +57,15 @@ test("a refused write and a status that stays announce nothing", async () => {
 
 test("a device cannot choose another venue's room", async () => {
   const { admin, nobody } = await openLounge();
-  const rival = await allowNotices(await nobody.signUp("rival@example.com"));
+  const rival = await allowNotifications(await nobody.signUp("rival@example.com"));
   const room = `venue:${admin.venue.id}`;
   const device = await listen(rival, {
     auth: { token: rival.token, room, venueId: admin.venue.id },
   });
   device.socket.emit("join", room);
   await device.catchUp();
-  await book(admin);
-  expect(await device.noticeKinds()).toEqual([]);
+  await admin.book();
+  expect(await device.notificationKinds()).toEqual([]);
   expect(device.heard("reservation:changed")).toEqual([]);
 });
 
@@ -85,13 +77,13 @@ test.each([undefined, "", "made-up", { $ne: null }])("the token %o is refused", 
 test("a device reconnects by itself after a restart, finds the data, and is live again", async () => {
   const { admin, stop, startAgain } = await openLounge();
   const device = await listen(admin, { reconnection: true, reconnectionDelay: 50 });
-  const before = await book(admin);
+  const before = await admin.book();
   await device.hears("reservation:changed");
   await stop();
   await until(() => device.socket.disconnected);
   await startAgain();
   await until(() => device.socket.connected);
   expect(await admin.ask(FRIDAY_LIST)).toEqual([before]);
-  const after = await book(admin);
+  const after = await admin.book();
   expect((await device.hears("reservation:changed", 2))[1].reservation).toEqual(after);
 });

@@ -4,9 +4,9 @@ import { sql } from "kysely";
 import { expect, test, vi } from "vitest";
 import { databaseFileIn, privateFile } from "@server/infrastructure/database/data-dir";
 import { migrate, MIGRATIONS } from "@server/infrastructure/database/migrate";
-import { ownDatabase, POSTGRES_URL, queryDatabase } from "./support/lounge";
-import { queryPostgres } from "./support/postgres";
-import { ownStore } from "./support/use-cases";
+import { queryPostgres } from "@testing/postgres";
+import { ownDatabase, POSTGRES_URL, queryDatabase } from "@testing/vitest/lounge";
+import { ownStore } from "@testing/vitest/use-cases";
 
 const FIXTURE = readFileSync(new URL("fixtures/release-0.1.0.sql", import.meta.url), "utf8");
 

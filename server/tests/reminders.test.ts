@@ -1,34 +1,27 @@
 import { describe, expect, test } from "vitest";
 import { MINUTE_MS } from "@domain/days";
-import { noticeKey } from "@domain/notices";
-import { BERLIN } from "@domain/tests/fixtures";
+import { notificationKey } from "@domain/notifications";
+import { fridayAt, guest } from "@testing/fixtures";
+import { until } from "@testing/processes";
+import { allowNotifications, FRIDAY_LIST, listen, openLounge } from "@testing/vitest/lounge";
+import { BERLIN } from "@testing/vitest/records";
+import { withoutTimers } from "@testing/vitest/use-cases";
 import { wallClockAt } from "@domain/venue-time";
-import { missedNotices } from "@server/services/notices";
-import { sendDueReminders } from "@server/services/reminders";
+import { missedNotifications } from "@server/services/notifications/notifications";
+import { sendDueReminders } from "@server/services/notifications/reminders";
 import {
   editReservation,
-  eraseReservation,
-  moveToStatus,
-  takeReservation,
-} from "@server/services/reservations";
-import { editSelf } from "@server/services/team";
-import {
-  allowNotices,
-  book,
-  FRIDAY_LIST,
-  fridayAt,
-  guest,
-  listen,
-  openLounge,
-  until,
-} from "./support/lounge";
-import { withoutTimers } from "./support/use-cases";
+  deleteReservation,
+  setReservationStatus,
+  createReservation,
+} from "@server/services/reservations/reservations";
+import { editSelf } from "@server/services/accounts/team";
 
 const instantOf = (time) => (time.includes("T") ? Date.parse(time) : fridayAt(time));
 
 async function bookedAt(time, fields) {
   const { context, actor, sent, faults, setClock } = await withoutTimers(instantOf(time));
-  const { id } = (await takeReservation(context, actor, guest(fields))).reservation;
+  const { id } = (await createReservation(context, actor, guest(fields))).reservation;
   return {
     context,
     /** Runs the scheduler each minute, and gives all reminders so far as "19:30 reminder30". */
@@ -42,10 +35,10 @@ async function bookedAt(time, fields) {
     },
     sleepUntil: (end) => setClock(instantOf(end)),
     edit: (changes) => editReservation(context, actor, id, changes),
-    setStatus: (status) => moveToStatus(context, actor, id, status),
-    erase: () => eraseReservation(context, actor, id),
+    setStatus: (status) => setReservationStatus(context, actor, id, status),
+    erase: () => deleteReservation(context, actor, id),
     mute: () => editSelf(context, actor, { notifyReminders: false }),
-    missed: async () => (await missedNotices(context, actor)).map(({ kind }) => kind),
+    missed: async () => (await missedNotifications(context, actor)).map(({ kind }) => kind),
   };
 }
 
@@ -152,21 +145,21 @@ test.each([
 
 test("a running server sends new, 30 and 15 over the socket, each once across a restart", async () => {
   const { admin, setClock, stop, startAgain, query } = await openLounge({ now: fridayAt("19:20") });
-  const staff = await allowNotices(await admin.hire("staff"));
+  const staff = await allowNotifications(await admin.hire("staff"));
   const before = await listen(staff);
-  const booked = await book(admin);
+  const booked = await admin.book();
   setClock(fridayAt("19:30"));
   expect(await before.hears("notification", 2)).toMatchObject([
     { kind: "new" },
-    { kind: "reminder30", key: noticeKey("reminder30", booked) },
+    { kind: "reminder30", key: notificationKey("reminder30", booked) },
   ]);
-  await until(async () => (await query("select key from notices")).length === 0);
+  await until(async () => (await query("select key from notifications")).length === 0);
 
   await stop();
   await startAgain();
   const after = await listen(staff);
   setClock(fridayAt("19:45"));
   await after.hears("notification");
-  expect(await after.noticeKinds()).toEqual(["reminder15"]);
+  expect(await after.notificationKinds()).toEqual(["reminder15"]);
   expect(await admin.ask(FRIDAY_LIST)).toEqual([{ ...booked, reminded30: true, reminded15: true }]);
 });

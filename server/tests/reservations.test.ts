@@ -1,19 +1,9 @@
 import { describe, expect, test } from "vitest";
 import { shiftDay } from "@domain/days";
-import { fc } from "@domain/tests/fixtures";
+import { FRIDAY, fridayAt, guest } from "@testing/fixtures";
+import { fieldsOf, FRIDAY_LIST, openLounge, outcome } from "@testing/vitest/lounge";
+import { fc } from "@testing/vitest/records";
 import { tidyLine, tidyText } from "@domain/text";
-import {
-  book,
-  edit,
-  fieldsOf,
-  FRIDAY,
-  FRIDAY_LIST,
-  fridayAt,
-  guest,
-  openLounge,
-  outcome,
-  setStatus,
-} from "./support/lounge";
 
 const tryBooking = (client, changes) => client.send("POST /reservations", guest(changes));
 
@@ -54,7 +44,7 @@ describe("a new reservation", () => {
     const text = fc.string({ unit, maxLength: 10 }).map((rest) => `A${rest}`);
     await fc.assert(
       fc.asyncProperty(text, text, async (guestName, note) => {
-        const { id } = await book(admin, { guestName, note });
+        const { id } = await admin.book({ guestName, note });
         const listed = (await admin.ask(FRIDAY_LIST)).find((entry) => entry.id === id);
         expect(listed).toMatchObject({ guestName: tidyLine(guestName), note: tidyText(note) });
       }),
@@ -70,7 +60,7 @@ describe("a new reservation", () => {
       "0171/3920012",
       "491713920012",
     ]) {
-      expect((await book(admin, { phone })).phone).toBe("+491713920012");
+      expect((await admin.book({ phone })).phone).toBe("+491713920012");
     }
   });
 
@@ -118,7 +108,7 @@ describe("a new reservation", () => {
 
   test("in the hour that autumn repeats starts at its first occurrence", async () => {
     const { admin } = await openLounge();
-    expect((await book(admin, { date: "2027-10-31", time: "02:30" })).startsAt).toBe(
+    expect((await admin.book({ date: "2027-10-31", time: "02:30" })).startsAt).toBe(
       "2027-10-31T00:30:00.000Z"
     );
   });
@@ -140,7 +130,7 @@ describe("a new reservation", () => {
 
   test("is hidden from another venue, which cannot take its id", async () => {
     const { admin, nobody } = await openLounge();
-    const { id } = await book(admin);
+    const { id } = await admin.book();
     const rival = await nobody.signUp("rival@example.com");
     expect(await outcome(tryBooking(rival, { id }))).toBe("409 id_in_use");
     expect(await rival.ask(FRIDAY_LIST)).toEqual([]);
@@ -161,7 +151,7 @@ describe("the list", () => {
     ];
     for (const [index, [day, time]] of slots.entries()) {
       setClock(fridayAt("12:00") + index);
-      await book(admin, { date: `2027-01-${day}`, time, guestName: String(index) });
+      await admin.book({ date: `2027-01-${day}`, time, guestName: String(index) });
     }
     const listed = await admin.ask("GET /reservations?from=2027-01-16&to=2027-01-17");
     expect(listed.map(({ guestName }) => guestName)).toEqual(["3", "1", "4", "6", "0"]);
@@ -185,24 +175,24 @@ describe("an edit", () => {
   test("keeps both changes when two people edit different fields", async () => {
     const { admin } = await openLounge();
     const coadmin = await admin.hire("coadmin");
-    const booked = await book(admin, { note: "Fenster" });
+    const booked = await admin.book({ note: "Fenster" });
     await Promise.all([
-      edit(admin, booked, { partySize: 6 }),
-      edit(coadmin, booked, { tableType: "okey" }),
+      admin.edit(booked, { partySize: 6 }),
+      coadmin.edit(booked, { tableType: "okey" }),
     ]);
     expect(await admin.ask(FRIDAY_LIST)).toEqual([
       { ...booked, partySize: 6, tableType: "okey", version: 3 },
     ]);
-    expect((await edit(admin, booked, { note: "" })).note).toBeNull();
+    expect((await admin.edit(booked, { note: "" })).note).toBeNull();
   });
 
   test("derives the start again across a clock change", async () => {
     const { admin } = await openLounge();
-    const evening = await book(admin, { date: "2027-03-27" });
-    expect((await edit(admin, evening, { date: "2027-03-28" })).startsAt).toBe(
+    const evening = await admin.book({ date: "2027-03-27" });
+    expect((await admin.edit(evening, { date: "2027-03-28" })).startsAt).toBe(
       "2027-03-28T18:00:00.000Z"
     );
-    const night = await book(admin, { date: "2027-03-27", time: "02:30" });
+    const night = await admin.book({ date: "2027-03-27", time: "02:30" });
     expect(
       await fieldsOf(admin.send(`PATCH /reservations/${night.id}`, { date: "2027-03-28" }))
     ).toEqual({ time: "skipped_time" });
@@ -210,9 +200,9 @@ describe("an edit", () => {
 
   test("may keep a past date, and not move to another", async () => {
     const { admin, setClock } = await openLounge();
-    const booked = await book(admin);
+    const booked = await admin.book();
     setClock(Date.parse("2027-01-20T12:00Z"));
-    expect(await edit(admin, booked, { date: FRIDAY, time: "21:00" })).toMatchObject({
+    expect(await admin.edit(booked, { date: FRIDAY, time: "21:00" })).toMatchObject({
       time: "21:00",
       updatedAt: "2027-01-20T12:00:00.000Z",
     });
@@ -226,10 +216,10 @@ describe("the status", () => {
   test("moves freely, and each move is in the history, oldest first", async () => {
     const { admin } = await openLounge();
     const deniz = await admin.hire("coadmin", "deniz@example.com");
-    const booked = await book(admin);
-    await setStatus(admin, booked, "cancelled");
-    await setStatus(deniz, booked, "arrived");
-    await setStatus(admin, booked, "not_arrived");
+    const booked = await admin.book();
+    await admin.setStatus(booked, "cancelled");
+    await deniz.setStatus(booked, "arrived");
+    await admin.setStatus(booked, "not_arrived");
     const { history, version } = await admin.ask(`GET /reservations/${booked.id}`);
     expect(version).toBe(4);
     expect(history.map(({ to }) => to)).toEqual(["cancelled", "arrived", "not_arrived"]);
@@ -246,8 +236,8 @@ describe("the status", () => {
 
   test("that a reservation already has changes nothing", async () => {
     const { admin } = await openLounge();
-    const booked = await book(admin);
-    await Promise.all([1, 2, 3].map(() => setStatus(admin, booked, "arrived")));
+    const booked = await admin.book();
+    await Promise.all([1, 2, 3].map(() => admin.setStatus(booked, "arrived")));
     expect(await admin.ask(`GET /reservations/${booked.id}`)).toMatchObject({
       version: 2,
       history: [{ to: "arrived" }],
@@ -257,7 +247,7 @@ describe("the status", () => {
 
 test("deleting removes a reservation with its history", async () => {
   const { admin, query } = await openLounge();
-  const { id } = await setStatus(admin, await book(admin), "arrived");
+  const { id } = await admin.setStatus(await admin.book(), "arrived");
   expect(await outcome(admin.send(`DELETE /reservations/${id}`))).toBe("204");
   expect(await outcome(admin.send(`DELETE /reservations/${id}`))).toBe("404 not_found");
   expect(await admin.ask(FRIDAY_LIST)).toEqual([]);

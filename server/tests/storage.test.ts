@@ -3,17 +3,15 @@ import { join } from "node:path";
 import Sqlite from "better-sqlite3";
 import { describe, expect, test } from "vitest";
 import { datesIn, DAY_MS } from "@domain/days";
+import { fridayAt, guest } from "@testing/fixtures";
+import { until } from "@testing/processes";
 import {
-  book,
   FRIDAY_LIST,
-  fridayAt,
-  guest,
   openLounge,
   outcome,
   POSTGRES_URL,
   querySqlite,
-  until,
-} from "./support/lounge";
+} from "@testing/vitest/lounge";
 
 describe.skipIf(POSTGRES_URL)("on SQLite", () => {
   async function withFirstBackup() {
@@ -25,7 +23,7 @@ describe.skipIf(POSTGRES_URL)("on SQLite", () => {
 
   test("a locked database gives 503 for writes, still reads, and recovers by itself", async () => {
     const { admin, database } = await openLounge();
-    const booked = await book(admin);
+    const booked = await admin.book();
     const intruder = new Sqlite(join(database.DATA_DIR, "lounge.db")).exec("begin immediate");
     expect(await outcome(admin.send("POST /reservations", guest()))).toBe("503 unavailable");
     expect(await admin.ask(FRIDAY_LIST)).toEqual([booked]);
@@ -38,7 +36,7 @@ describe.skipIf(POSTGRES_URL)("on SQLite", () => {
     const namesFor = (from, to) => datesIn({ from, to }).map((date) => `${date}-daily.db`);
     for (const name of [...namesFor("2027-01-01", "2027-01-14"), "mine.db"])
       writeFileSync(join(backups, name), "");
-    const { id } = await book(admin);
+    const { id } = await admin.book();
     setClock(fridayAt("12:00") + DAY_MS);
     const saturday = join(backups, "2027-01-16-daily.db");
     await until(() => existsSync(saturday));

@@ -1,24 +1,21 @@
 import { describe, expect, test } from "vitest";
+import { guest, OWNER } from "@testing/fixtures";
+import { until } from "@testing/processes";
 import {
-  allowNotices,
-  book,
+  allowNotifications,
   fieldsOf,
   FRIDAY_LIST,
-  guest,
   listen,
   openLounge,
   outcome,
-  OWNER,
-  setStatus,
-  until,
-} from "./support/lounge";
+} from "@testing/vitest/lounge";
 
 const MIA = { email: "mia.k@example.com", role: "staff" };
 
 test("the team lists invited and active members of the own venue, without secrets", async () => {
   const { admin, nobody } = await openLounge();
   await nobody.signUp("rival@example.com");
-  await allowNotices(admin);
+  await allowNotifications(admin);
   const { code, ...invited } = await admin.ask("POST /members", MIA);
   const { member } = await admin.hire("coadmin");
   await admin.ask(`DELETE /members/${member.id}`);
@@ -73,7 +70,7 @@ test("members set their own toggles, and not their own role", async () => {
 test("staff learn no other member's role or address", async () => {
   const { admin } = await openLounge();
   const staff = await admin.hire("staff");
-  const { id } = await setStatus(admin, await book(admin), "arrived");
+  const { id } = await admin.setStatus(await admin.book(), "arrived");
   const seen = await Promise.all(
     [FRIDAY_LIST, `GET /reservations/${id}`, "GET /venue"].map((request) => staff.ask(request))
   );
@@ -84,7 +81,7 @@ test("removal ends sign-ins and sockets, keeps the name in the history, and allo
   const { admin } = await openLounge();
   const deniz = await admin.hire("coadmin", "deniz@example.com");
   const { socket } = await listen(deniz);
-  const { id } = await setStatus(deniz, await book(deniz), "arrived");
+  const { id } = await deniz.setStatus(await deniz.book(), "arrived");
   await admin.ask(`DELETE /members/${deniz.member.id}`);
 
   await until(() => socket.disconnected);

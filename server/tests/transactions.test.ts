@@ -1,12 +1,13 @@
 import { sql } from "kysely";
 import { expect, test } from "vitest";
-import { fc } from "@domain/tests/fixtures";
+import { FRIDAY, fridayAt, guest } from "@testing/fixtures";
+import { POSTGRES_URL } from "@testing/vitest/lounge";
+import { fc } from "@testing/vitest/records";
+import { ownStore, withoutTimers } from "@testing/vitest/use-cases";
 import { transact } from "@server/services/context";
-import { reminderCandidates } from "@server/services/reminders";
-import { listReservations } from "@server/services/reservation-reads";
-import { takeReservation } from "@server/services/reservations";
-import { FRIDAY, fridayAt, guest, POSTGRES_URL } from "./support/lounge";
-import { ownStore, withoutTimers } from "./support/use-cases";
+import { reminderCandidates } from "@server/services/notifications/reminders";
+import { listReservations } from "@server/services/reservations/reads";
+import { createReservation } from "@server/services/reservations/reservations";
 
 const addAccount = (db, id, passwordHash = "") =>
   db.insertInto("accounts").values({ id, email: id, passwordHash }).execute();
@@ -58,8 +59,8 @@ test.skipIf(POSTGRES_URL)(
 
 test("nothing is sent for a transaction that fails", async () => {
   const { context, sent } = await withoutTimers(fridayAt("12:00"));
-  const failing = transact(context, async ({ courier }) => {
-    courier.send(["device"], { kind: "new" });
+  const failing = transact(context, async ({ sender }) => {
+    sender.send(["device"], { kind: "new" });
     throw new Error("undone");
   });
   await expect(failing).rejects.toThrow("undone");
@@ -68,11 +69,11 @@ test("nothing is sent for a transaction that fails", async () => {
 
 test("a failure to notify does not fail the write", async () => {
   const { context, actor, faults } = await withoutTimers(fridayAt("12:00"));
-  context.courier.send = () => {
+  context.sender.send = () => {
     throw new Error("no transport");
   };
   const colleague = { ...actor, memberId: "a colleague" };
-  expect((await takeReservation(context, colleague, guest())).isNew).toBe(true);
+  expect((await createReservation(context, colleague, guest())).isNew).toBe(true);
   expect(faults).toEqual([new Error("no transport")]);
 });
 

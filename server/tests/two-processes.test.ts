@@ -1,27 +1,19 @@
 import { describe, expect, onTestFinished, test } from "vitest";
 import { MINUTE_MS } from "@domain/days";
 import { isoOf } from "@domain/venue-time";
-import { Client } from "./support/client";
-import { runLounge, serveLounge } from "./support/command";
-import {
-  allowNotices,
-  book,
-  guest,
-  listen,
-  outcome,
-  OWNER,
-  POSTGRES_URL,
-  realTomorrow,
-  until,
-} from "./support/lounge";
-import { emptyDatabase, queryPostgres, throwawayPostgres } from "./support/postgres";
+import { Client } from "@testing/client";
+import { guest, OWNER, realTomorrow } from "@testing/fixtures";
+import { emptyDatabase, queryPostgres, throwawayPostgres } from "@testing/postgres";
+import { until } from "@testing/processes";
+import { runLounge, serveLounge } from "@testing/vitest/command";
+import { allowNotifications, listen, outcome, POSTGRES_URL } from "@testing/vitest/lounge";
 
 /** Starts two processes together on an empty database. The admin uses one, a colleague the other. */
 async function twoProcesses(role, serverUrl = POSTGRES_URL) {
   const DATABASE_URL = await emptyDatabase(serverUrl);
   const servers = await Promise.all([serveLounge({ DATABASE_URL }), serveLounge({ DATABASE_URL })]);
   const admin = await servers[0].nobody.signUp(OWNER);
-  const { token, member } = await allowNotices(await admin.hire(role));
+  const { token, member } = await allowNotifications(await admin.hire(role));
   const colleague = Object.assign(new Client(servers[1].url, token), { member });
   return { servers, admin, colleague, query: (query) => queryPostgres(DATABASE_URL, query) };
 }
@@ -29,10 +21,10 @@ async function twoProcesses(role, serverUrl = POSTGRES_URL) {
 describe.runIf(POSTGRES_URL)("two processes on one PostgreSQL", () => {
   const tomorrow = { date: realTomorrow() };
 
-  test("share events, notices, role changes and removals", async () => {
+  test("share events, notifications, role changes and removals", async () => {
     const { servers, admin, colleague } = await twoProcesses("staff");
     const device = await listen(colleague);
-    const reservation = await book(admin, { ...tomorrow, note: "🎲".repeat(500) });
+    const reservation = await admin.book({ ...tomorrow, note: "🎲".repeat(500) });
     expect(await device.hears("reservation:changed")).toEqual([
       { id: reservation.id, reservation },
     ]);
@@ -51,11 +43,11 @@ describe.runIf(POSTGRES_URL)("two processes on one PostgreSQL", () => {
   test("send each reminder once", async () => {
     const { colleague, query } = await twoProcesses("coadmin");
     const device = await listen(colleague);
-    const booked = await Promise.all(Array.from({ length: 40 }, () => book(colleague, tomorrow)));
+    const booked = await Promise.all(Array.from({ length: 40 }, () => colleague.book(tomorrow)));
     // These processes run on the real clock, so the reservations are brought to it.
     await query(`update reservations set "startsAt" = '${isoOf(Date.now() + 29 * MINUTE_MS)}'`);
     await device.hears("notification", booked.length);
-    await until(async () => (await query("select key from notices")).length === 0);
+    await until(async () => (await query("select key from notifications")).length === 0);
     await device.catchUp();
     const reminded = device.heard("notification").map(({ reservation }) => reservation.id);
     expect(reminded.sort()).toEqual(booked.map(({ id }) => id).sort());
@@ -96,10 +88,10 @@ describe.runIf(POSTGRES_URL)("two processes on one PostgreSQL", () => {
       );
       await postgres.start();
 
-      const missed = await book(admin, tomorrow);
+      const missed = await admin.book(tomorrow);
       await until(() => device.socket.connected && device.socket.id !== firstConnection);
       expect((await device.hears("notification"))[0].reservation).toEqual(missed);
-      const next = await book(admin, tomorrow);
+      const next = await admin.book(tomorrow);
       await until(() => device.heard("reservation:changed").some(({ id }) => id === next.id));
       expect(await Promise.all(servers.map((server) => server.stop()))).toEqual([0, 0]);
     }

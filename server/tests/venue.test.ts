@@ -1,8 +1,9 @@
 import { expect, onTestFinished, test, vi } from "vitest";
-import { BERLIN, CAPACITIES, fc } from "@domain/tests/fixtures";
+import { fridayAt } from "@testing/fixtures";
+import { fieldsOf, FRIDAY_LIST, listen, openLounge } from "@testing/vitest/lounge";
+import { BERLIN, CAPACITIES, fc } from "@testing/vitest/records";
 import { wallClockAt } from "@domain/venue-time";
 import { offsetsBetween, zoneNames } from "@server/infrastructure/zones";
-import { book, fieldsOf, FRIDAY_LIST, fridayAt, listen, openLounge } from "./support/lounge";
 
 test("capacities are 0 to 999, and each change raises the version", async () => {
   const { admin } = await openLounge();
@@ -39,7 +40,7 @@ test("the clock gives the server's time, and offsets from the venue's creation t
 test("a new zone keeps wall-clock times, derives each start again, and tells the devices", async () => {
   const { admin, nobody } = await openLounge({ now: fridayAt("17:40") });
   const rival = await nobody.signUp("rival@example.com");
-  const [booked, untouched] = [await book(admin), await book(rival)];
+  const [booked, untouched] = [await admin.book(), await rival.book()];
   const device = await listen(admin);
   expect(await admin.ask("GET /venue/timezones")).toContain("Europe/Istanbul");
 

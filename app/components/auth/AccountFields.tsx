@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { PASSWORD_LENGTH } from "@domain/limits";
-import { EMAIL_KEYBOARD, FormEntry } from "@/components/common/FormEntry";
+import { EMAIL_KEYBOARD, FormTextField } from "@/components/common/FormTextField";
 import { useTranslator } from "@/hooks/use-translator";
 import { CAN_CHOOSE_SERVER } from "@/services/server-default";
 
@@ -15,7 +15,7 @@ export function AccountFields({
   return (
     <>
       {CAN_CHOOSE_SERVER && (
-        <FormEntry
+        <FormTextField
           name="address"
           next="email"
           label={t("serverAddress")}
@@ -24,7 +24,7 @@ export function AccountFields({
           inputMode="url"
         />
       )}
-      <FormEntry
+      <FormTextField
         testID="auth-email"
         name="email"
         next="password"
@@ -32,7 +32,7 @@ export function AccountFields({
         autoComplete="username"
         {...EMAIL_KEYBOARD}
       />
-      <FormEntry
+      <FormTextField
         testID="auth-password"
         name="password"
         label={t("password")}

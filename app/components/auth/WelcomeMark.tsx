@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Image } from "react-native";
 import mark from "@/assets/images/notification.png";
 import { Box } from "@/components/common/Elements";
-import { Words } from "@/components/common/Words";
+import { AppText } from "@/components/common/AppText";
 
 export function WelcomeMark({ text }: { text: string }): ReactNode {
   return (
@@ -10,9 +10,9 @@ export function WelcomeMark({ text }: { text: string }): ReactNode {
       <Box className="rounded-sheet bg-accent p-3">
         <Image source={mark} aria-hidden style={{ width: 48, height: 48 }} />
       </Box>
-      <Words ink="quiet" className="text-center">
+      <AppText ink="quiet" className="text-center">
         {text}
-      </Words>
+      </AppText>
     </Box>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Words } from "@/components/common/Words";
+import { AppText } from "@/components/common/AppText";
 import { AsOfLine } from "@/components/occupancy/AsOfLine";
 import { UnknownDay } from "@/components/occupancy/UnknownDay";
 import { useTranslator } from "@/hooks/use-translator";
@@ -11,9 +11,9 @@ export function DayHeading({ date }: { date: string }): ReactNode {
   const isKnown = useReservations(({ days }) => date in days);
   return (
     <>
-      <Words role="heading" aria-level={2} weight="strong" className="px-2.5 pt-1">
+      <AppText role="heading" aria-level={2} weight="strong" className="px-2.5 pt-1">
         {dateText(t, date, "full")}
-      </Words>
+      </AppText>
       {isKnown ? <AsOfLine date={date} /> : <UnknownDay date={date} />}
     </>
   );

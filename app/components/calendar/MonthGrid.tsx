@@ -3,8 +3,8 @@ import { covers, datesIn, monthOf, weekdayOf, weekOf, wholeWeeksOf } from "@doma
 import { holdsTable } from "@domain/occupancy";
 import { DayButton, type ChoosableDay } from "@/components/common/DayButton";
 import { Box } from "@/components/common/Elements";
-import { Glyph } from "@/components/common/Glyph";
-import { Words } from "@/components/common/Words";
+import { AppIcon } from "@/components/common/AppIcon";
+import { AppText } from "@/components/common/AppText";
 import type { DayChoice } from "@/hooks/use-chosen-day";
 import { useOffline } from "@/hooks/use-offline";
 import { useTranslator } from "@/hooks/use-translator";
@@ -28,7 +28,7 @@ function MonthDay({ date, isChosen, onChoose }: ChoosableDay): ReactNode {
     >
       <Box className="h-2 justify-center">
         {isBooked && <Box testID="calendar-dot" className="size-1.5 rounded-full bg-accent-ink" />}
-        {isUnknown && <Glyph name="cloud-offline-outline" size="tiny" />}
+        {isUnknown && <AppIcon name="cloud-offline-outline" size="tiny" />}
       </Box>
     </DayButton>
   );
@@ -39,10 +39,10 @@ export function MonthGrid({ date, onChoose }: DayChoice): ReactNode {
   const month = monthOf(date);
   const mondays = datesIn(wholeWeeksOf(month)).filter((day) => weekdayOf(day) === 0);
   return (
-    <Box className="-mx-2 rounded-panel border border-hairline bg-panel py-2 min-[350px]:mx-0 min-[350px]:px-1.5">
+    <Box className="-mx-2 rounded-panel border border-divider bg-panel py-2 min-[350px]:mx-0 min-[350px]:px-1.5">
       <Box aria-hidden className="flex-row pb-1">
         {datesIn(weekOf(date)).map((day) => (
-          <Words
+          <AppText
             key={day}
             size="gridLabel"
             weight="strong"
@@ -50,7 +50,7 @@ export function MonthGrid({ date, onChoose }: DayChoice): ReactNode {
             className="flex-1 text-center"
           >
             {dateText(t, day, "weekdayShort")}
-          </Words>
+          </AppText>
         ))}
       </Box>
       {mondays.map((monday) => (

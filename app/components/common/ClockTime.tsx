@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { Words, type WordsProps } from "./Words";
+import { AppText, type AppTextProps } from "./AppText";
 
-interface ClockTimeProps extends Pick<WordsProps, "size" | "weight" | "ink" | "testID"> {
+interface ClockTimeProps extends Pick<AppTextProps, "size" | "weight" | "ink" | "testID"> {
   /** HH:mm on the venue's clock. It is printed as it is, so no setting of the device alters it. */
   time: string;
 }
@@ -9,8 +9,8 @@ interface ClockTimeProps extends Pick<WordsProps, "size" | "weight" | "ink" | "t
 /** Has no width, height or line limit and never shrinks, so that no text size can clip it. */
 export function ClockTime({ time, ...look }: ClockTimeProps): ReactNode {
   return (
-    <Words figure className="shrink-0" {...look}>
+    <AppText figure className="shrink-0" {...look}>
       {time}
-    </Words>
+    </AppText>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslator } from "@/hooks/use-translator";
-import { Action, type ActionProps } from "./Action";
-import { ActionGroup } from "./ActionGroup";
+import { AppButton, type AppButtonProps } from "./AppButton";
+import { ButtonGroup } from "./ButtonGroup";
 import { FailureNote } from "./FailureNote";
-import { Words } from "./Words";
+import { AppText } from "./AppText";
 
-interface ConfirmationProps extends ActionProps {
+interface ConfirmationProps extends AppButtonProps {
   detail: string;
   failure?: unknown;
   onCancel: () => void;
@@ -21,12 +21,12 @@ export function Confirmation({
   const t = useTranslator();
   return (
     <>
-      <Words>{detail}</Words>
+      <AppText>{detail}</AppText>
       <FailureNote failure={failure} />
-      <ActionGroup>
-        <Action label={t("cancel")} onPress={onCancel} />
-        <Action weight="filled" tone="alert" {...action} />
-      </ActionGroup>
+      <ButtonGroup>
+        <AppButton label={t("cancel")} onPress={onCancel} />
+        <AppButton weight="filled" tone="alert" {...action} />
+      </ButtonGroup>
     </>
   );
 }

@@ -4,8 +4,8 @@ import { Platform } from "react-native";
 import { useTranslator } from "@/hooks/use-translator";
 import { dateText, dayOfMonth } from "@/i18n/date-text";
 import { useClock } from "@/stores/clock";
-import { Touch } from "./Touch";
-import { Words } from "./Words";
+import { Tappable } from "./Tappable";
+import { AppText } from "./AppText";
 
 export interface ChoosableDay {
   date: string;
@@ -35,7 +35,7 @@ export function DayButton({
   const t = useTranslator();
   const isToday = useClock(({ today }) => today === date);
   return (
-    <Touch
+    <Tappable
       testID={testID}
       aria-label={[isToday && t("today"), dateText(t, date, "full"), ...remarks]
         .filter(Boolean)
@@ -48,11 +48,11 @@ export function DayButton({
       )}
     >
       {withWeekday && (
-        <Words size="gridLabel" weight="strong" ink={isChosen || isToday ? "accent" : "quiet"}>
+        <AppText size="gridLabel" weight="strong" ink={isChosen || isToday ? "accent" : "quiet"}>
           {dateText(t, date, "weekdayShort")}
-        </Words>
+        </AppText>
       )}
-      <Words
+      <AppText
         figure
         size="gridFigure"
         weight="heavy"
@@ -63,8 +63,8 @@ export function DayButton({
         )}
       >
         {dayOfMonth(date)}
-      </Words>
+      </AppText>
       {children}
-    </Touch>
+    </Tappable>
   );
 }

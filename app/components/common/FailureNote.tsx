@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslator } from "@/hooks/use-translator";
 import { failureText } from "@/i18n/problem-text";
-import { Action } from "./Action";
+import { AppButton } from "./AppButton";
 import { Callout } from "./Callout";
 
 export function FailureNote({
@@ -14,8 +14,8 @@ export function FailureNote({
   const t = useTranslator();
   if (!failure) return null;
   return (
-    <Callout tone="alert" glyph="alert-circle" text={failureText(t, failure)}>
-      {onRetry && <Action label={t("retry")} onPress={onRetry} />}
+    <Callout tone="alert" icon="alert-circle" text={failureText(t, failure)}>
+      {onRetry && <AppButton label={t("retry")} onPress={onRetry} />}
     </Callout>
   );
 }

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { Box } from "./Elements";
-import { Words } from "./Words";
+import { AppText } from "./AppText";
 
 export interface LabelledProps extends PropsWithChildren {
   label: string;
@@ -17,20 +17,24 @@ export function Labelled({ label, hint, problem, inline, children }: LabelledPro
   return (
     <Box className="gap-1">
       <Box className={inline ? "flex-row flex-wrap items-center justify-between gap-1" : "gap-1"}>
-        <Words
+        <AppText
           size={inline ? "body" : "label"}
           weight="strong"
           ink="quiet"
           className={inline ? "shrink grow basis-[7rem]" : undefined}
         >
           {label}
-        </Words>
+        </AppText>
         {children}
       </Box>
       {remark !== undefined && (
-        <Words role={problem ? "alert" : undefined} size="label" ink={problem ? "alert" : "quiet"}>
+        <AppText
+          role={problem ? "alert" : undefined}
+          size="label"
+          ink={problem ? "alert" : "quiet"}
+        >
           {remark}
-        </Words>
+        </AppText>
       )}
     </Box>
   );

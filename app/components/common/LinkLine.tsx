@@ -1,31 +1,31 @@
 import type { ReactNode } from "react";
 import { Box } from "./Elements";
-import { Glyph, type GlyphName } from "./Glyph";
-import { GlyphTile } from "./GlyphTile";
-import { Touch } from "./Touch";
-import { Words } from "./Words";
+import { AppIcon, type IconName } from "./AppIcon";
+import { IconTile } from "./IconTile";
+import { Tappable } from "./Tappable";
+import { AppText } from "./AppText";
 
 interface LinkLineProps {
   title: string;
   detail?: string;
-  glyph?: GlyphName;
+  icon?: IconName;
   disabled?: boolean;
   onPress: () => void;
 }
 
-export function LinkLine({ title, detail, glyph, disabled, onPress }: LinkLineProps): ReactNode {
+export function LinkLine({ title, detail, icon, disabled, onPress }: LinkLineProps): ReactNode {
   return (
-    <Touch disabled={disabled} onPress={onPress} className="flex-row items-center gap-2.5">
-      {glyph && <GlyphTile name={glyph} tone={disabled ? "quiet" : "accent"} />}
+    <Tappable disabled={disabled} onPress={onPress} className="flex-row items-center gap-2.5">
+      {icon && <IconTile name={icon} tone={disabled ? "quiet" : "accent"} />}
       <Box className="flex-1">
-        <Words weight="strong">{title}</Words>
+        <AppText weight="strong">{title}</AppText>
         {detail && (
-          <Words size="label" ink="quiet">
+          <AppText size="label" ink="quiet">
             {detail}
-          </Words>
+          </AppText>
         )}
       </Box>
-      {!disabled && <Glyph name="chevron-forward" />}
-    </Touch>
+      {!disabled && <AppIcon name="chevron-forward" />}
+    </Tappable>
   );
 }

@@ -5,7 +5,7 @@ import { dateText } from "@/i18n/date-text";
 import { useClock } from "@/stores/clock";
 import { ClockTime } from "./ClockTime";
 import { Box } from "./Elements";
-import { Words } from "./Words";
+import { AppText } from "./AppText";
 
 /** An instant on the venue's clock, with its day unless that is today. */
 export function Moment({ instant }: { instant: number }): ReactNode {
@@ -15,9 +15,9 @@ export function Moment({ instant }: { instant: number }): ReactNode {
   return (
     <Box className="shrink flex-row flex-wrap gap-x-1">
       {date !== today && (
-        <Words size="label" weight="strong">
+        <AppText size="label" weight="strong">
           {dateText(t, date, "short")}
-        </Words>
+        </AppText>
       )}
       <ClockTime time={time} size="label" weight="strong" />
     </Box>

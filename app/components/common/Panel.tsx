@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { Box } from "./Elements";
-import { Words } from "./Words";
+import { AppText } from "./AppText";
 
 interface PanelProps extends PropsWithChildren {
   title?: string;
@@ -10,12 +10,12 @@ interface PanelProps extends PropsWithChildren {
 
 export function Panel({ title, aside, children }: PanelProps): ReactNode {
   return (
-    <Box className="gap-3 rounded-panel border border-hairline bg-panel p-3">
+    <Box className="gap-3 rounded-panel border border-divider bg-panel p-3">
       {title && (
         <Box className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Words role="heading" aria-level={2} size="heading" weight="heavy" className="shrink">
+          <AppText role="heading" aria-level={2} size="heading" weight="heavy" className="shrink">
             {title}
-          </Words>
+          </AppText>
           {aside}
         </Box>
       )}

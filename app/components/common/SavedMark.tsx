@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import type { Attempt } from "@/hooks/use-attempt";
 import { useTranslator } from "@/hooks/use-translator";
 import { Box } from "./Elements";
-import { Glyph } from "./Glyph";
+import { AppIcon } from "./AppIcon";
 import { Spinner } from "./Spinner";
-import { Words } from "./Words";
+import { AppText } from "./AppText";
 
 export function SavedMark({
   isBusy,
@@ -14,10 +14,10 @@ export function SavedMark({
   if (!hasSucceeded) return isBusy && <Spinner />;
   return (
     <Box role="status" className="flex-row items-center gap-1">
-      <Glyph name="checkmark" size="small" ink="good" />
-      <Words size="label" weight="strong" ink="good">
+      <AppIcon name="checkmark" size="small" ink="good" />
+      <AppText size="label" weight="strong" ink="good">
         {t("saved")}
-      </Words>
+      </AppText>
     </Box>
   );
 }

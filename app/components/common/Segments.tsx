@@ -2,8 +2,8 @@ import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { Box } from "./Elements";
 import { Labelled } from "./Labelled";
-import { Touch } from "./Touch";
-import { Words } from "./Words";
+import { Tappable } from "./Tappable";
+import { AppText } from "./AppText";
 
 interface SegmentsProps<Value> {
   label: string;
@@ -34,7 +34,7 @@ export function Segments<Value extends string>({
         className={clsx("flex-row flex-wrap gap-1.5", disabled && "opacity-40")}
       >
         {options.map((option) => (
-          <Touch
+          <Tappable
             key={option}
             role="radio"
             aria-checked={option === value}
@@ -42,18 +42,18 @@ export function Segments<Value extends string>({
             onPress={() => onChange(option)}
             className={clsx(
               "grow basis-[5.25rem] items-center justify-center rounded-field border px-1 py-1.5",
-              option === value ? "border-accent-ink bg-accent-wash" : "border-hairline bg-well"
+              option === value ? "border-accent-ink bg-accent-wash" : "border-divider bg-well"
             )}
           >
-            <Words
+            <AppText
               weight="strong"
               ink={option === value ? "accent" : "plain"}
               className="text-center"
             >
               {nameOf(option)}
-            </Words>
+            </AppText>
             {detailOf?.(option)}
-          </Touch>
+          </Tappable>
         ))}
       </Box>
     </Labelled>

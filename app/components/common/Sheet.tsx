@@ -2,10 +2,10 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTranslator } from "@/hooks/use-translator";
-import { Action } from "./Action";
+import { AppButton } from "./AppButton";
 import { Box } from "./Elements";
 import { GestureRoot, PullDown } from "./Gestures";
-import { Words } from "./Words";
+import { AppText } from "./AppText";
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -35,12 +35,12 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
             style={{ marginTop: top }}
           />
           <Box
-            className="w-full max-w-form shrink self-center rounded-t-sheet border border-hairline bg-panel"
+            className="w-full max-w-form shrink self-center rounded-t-sheet border border-divider bg-panel"
             style={{ paddingBottom: bottom }}
           >
             <PullDown onPulled={onClose}>
               <Box className="flex-row items-center gap-2 pl-4 pr-2 pt-2">
-                <Words
+                <AppText
                   role="heading"
                   aria-level={2}
                   size="heading"
@@ -49,10 +49,10 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
                   className="flex-1"
                 >
                   {title}
-                </Words>
-                <Action
-                  glyphOnly
-                  glyph="close"
+                </AppText>
+                <AppButton
+                  iconOnly
+                  icon="close"
                   weight="bare"
                   label={t("close")}
                   onPress={onClose}

@@ -4,9 +4,9 @@ import type { Bounds } from "@domain/limits";
 import { countOf } from "@domain/text";
 import type { BoundField } from "@/hooks/use-field";
 import { useTranslator } from "@/hooks/use-translator";
-import { Action } from "./Action";
+import { AppButton } from "./AppButton";
 import { Box } from "./Elements";
-import { Entry } from "./Entry";
+import { TextField } from "./TextField";
 import { Labelled } from "./Labelled";
 
 interface StepperProps extends BoundField<string> {
@@ -32,14 +32,14 @@ export function Stepper({
   return (
     <Labelled inline label={label} problem={problem}>
       <Box className="flex-row gap-1.5">
-        <Action
-          glyphOnly
-          glyph="remove"
+        <AppButton
+          iconOnly
+          icon="remove"
           label={t("decrease", { label })}
           disabled={disabled || count <= bounds.min}
           onPress={() => step(-1)}
         />
-        <Entry
+        <TextField
           ref={attach}
           label={label}
           problem={problem}
@@ -50,9 +50,9 @@ export function Stepper({
           selectTextOnFocus
           className="min-w-[4rem] text-center web:w-[4rem]"
         />
-        <Action
-          glyphOnly
-          glyph="add"
+        <AppButton
+          iconOnly
+          icon="add"
           label={t("increase", { label })}
           disabled={disabled || count >= bounds.max}
           onPress={() => step(1)}

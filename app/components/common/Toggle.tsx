@@ -1,8 +1,8 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { Box } from "./Elements";
-import { Touch } from "./Touch";
-import { Words } from "./Words";
+import { Tappable } from "./Tappable";
+import { AppText } from "./AppText";
 
 interface ToggleProps {
   label: string;
@@ -14,17 +14,17 @@ interface ToggleProps {
 /** The whole line is the switch, since the system's own is smaller than a thumb. */
 export function Toggle({ label, isOn, disabled, onChange }: ToggleProps): ReactNode {
   return (
-    <Touch
+    <Tappable
       role="switch"
       aria-checked={isOn}
       disabled={disabled}
       onPress={() => onChange(!isOn)}
       className={clsx("flex-row items-center gap-3", disabled && "opacity-40")}
     >
-      <Words className="flex-1">{label}</Words>
+      <AppText className="flex-1">{label}</AppText>
       <Box className={clsx("w-touch rounded-full p-1", isOn ? "items-end bg-accent" : "bg-quiet")}>
         <Box className="size-5 rounded-full bg-on-fill" />
       </Box>
-    </Touch>
+    </Tappable>
   );
 }

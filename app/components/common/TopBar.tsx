@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslator } from "@/hooks/use-translator";
-import { Action } from "./Action";
+import { AppButton } from "./AppButton";
 import { Box } from "./Elements";
-import { Words } from "./Words";
+import { AppText } from "./AppText";
 
 export interface TopBarProps extends PropsWithChildren {
   title: string;
@@ -16,22 +16,28 @@ export function TopBar({ title, subtitle, onBack, children }: TopBarProps): Reac
     <Box className="flex-row flex-wrap items-center justify-end px-3 py-1.5">
       {onBack && (
         <Box className="-ml-3">
-          <Action glyphOnly glyph="chevron-back" weight="bare" label={t("back")} onPress={onBack} />
+          <AppButton
+            iconOnly
+            icon="chevron-back"
+            weight="bare"
+            label={t("back")}
+            onPress={onBack}
+          />
         </Box>
       )}
       <Box className="min-h-touch shrink grow basis-[6.5rem] justify-center">
-        <Words
+        <AppText
           role="heading"
           aria-level={1}
           size={children || onBack ? "heading" : "title"}
           weight="heavy"
         >
           {title}
-        </Words>
+        </AppText>
         {subtitle && (
-          <Words size="label" ink="quiet">
+          <AppText size="label" ink="quiet">
             {subtitle}
-          </Words>
+          </AppText>
         )}
       </Box>
       <Box className="flex-row">{children}</Box>

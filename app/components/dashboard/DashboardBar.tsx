@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { shiftDay } from "@domain/days";
-import { Action } from "@/components/common/Action";
+import { AppButton } from "@/components/common/AppButton";
 import { TopBar } from "@/components/common/TopBar";
 import type { DayChoice } from "@/hooks/use-chosen-day";
 import { useOffline } from "@/hooks/use-offline";
@@ -20,26 +20,26 @@ export function DashboardBar({
   const offline = useOffline();
   return (
     <TopBar title={dateText(t, date, "weekday")} subtitle={dateText(t, date, "date")}>
-      <Action testID="go-to-now" weight="bare" label={t("today")} onPress={onToday} />
-      <Action
-        glyphOnly
-        glyph="chevron-back"
+      <AppButton testID="go-to-now" weight="bare" label={t("today")} onPress={onToday} />
+      <AppButton
+        iconOnly
+        icon="chevron-back"
         weight="bare"
         label={t("previousWeek")}
         onPress={() => onChoose(shiftDay(date, -7))}
       />
-      <Action
-        glyphOnly
-        glyph="chevron-forward"
+      <AppButton
+        iconOnly
+        icon="chevron-forward"
         weight="bare"
         label={t("nextWeek")}
         onPress={() => onChoose(shiftDay(date, 7))}
       />
       {mayAdd && (
-        <Action
+        <AppButton
           testID="add-reservation"
-          glyphOnly
-          glyph="add"
+          iconOnly
+          icon="add"
           weight="filled"
           label={t("newReservation")}
           disabled={offline}

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { Box } from "@/components/common/Elements";
-import { Words } from "@/components/common/Words";
+import { AppText } from "@/components/common/AppText";
 import { FirstParty } from "@/components/day-list/FirstParty";
 import { ListLink } from "@/components/day-list/ListLink";
 import { useNextArrivals } from "@/hooks/use-tonight";
@@ -14,10 +14,10 @@ export function NextUp({ date, onPress }: { date: string; onPress: () => void })
   const parties = useNextArrivals();
   if (!isToday || parties.length === 0) return <Box className="h-2" />;
   return (
-    <ListLink testID="next-up" glyph="arrow-down" onPress={onPress}>
-      <Words size="label" weight="strong" ink="accent">
+    <ListLink testID="next-up" icon="arrow-down" onPress={onPress}>
+      <AppText size="label" weight="strong" ink="accent">
         {t("nextUp")}
-      </Words>
+      </AppText>
       <FirstParty of={parties} />
     </ListLink>
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { datesIn, weekOf } from "@domain/days";
 import { DayButton, type ChoosableDay } from "@/components/common/DayButton";
 import { Box } from "@/components/common/Elements";
-import { Glyph } from "@/components/common/Glyph";
+import { AppIcon } from "@/components/common/AppIcon";
 import type { DayChoice } from "@/hooks/use-chosen-day";
 import { Meter } from "@/components/occupancy/Meter";
 import { useOccupancy } from "@/hooks/use-day";
@@ -30,7 +30,7 @@ function StripDay({ date, isChosen, onChoose }: ChoosableDay): ReactNode {
           testID="overbooked-mark"
           className="absolute -right-1 -top-1.5 rounded-full bg-over p-0.5"
         >
-          <Glyph name="warning" size="tiny" ink="onOver" />
+          <AppIcon name="warning" size="tiny" ink="onOver" />
         </Box>
       )}
     </DayButton>

@@ -46,7 +46,7 @@ export function DayList({
     <View
       onLayout={({ nativeEvent }) => ruler.measure(keyOf(item), nativeEvent.layout.height)}
       className={clsx(
-        "overflow-hidden border-x border-b border-hairline bg-panel",
+        "overflow-hidden border-x border-b border-divider bg-panel",
         index >= FIRST_SCREENFUL &&
           "web:[contain-intrinsic-height:auto_76px] web:[content-visibility:auto]",
         index === 0 && "rounded-t-panel border-t",

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Box } from "@/components/common/Elements";
-import { GlyphTile } from "@/components/common/GlyphTile";
-import { Words } from "@/components/common/Words";
+import { IconTile } from "@/components/common/IconTile";
+import { AppText } from "@/components/common/AppText";
 import { useTranslator } from "@/hooks/use-translator";
 import { useReservations } from "@/stores/reservations";
 
@@ -10,15 +10,15 @@ export function EmptyDay({ date, hint }: { date: string; hint?: string }): React
   const isKnownEmpty = useReservations(({ days }) => days[date]?.length === 0);
   if (!isKnownEmpty) return null;
   return (
-    <Box className="items-center gap-2 rounded-panel border border-hairline bg-panel px-4 py-8">
-      <GlyphTile name="calendar-outline" tone="quiet" />
-      <Words weight="strong" className="text-center">
+    <Box className="items-center gap-2 rounded-panel border border-divider bg-panel px-4 py-8">
+      <IconTile name="calendar-outline" tone="quiet" />
+      <AppText weight="strong" className="text-center">
         {t("emptyDay")}
-      </Words>
+      </AppText>
       {hint !== undefined && (
-        <Words size="label" ink="quiet" className="text-center">
+        <AppText size="label" ink="quiet" className="text-center">
           {hint}
-        </Words>
+        </AppText>
       )}
     </Box>
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import type { Reservation } from "@domain/schemas/records";
 import { ClockTime } from "@/components/common/ClockTime";
 import { Box } from "@/components/common/Elements";
-import { Words } from "@/components/common/Words";
+import { AppText } from "@/components/common/AppText";
 
 /** "21:30 Ayşe Öz +1" */
 export function FirstParty({ of: [first, ...others] }: { of: Reservation[] }): ReactNode {
@@ -10,13 +10,13 @@ export function FirstParty({ of: [first, ...others] }: { of: Reservation[] }): R
   return (
     <Box className="shrink grow basis-[7rem] flex-row items-center gap-1.5">
       <ClockTime time={first.time} weight="heavy" />
-      <Words weight="strong" numberOfLines={1} className="shrink">
+      <AppText weight="strong" numberOfLines={1} className="shrink">
         {first.guestName}
-      </Words>
+      </AppText>
       {others.length > 0 && (
-        <Words figure weight="strong" ink="quiet">
+        <AppText figure weight="strong" ink="quiet">
           +{others.length}
-        </Words>
+        </AppText>
       )}
     </Box>
   );

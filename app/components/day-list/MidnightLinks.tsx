@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { shiftDay } from "@domain/days";
 import { afterMidnightOf, isAfterMidnight } from "@domain/timeline";
-import { Words } from "@/components/common/Words";
+import { AppText } from "@/components/common/AppText";
 import type { DayChoice } from "@/hooks/use-chosen-day";
 import { useDay, useOccupancy } from "@/hooks/use-day";
 import { useTranslator } from "@/hooks/use-translator";
@@ -16,14 +16,14 @@ export function EveningBeforeLink({ date, onChoose }: DayChoice): ReactNode {
   const expected = useOccupancy(dayBefore)?.total.expected ?? 0;
   if (!isNight) return null;
   return (
-    <ListLink testID="evening-before" glyph="chevron-back" onPress={() => onChoose(dayBefore)}>
-      <Words size="label" weight="strong" ink="accent">
+    <ListLink testID="evening-before" icon="chevron-back" onPress={() => onChoose(dayBefore)}>
+      <AppText size="label" weight="strong" ink="accent">
         {t("eveningBefore")}
-      </Words>
+      </AppText>
       {expected > 0 && (
-        <Words size="label" ink="quiet">
+        <AppText size="label" ink="quiet">
           {t("stillExpected", { count: expected })}
-        </Words>
+        </AppText>
       )}
     </ListLink>
   );
@@ -35,10 +35,10 @@ export function AfterMidnightLink({ date, onChoose }: DayChoice): ReactNode {
   const parties = afterMidnightOf(useDay(dayAfter) ?? []);
   if (parties.length === 0) return null;
   return (
-    <ListLink testID="after-midnight" glyph="moon-outline" onPress={() => onChoose(dayAfter)}>
-      <Words size="label" weight="strong" ink="accent" className="shrink">
+    <ListLink testID="after-midnight" icon="moon-outline" onPress={() => onChoose(dayAfter)}>
+      <AppText size="label" weight="strong" ink="accent" className="shrink">
         {t("afterMidnight", { count: parties.length })}
-      </Words>
+      </AppText>
       <FirstParty of={parties} />
     </ListLink>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ClockTime } from "@/components/common/ClockTime";
 import { Box } from "@/components/common/Elements";
-import { Words } from "@/components/common/Words";
+import { AppText } from "@/components/common/AppText";
 import { useTranslator } from "@/hooks/use-translator";
 import { useClock } from "@/stores/clock";
 
@@ -14,9 +14,9 @@ export function NowLine(): ReactNode {
       accessible
       className="flex-row items-center gap-1 bg-accent-wash py-0.5 pl-2.5"
     >
-      <Words size="caption" weight="strong" ink="accent">
+      <AppText size="caption" weight="strong" ink="accent">
         {t("now")}
-      </Words>
+      </AppText>
       <ClockTime time={time} size="caption" weight="heavy" ink="accent" />
       <Box className="ml-1 h-0.5 flex-1 bg-accent-ink" />
     </Box>

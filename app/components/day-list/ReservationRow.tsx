@@ -5,7 +5,7 @@ import { holdsTable } from "@domain/occupancy";
 import type { Reservation } from "@domain/schemas/records";
 import { ClockTime } from "@/components/common/ClockTime";
 import { BarePress, Box } from "@/components/common/Elements";
-import { Words } from "@/components/common/Words";
+import { AppText } from "@/components/common/AppText";
 import { useReservation } from "@/hooks/use-day";
 import { useTiming } from "@/hooks/use-timing";
 import { useTranslator } from "@/hooks/use-translator";
@@ -49,18 +49,18 @@ function RowContent({ reservation }: { reservation: Reservation }): ReactNode {
           onPress={open}
           className="flex-row items-center gap-2 pr-1.5"
         >
-          <Words
+          <AppText
             weight="strong"
             ink={isMuted ? "quiet" : "plain"}
             numberOfLines={1}
             className={clsx("flex-1", isMuted && "line-through")}
           >
             {reservation.guestName}
-          </Words>
+          </AppText>
           {timing !== undefined && (
-            <Words size="caption" weight="strong" ink={isNext ? "accent" : "alert"}>
+            <AppText size="caption" weight="strong" ink={isNext ? "accent" : "alert"}>
               {timing}
-            </Words>
+            </AppText>
           )}
         </BarePress>
         <Box className="flex-row flex-wrap items-center justify-end">

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import type { Reservation } from "@domain/schemas/records";
 import { Box } from "@/components/common/Elements";
-import { Glyph } from "@/components/common/Glyph";
-import { Touch } from "@/components/common/Touch";
+import { AppIcon } from "@/components/common/AppIcon";
+import { Tappable } from "@/components/common/Tappable";
 import { useOffline } from "@/hooks/use-offline";
 import { usePermission } from "@/hooks/use-permission";
 import { useTranslator } from "@/hooks/use-translator";
-import { callGuest, offerStatuses } from "@/stores/guest-actions";
+import { callGuest, offerStatuses } from "@/actions/rows";
 import { StatusChip } from "./StatusChip";
 
 export function RowActions({ reservation }: { reservation: Reservation }): ReactNode {
@@ -17,7 +17,7 @@ export function RowActions({ reservation }: { reservation: Reservation }): React
   return (
     <Box className="max-w-full flex-row flex-wrap items-center justify-end">
       {mayEdit ? (
-        <Touch
+        <Tappable
           testID="reservation-status"
           aria-label={t("changeStatus", { name, status: t(`status_${status}`) })}
           disabled={offline}
@@ -25,22 +25,22 @@ export function RowActions({ reservation }: { reservation: Reservation }): React
           className="justify-center"
         >
           <StatusChip status={status} />
-        </Touch>
+        </Tappable>
       ) : (
         <Box testID="reservation-status" aria-hidden>
           <StatusChip status={status} />
         </Box>
       )}
-      <Touch
+      <Tappable
         testID="reservation-call"
         aria-label={t("callGuest", { name })}
         onPress={() => callGuest(phone)}
         className="items-center justify-center"
       >
         <Box className="rounded-full bg-accent-wash p-2">
-          <Glyph name="call" ink="accent" />
+          <AppIcon name="call" ink="accent" />
         </Box>
-      </Touch>
+      </Tappable>
     </Box>
   );
 }

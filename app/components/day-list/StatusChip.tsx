@@ -1,7 +1,7 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import type { Status } from "@domain/vocabulary";
-import { Words } from "@/components/common/Words";
+import { AppText } from "@/components/common/AppText";
 import { useTranslator } from "@/hooks/use-translator";
 import { STATUS_TONES } from "@/theme/symbols";
 import { WASHES } from "@/theme/tones";
@@ -11,7 +11,7 @@ export function StatusChip({ status }: { status: Status }): ReactNode {
   const t = useTranslator();
   const tone = STATUS_TONES[status];
   return (
-    <Words
+    <AppText
       size="caption"
       weight="strong"
       ink={tone}
@@ -21,6 +21,6 @@ export function StatusChip({ status }: { status: Status }): ReactNode {
       )}
     >
       {t(`status_${status}`)}
-    </Words>
+    </AppText>
   );
 }

@@ -3,15 +3,15 @@ import { useEffect, type ReactNode } from "react";
 import { STATUSES } from "@domain/vocabulary";
 import { ClockTime } from "@/components/common/ClockTime";
 import { Box } from "@/components/common/Elements";
-import { Glyph } from "@/components/common/Glyph";
+import { AppIcon } from "@/components/common/AppIcon";
 import { Sheet } from "@/components/common/Sheet";
-import { Touch } from "@/components/common/Touch";
-import { Words } from "@/components/common/Words";
+import { Tappable } from "@/components/common/Tappable";
+import { AppText } from "@/components/common/AppText";
 import { useReservation } from "@/hooks/use-day";
 import { useOffline } from "@/hooks/use-offline";
 import { usePermission } from "@/hooks/use-permission";
 import { useTranslator } from "@/hooks/use-translator";
-import { chooseStatus, offerStatuses, useStatusChoice } from "@/stores/guest-actions";
+import { chooseStatus, offerStatuses, useStatusChoice } from "@/actions/rows";
 import { STATUS_TONES } from "@/theme/symbols";
 import { WASHES } from "@/theme/tones";
 
@@ -30,9 +30,9 @@ export function StatusSheet(): ReactNode {
     <Sheet title={reservation.guestName} onClose={close}>
       <Box className="-mt-2 flex-row flex-wrap gap-x-2">
         <ClockTime time={reservation.time} weight="heavy" />
-        <Words ink="quiet">
+        <AppText ink="quiet">
           {t("people", { count: reservation.partySize })} · {t(`table_${reservation.tableType}`)}
-        </Words>
+        </AppText>
       </Box>
       <Box
         role="radiogroup"
@@ -40,7 +40,7 @@ export function StatusSheet(): ReactNode {
         className={clsx("gap-2", offline && "opacity-40")}
       >
         {STATUSES.map((status) => (
-          <Touch
+          <Tappable
             key={status}
             testID={`status-${status}`}
             role="radio"
@@ -52,11 +52,13 @@ export function StatusSheet(): ReactNode {
               WASHES[STATUS_TONES[status]]
             )}
           >
-            <Words size="heading" weight="strong" ink={STATUS_TONES[status]} className="flex-1">
+            <AppText size="heading" weight="strong" ink={STATUS_TONES[status]} className="flex-1">
               {t(`status_${status}`)}
-            </Words>
-            {status === reservation.status && <Glyph name="checkmark" ink={STATUS_TONES[status]} />}
-          </Touch>
+            </AppText>
+            {status === reservation.status && (
+              <AppIcon name="checkmark" ink={STATUS_TONES[status]} />
+            )}
+          </Tappable>
         ))}
       </Box>
     </Sheet>

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { Box } from "@/components/common/Elements";
-import { Glyph } from "@/components/common/Glyph";
+import { AppIcon } from "@/components/common/AppIcon";
 import { Moment } from "@/components/common/Moment";
-import { Words } from "@/components/common/Words";
+import { AppText } from "@/components/common/AppText";
 import { useOffline } from "@/hooks/use-offline";
 import { useSlow } from "@/hooks/use-slow";
 import { useTranslator } from "@/hooks/use-translator";
@@ -23,10 +23,10 @@ export function AsOfLine({ date }: { date: string }): ReactNode {
       accessible
       className="flex-row items-center justify-center gap-1 rounded-field bg-quiet-wash p-1"
     >
-      <Glyph name="time-outline" size="small" />
-      <Words size="label" ink="quiet" className="shrink">
+      <AppIcon name="time-outline" size="small" />
+      <AppText size="label" ink="quiet" className="shrink">
         {t("asOf")}
-      </Words>
+      </AppText>
       <Moment instant={rightAt} />
     </Box>
   );

@@ -22,7 +22,7 @@ export function CapacityCard({ date }: { date: string }): ReactNode {
   return (
     <Box
       testID="capacity-card"
-      className="gap-2 rounded-panel border border-hairline bg-panel px-3 pb-3 pt-2"
+      className="gap-2 rounded-panel border border-divider bg-panel px-3 pb-3 pt-2"
     >
       <Box
         accessible

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { Action } from "@/components/common/Action";
+import { AppButton } from "@/components/common/AppButton";
 import { Callout } from "@/components/common/Callout";
 import { usePermission } from "@/hooks/use-permission";
 import { useTranslator } from "@/hooks/use-translator";
@@ -12,8 +12,8 @@ export function CapacityPrompt(): ReactNode {
   const openFields = (): void =>
     navigation.navigate("Tabs", { screen: "Settings", params: { focus: "capacities" } });
   return (
-    <Callout tone="accent" glyph="grid-outline" text={t("noCapacities")}>
-      {maySet && <Action weight="filled" label={t("setCapacities")} onPress={openFields} />}
+    <Callout tone="accent" icon="grid-outline" text={t("noCapacities")}>
+      {maySet && <AppButton weight="filled" label={t("setCapacities")} onPress={openFields} />}
     </Callout>
   );
 }

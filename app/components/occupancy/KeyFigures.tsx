@@ -1,31 +1,37 @@
 import type { ReactNode } from "react";
 import type { DayOccupancy } from "@domain/occupancy";
 import { Box } from "@/components/common/Elements";
-import type { GlyphName } from "@/components/common/Glyph";
-import { GlyphTile } from "@/components/common/GlyphTile";
-import { Words } from "@/components/common/Words";
+import type { IconName } from "@/components/common/AppIcon";
+import { IconTile } from "@/components/common/IconTile";
+import { AppText } from "@/components/common/AppText";
 import { useTranslator } from "@/hooks/use-translator";
 import { percentText, tablesText } from "@/i18n/occupancy-text";
 
 interface FigureProps {
   testID: string;
-  glyph: GlyphName;
+  icon: IconName;
   value: string;
   label: string;
   isOver?: boolean;
 }
 
-function Figure({ testID, glyph, value, label, isOver }: FigureProps): ReactNode {
+function Figure({ testID, icon, value, label, isOver }: FigureProps): ReactNode {
   return (
     <Box className="flex-row items-center gap-1.5">
-      <GlyphTile size="small" name={isOver ? "warning" : glyph} tone={isOver ? "over" : "accent"} />
+      <IconTile size="small" name={isOver ? "warning" : icon} tone={isOver ? "over" : "accent"} />
       <Box className="shrink flex-row flex-wrap items-baseline gap-x-1">
-        <Words testID={testID} figure size="heading" weight="heavy" ink={isOver ? "over" : "plain"}>
+        <AppText
+          testID={testID}
+          figure
+          size="heading"
+          weight="heavy"
+          ink={isOver ? "over" : "plain"}
+        >
           {value}
-        </Words>
-        <Words size="caption" ink="quiet">
+        </AppText>
+        <AppText size="caption" ink="quiet">
           {label}
-        </Words>
+        </AppText>
       </Box>
     </Box>
   );
@@ -37,7 +43,7 @@ export function KeyFigures({ occupancy }: { occupancy: DayOccupancy }): ReactNod
   const isOver = total.over > 0;
   return (
     <Box className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-      <Words
+      <AppText
         testID="occupancy-percent"
         figure
         size="hero"
@@ -45,18 +51,18 @@ export function KeyFigures({ occupancy }: { occupancy: DayOccupancy }): ReactNod
         ink={total.percent === null ? "quiet" : isOver ? "over" : "plain"}
       >
         {percentText(t, total)}
-      </Words>
+      </AppText>
       <Box className="max-w-full gap-0.5">
         <Figure
           testID="occupancy-tables"
-          glyph="grid-outline"
+          icon="grid-outline"
           value={tablesText(total)}
           label={t("tables")}
           isOver={isOver}
         />
         <Figure
           testID="occupancy-guests"
-          glyph="people-outline"
+          icon="people-outline"
           value={String(guests)}
           label={t("guestsHere", { count: guests, arrived: guestsArrived })}
         />

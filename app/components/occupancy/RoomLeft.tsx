@@ -2,8 +2,8 @@ import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import type { TableLoad } from "@domain/occupancy";
 import { Box } from "@/components/common/Elements";
-import { Glyph } from "@/components/common/Glyph";
-import { Words } from "@/components/common/Words";
+import { AppIcon } from "@/components/common/AppIcon";
+import { AppText } from "@/components/common/AppText";
 import { useTranslator } from "@/hooks/use-translator";
 import { roomText } from "@/i18n/occupancy-text";
 
@@ -14,10 +14,10 @@ export function RoomLeft({ load }: { load: TableLoad }): ReactNode {
   const calmInk = load.capacity === 0 ? "quiet" : load.free > 0 ? "good" : "plain";
   return (
     <Box className={clsx("flex-row items-center gap-1 rounded-full", isOver && "bg-over px-1.5")}>
-      {isOver && <Glyph name="warning" size="tiny" ink="onOver" />}
-      <Words figure size="label" weight="strong" ink={isOver ? "onOver" : calmInk}>
+      {isOver && <AppIcon name="warning" size="tiny" ink="onOver" />}
+      <AppText figure size="label" weight="strong" ink={isOver ? "onOver" : calmInk}>
         {roomText(t, load)}
-      </Words>
+      </AppText>
     </Box>
   );
 }

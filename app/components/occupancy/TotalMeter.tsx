@@ -2,7 +2,7 @@ import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import type { TableLoad } from "@domain/occupancy";
 import { Box } from "@/components/common/Elements";
-import { Words } from "@/components/common/Words";
+import { AppText } from "@/components/common/AppText";
 import { useTranslator } from "@/hooks/use-translator";
 import { FILLS, type Tone } from "@/theme/tones";
 import { Meter } from "./Meter";
@@ -12,9 +12,9 @@ function LegendEntry({ tone, text }: { tone: Tone; text: string }): ReactNode {
   return (
     <Box className="flex-row items-center gap-1">
       <Box className={clsx("size-2 rounded-full", FILLS[tone])} />
-      <Words size="caption" ink="quiet">
+      <AppText size="caption" ink="quiet">
         {text}
-      </Words>
+      </AppText>
     </Box>
   );
 }
@@ -22,7 +22,7 @@ function LegendEntry({ tone, text }: { tone: Tone; text: string }): ReactNode {
 export function TotalMeter({ load }: { load: TableLoad }): ReactNode {
   const t = useTranslator();
   return (
-    <Box className="gap-1 border-b border-hairline pb-1.5">
+    <Box className="gap-1 border-b border-divider pb-1.5">
       <Meter load={load} size="total" />
       <Box className="flex-row flex-wrap items-center gap-x-2.5">
         <LegendEntry tone="good" text={t("tablesArrived", { count: load.arrived })} />

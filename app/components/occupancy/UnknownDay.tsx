@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
-import { Action } from "@/components/common/Action";
+import { AppButton } from "@/components/common/AppButton";
 import { Box } from "@/components/common/Elements";
-import { GlyphTile } from "@/components/common/GlyphTile";
+import { IconTile } from "@/components/common/IconTile";
 import { Spinner } from "@/components/common/Spinner";
-import { Words } from "@/components/common/Words";
+import { AppText } from "@/components/common/AppText";
 import { useOffline } from "@/hooks/use-offline";
 import { useTranslator } from "@/hooks/use-translator";
 import { useReservations } from "@/stores/reservations";
-import { reconnectNow } from "@/stores/sign-in";
+import { reconnectNow } from "@/actions/session";
 
 /** Stands in for a day that isn't loaded, which must never read as empty or 0 %. */
 export function UnknownDay({ date }: { date: string }): ReactNode {
@@ -16,19 +16,19 @@ export function UnknownDay({ date }: { date: string }): ReactNode {
   const hasFailed = useReservations(({ reads }) => reads[date] === "failed");
   const isMissing = offline || hasFailed;
   return (
-    <Box className="min-h-[14rem] items-center justify-center gap-3 rounded-panel border border-hairline bg-panel p-4">
+    <Box className="min-h-[14rem] items-center justify-center gap-3 rounded-panel border border-divider bg-panel p-4">
       {isMissing ? (
-        <GlyphTile
+        <IconTile
           name={offline ? "cloud-offline-outline" : "alert-circle"}
           tone={offline ? "quiet" : "alert"}
         />
       ) : (
         <Spinner />
       )}
-      <Words weight="strong" ink="quiet" className="text-center">
+      <AppText weight="strong" ink="quiet" className="text-center">
         {t(offline ? "dayNotCached" : hasFailed ? "dayFailed" : "loading")}
-      </Words>
-      {isMissing && <Action label={t("retry")} onPress={reconnectNow} />}
+      </AppText>
+      {isMissing && <AppButton label={t("retry")} onPress={reconnectNow} />}
     </Box>
   );
 }

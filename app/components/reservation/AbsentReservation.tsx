@@ -17,11 +17,11 @@ export function AbsentReservation({
 }): ReactNode {
   const t = useTranslator();
   const navigation = useNavigation();
-  const isDeleted = useReservations(({ ledger }) => ledger.isDeleted(id));
+  const isDeleted = useReservations(({ replica }) => replica.isDeleted(id));
   return (
     <ScrollingPage title={t("reservation")} onBack={navigation.goBack}>
       {isDeleted ? (
-        <Callout tone="alert" glyph="trash-outline" text={t("wasDeleted")} />
+        <Callout tone="alert" icon="trash-outline" text={t("wasDeleted")} />
       ) : (
         <ReadProgress read={read} />
       )}

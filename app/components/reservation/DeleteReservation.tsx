@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from "react";
 import type { Reservation } from "@domain/schemas/records";
-import { Action } from "@/components/common/Action";
+import { AppButton } from "@/components/common/AppButton";
 import { Confirmation } from "@/components/common/Confirmation";
 import { Sheet } from "@/components/common/Sheet";
 import { useAttempt } from "@/hooks/use-attempt";
 import { useOffline } from "@/hooks/use-offline";
 import { useTranslator } from "@/hooks/use-translator";
-import { removeReservation } from "@/stores/reservation-changes";
+import { removeReservation } from "@/actions/reservations";
 
 export function DeleteReservation({
   reservation,
@@ -23,9 +23,9 @@ export function DeleteReservation({
   const remove = (): Promise<void> => removeReservation(reservation.id).then(close).then(onDeleted);
   return (
     <>
-      <Action
+      <AppButton
         tone="alert"
-        glyph="trash-outline"
+        icon="trash-outline"
         label={t("deleteReservation")}
         disabled={offline}
         onPress={() => setAsking(true)}

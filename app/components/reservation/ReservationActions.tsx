@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import type { Reservation } from "@domain/schemas/records";
-import { Action } from "@/components/common/Action";
-import { ActionGroup } from "@/components/common/ActionGroup";
+import { AppButton } from "@/components/common/AppButton";
+import { ButtonGroup } from "@/components/common/ButtonGroup";
 import { useOffline } from "@/hooks/use-offline";
 import { usePermission } from "@/hooks/use-permission";
 import { useTranslator } from "@/hooks/use-translator";
-import { callGuest, offerStatuses } from "@/stores/guest-actions";
+import { callGuest, offerStatuses } from "@/actions/rows";
 
 export function ReservationActions({
   reservation: { id, phone },
@@ -18,24 +18,24 @@ export function ReservationActions({
   const offline = useOffline();
   const mayEdit = usePermission("editReservations");
   return (
-    <ActionGroup>
+    <ButtonGroup>
       {mayEdit && (
         <>
-          <Action
-            glyph="create-outline"
+          <AppButton
+            icon="create-outline"
             label={t("edit")}
             disabled={offline}
             onPress={() => navigation.navigate("EditReservation", { id })}
           />
-          <Action
-            glyph="swap-horizontal"
+          <AppButton
+            icon="swap-horizontal"
             label={t("status")}
             disabled={offline}
             onPress={() => offerStatuses(id)}
           />
         </>
       )}
-      <Action weight="filled" glyph="call" label={t("call")} onPress={() => callGuest(phone)} />
-    </ActionGroup>
+      <AppButton weight="filled" icon="call" label={t("call")} onPress={() => callGuest(phone)} />
+    </ButtonGroup>
   );
 }

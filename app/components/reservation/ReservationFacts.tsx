@@ -4,7 +4,7 @@ import { ClockTime } from "@/components/common/ClockTime";
 import { Box } from "@/components/common/Elements";
 import { Labelled } from "@/components/common/Labelled";
 import { Panel } from "@/components/common/Panel";
-import { Words } from "@/components/common/Words";
+import { AppText } from "@/components/common/AppText";
 import { StatusChip } from "@/components/day-list/StatusChip";
 import { useTranslator } from "@/hooks/use-translator";
 import { dateText } from "@/i18n/date-text";
@@ -25,14 +25,14 @@ export function ReservationFacts({ reservation }: { reservation: Reservation }):
         <ClockTime time={reservation.time} size="title" weight="heavy" ink="accent" />
         <StatusChip status={reservation.status} />
       </Box>
-      <Words selectable size="heading" weight="heavy">
+      <AppText selectable size="heading" weight="heavy">
         {reservation.guestName}
-      </Words>
+      </AppText>
       {facts
         .filter(({ text }) => text !== null)
         .map(({ label, text }) => (
           <Labelled key={label} label={label}>
-            <Words selectable>{text}</Words>
+            <AppText selectable>{text}</AppText>
           </Labelled>
         ))}
     </Panel>

@@ -4,9 +4,9 @@ import { FormProvider } from "react-hook-form";
 import { PARTY_SIZE } from "@domain/limits";
 import type { Reservation } from "@domain/schemas/records";
 import type { ReservationFields } from "@domain/schemas/requests";
-import { Action } from "@/components/common/Action";
+import { AppButton } from "@/components/common/AppButton";
 import { FailureNote } from "@/components/common/FailureNote";
-import { FormEntry } from "@/components/common/FormEntry";
+import { FormTextField } from "@/components/common/FormTextField";
 import { Panel } from "@/components/common/Panel";
 import { ScrollingPage } from "@/components/common/ScrollingPage";
 import { Stepper } from "@/components/common/Stepper";
@@ -17,12 +17,12 @@ import { useOffline } from "@/hooks/use-offline";
 import { useTranslator } from "@/hooks/use-translator";
 import { dateText } from "@/i18n/date-text";
 import { randomId } from "@/services/random-id";
-import { saveEdit, saveNew } from "@/stores/reservation-changes";
-import { blankDraft, draftOf, readDraft, type ReservationDraft } from "@/stores/reservation-draft";
+import { saveEdit, saveNew } from "@/actions/reservations";
+import { blankDraft, draftOf, readDraft, type ReservationDraft } from "@/actions/reservation-draft";
 import { showToast } from "@/stores/toast";
 import { DeleteReservation } from "./DeleteReservation";
 import { LeaveGuard } from "./LeaveGuard";
-import { PhoneEntry } from "./PhoneEntry";
+import { PhoneField } from "./PhoneField";
 import { TableTypeField } from "./TableTypeField";
 import { WhenFields } from "./WhenFields";
 
@@ -67,7 +67,7 @@ export function ReservationForm({ original, date }: ReservationFormProps): React
         title={t(original ? "edit" : "newReservation")}
         onBack={navigation.goBack}
         actions={
-          <Action
+          <AppButton
             weight="filled"
             label={t("save")}
             disabled={offline}
@@ -82,7 +82,7 @@ export function ReservationForm({ original, date }: ReservationFormProps): React
           <TableTypeField stored={stored} />
         </Panel>
         <Panel>
-          <FormEntry
+          <FormTextField
             name="guestName"
             next="phone"
             label={t("guestName")}
@@ -90,9 +90,9 @@ export function ReservationForm({ original, date }: ReservationFormProps): React
             autoCorrect={false}
             autoComplete="off"
           />
-          <PhoneEntry />
+          <PhoneField />
           <PartySizeField />
-          <FormEntry
+          <FormTextField
             name="note"
             label={t("optional", { label: t("note") })}
             multiline

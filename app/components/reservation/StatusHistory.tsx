@@ -4,7 +4,7 @@ import { Box } from "@/components/common/Elements";
 import { Moment } from "@/components/common/Moment";
 import { Panel } from "@/components/common/Panel";
 import { ReadProgress } from "@/components/common/ReadProgress";
-import { Words } from "@/components/common/Words";
+import { AppText } from "@/components/common/AppText";
 import { StatusChip } from "@/components/day-list/StatusChip";
 import type { ServerRead } from "@/hooks/use-server-read";
 import { useTranslator } from "@/hooks/use-translator";
@@ -13,7 +13,7 @@ export function StatusHistory({ history }: { history: ServerRead<StatusChange[]>
   const t = useTranslator();
   return (
     <Panel title={t("history")}>
-      {history.value?.length === 0 && <Words ink="quiet">{t("noHistory")}</Words>}
+      {history.value?.length === 0 && <AppText ink="quiet">{t("noHistory")}</AppText>}
       {history.value?.map(({ id, at, byName, to }) => (
         <Box
           key={id}
@@ -22,9 +22,9 @@ export function StatusHistory({ history }: { history: ServerRead<StatusChange[]>
           className="flex-row flex-wrap items-center gap-2"
         >
           <Moment instant={Date.parse(at)} />
-          <Words size="label" className="shrink grow basis-[4rem]">
+          <AppText size="label" className="shrink grow basis-[4rem]">
             {byName}
-          </Words>
+          </AppText>
           <StatusChip status={to} />
         </Box>
       ))}

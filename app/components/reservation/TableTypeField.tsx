@@ -6,7 +6,7 @@ import type { Reservation } from "@domain/schemas/records";
 import { TABLE_TYPES, type TableType } from "@domain/vocabulary";
 import { Callout } from "@/components/common/Callout";
 import { Segments } from "@/components/common/Segments";
-import { Words } from "@/components/common/Words";
+import { AppText } from "@/components/common/AppText";
 import { RoomLeft } from "@/components/occupancy/RoomLeft";
 import { useOccupancy, useWatchedDays } from "@/hooks/use-day";
 import { useField } from "@/hooks/use-field";
@@ -26,9 +26,9 @@ export function TableTypeField({ stored }: { stored?: Reservation }): ReactNode 
     occupancy ? (
       <RoomLeft load={occupancy.byType[type]} />
     ) : (
-      <Words size="label" ink="quiet">
+      <AppText size="label" ink="quiet">
         {NO_FIGURE}
-      </Words>
+      </AppText>
     );
   return (
     <>
@@ -43,7 +43,7 @@ export function TableTypeField({ stored }: { stored?: Reservation }): ReactNode 
       {occupancy && wouldOverbook({ date, tableType }, occupancy, stored) && (
         <Callout
           tone="over"
-          glyph="warning"
+          icon="warning"
           text={t("typeIsFull", {
             table: t(`table_${tableType}`),
             tables: tablesText(occupancy.byType[tableType]),

@@ -3,7 +3,7 @@ import { shiftDay } from "@domain/days";
 import { isCalendarDate } from "@domain/schemas/fields";
 import { isAfterMidnight } from "@domain/timeline";
 import type { WallClock } from "@domain/venue-time";
-import { Action } from "@/components/common/Action";
+import { AppButton } from "@/components/common/AppButton";
 import { Callout } from "@/components/common/Callout";
 import { Box } from "@/components/common/Elements";
 import { Labelled } from "@/components/common/Labelled";
@@ -35,9 +35,9 @@ export function WhenFields({ stored }: { stored?: WallClock }): ReactNode {
         </Box>
       </Box>
       {hasPassed && !isUnchanged && (
-        <Callout tone="over" glyph="time-outline" text={t("timeHasPassed")}>
+        <Callout tone="over" icon="time-outline" text={t("timeHasPassed")}>
           {isAfterMidnight(time.value) && (
-            <Action
+            <AppButton
               label={t("useNextDay", { weekday: dateText(t, shiftDay(date.value, 1), "weekday") })}
               onPress={() => date.onChange(shiftDay(date.value, 1))}
             />

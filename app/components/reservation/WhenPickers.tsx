@@ -3,12 +3,12 @@ import { useState, type PropsWithChildren, type ReactNode } from "react";
 import { Keyboard, Platform } from "react-native";
 import { TIME_STEP_MINUTES } from "@domain/limits";
 import { instantOf, wallClockAt } from "@domain/venue-time";
-import { Action } from "@/components/common/Action";
+import { AppButton } from "@/components/common/AppButton";
 import { ClockTime } from "@/components/common/ClockTime";
-import { fieldLook } from "@/components/common/Entry";
+import { fieldLook } from "@/components/common/TextField";
 import { Sheet } from "@/components/common/Sheet";
-import { Touch } from "@/components/common/Touch";
-import { Words } from "@/components/common/Words";
+import { Tappable } from "@/components/common/Tappable";
+import { AppText } from "@/components/common/AppText";
 import type { BoundField } from "@/hooks/use-field";
 import { useScheme } from "@/hooks/use-scheme";
 import { useTranslator } from "@/hooks/use-translator";
@@ -55,14 +55,14 @@ function SystemPicker({
 
   return (
     <>
-      <Touch
+      <Tappable
         aria-label={label}
         accessibilityValue={{ text: mode === "date" ? dateText(t, value, "full") : value }}
         onPress={open}
         className={`${fieldLook(problem)} justify-center`}
       >
         {children}
-      </Touch>
+      </Tappable>
       {isOpen && (
         <Sheet title={label} onClose={() => setOpen(false)}>
           <DateTimePicker
@@ -73,7 +73,7 @@ function SystemPicker({
             themeVariant={scheme}
             style={{ alignSelf: "center" }}
           />
-          <Action weight="filled" label={t("done")} onPress={() => setOpen(false)} />
+          <AppButton weight="filled" label={t("done")} onPress={() => setOpen(false)} />
         </Sheet>
       )}
     </>
@@ -84,7 +84,7 @@ export function DayField(field: WhenPickerProps): ReactNode {
   const t = useTranslator();
   return (
     <SystemPicker mode="date" {...field}>
-      <Words size="field">{dateText(t, field.value, "short")}</Words>
+      <AppText size="field">{dateText(t, field.value, "short")}</AppText>
     </SystemPicker>
   );
 }

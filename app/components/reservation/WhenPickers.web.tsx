@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { BOOKABLE_TIMES } from "@domain/booking-window";
-import { fieldLook } from "@/components/common/Entry";
+import { fieldLook } from "@/components/common/TextField";
 import type { WhenPickerProps } from "./WhenPickers";
 
 function controlOf({ label, value, onChange, problem }: WhenPickerProps): object {

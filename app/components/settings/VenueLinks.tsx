@@ -19,13 +19,13 @@ export function VenueLinks(): ReactNode {
     <Panel>
       {mayEditTeam && (
         <LinkLine
-          glyph="people-outline"
+          icon="people-outline"
           title={t("team")}
           onPress={() => navigation.navigate("Team")}
         />
       )}
       <LinkLine
-        glyph="time-outline"
+        icon="time-outline"
         title={t("timezone")}
         detail={zone}
         disabled={offline}

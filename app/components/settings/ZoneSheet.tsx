@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from "react";
 import { venueRequests } from "@/api/venue";
-import { Entry } from "@/components/common/Entry";
+import { TextField } from "@/components/common/TextField";
 import { FailureNote } from "@/components/common/FailureNote";
 import { Labelled } from "@/components/common/Labelled";
 import { LinkLine } from "@/components/common/LinkLine";
 import { ReadProgress } from "@/components/common/ReadProgress";
 import { Sheet } from "@/components/common/Sheet";
 import { Spinner } from "@/components/common/Spinner";
-import { Words } from "@/components/common/Words";
+import { AppText } from "@/components/common/AppText";
 import { useAttempt } from "@/hooks/use-attempt";
 import { useOffline } from "@/hooks/use-offline";
 import { useServerRead } from "@/hooks/use-server-read";
@@ -42,7 +42,7 @@ export function ZoneSheet({ onClose }: { onClose: () => void }): ReactNode {
   return (
     <Sheet title={t("timezone")} onClose={onClose}>
       <Labelled label={t("searchZones")} hint={t("timezoneHint")}>
-        <Entry
+        <TextField
           label={t("searchZones")}
           value={search}
           onChangeText={setSearch}
@@ -52,7 +52,7 @@ export function ZoneSheet({ onClose }: { onClose: () => void }): ReactNode {
       <ReadProgress read={zones} />
       <FailureNote failure={failure} />
       {isBusy && <Spinner />}
-      {matches?.length === 0 && <Words ink="quiet">{t("noZones")}</Words>}
+      {matches?.length === 0 && <AppText ink="quiet">{t("noZones")}</AppText>}
       {matches?.slice(0, MATCHES_SHOWN).map((zone) => (
         <LinkLine
           key={zone}

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Box } from "@/components/common/Elements";
-import { Glyph } from "@/components/common/Glyph";
-import { Words } from "@/components/common/Words";
+import { AppIcon } from "@/components/common/AppIcon";
+import { AppText } from "@/components/common/AppText";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useOffline } from "@/hooks/use-offline";
 import { useTranslator } from "@/hooks/use-translator";
@@ -17,13 +17,13 @@ export function OfflineStrip(): ReactNode {
       role="alert"
       className="flex-row items-center justify-center gap-1.5 bg-track px-3 py-1"
     >
-      <Glyph name="cloud-offline-outline" ink="plain" />
-      <Words size="label" weight="heavy">
+      <AppIcon name="cloud-offline-outline" ink="plain" />
+      <AppText size="label" weight="heavy">
         {t("offline")}
-      </Words>
-      <Words size="caption" className="shrink">
+      </AppText>
+      <AppText size="caption" className="shrink">
         {t("offlineDetail")}
-      </Words>
+      </AppText>
     </Box>
   );
 }

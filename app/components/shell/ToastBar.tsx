@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { Action } from "@/components/common/Action";
+import { AppButton } from "@/components/common/AppButton";
 import { Box } from "@/components/common/Elements";
-import { Words } from "@/components/common/Words";
+import { AppText } from "@/components/common/AppText";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useTranslator } from "@/hooks/use-translator";
 import { dismissToast, useToast } from "@/stores/toast";
@@ -18,13 +18,13 @@ export function ToastBar(): ReactNode {
         role="alert"
         className="flex-row flex-wrap items-center justify-end rounded-panel border border-accent-ink bg-accent-wash py-1 pl-3 pr-1"
       >
-        <Words size="label" weight="strong" className="shrink grow basis-[8rem]">
+        <AppText size="label" weight="strong" className="shrink grow basis-[8rem]">
           {toast.text}
-        </Words>
+        </AppText>
         {toast.action && (
-          <Action weight="bare" label={toast.action.label} onPress={toast.action.run} />
+          <AppButton weight="bare" label={toast.action.label} onPress={toast.action.run} />
         )}
-        <Action glyphOnly glyph="close" weight="bare" label={t("close")} onPress={dismissToast} />
+        <AppButton iconOnly icon="close" weight="bare" label={t("close")} onPress={dismissToast} />
       </Box>
     </Box>
   );

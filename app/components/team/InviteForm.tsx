@@ -4,15 +4,15 @@ import { check } from "@domain/schemas/check";
 import type { Invitation } from "@domain/schemas/records";
 import { inviteBody, type InviteBody } from "@domain/schemas/requests";
 import { tidyLine } from "@domain/text";
-import { Action } from "@/components/common/Action";
+import { AppButton } from "@/components/common/AppButton";
 import { FailureNote } from "@/components/common/FailureNote";
-import { EMAIL_KEYBOARD, FormEntry } from "@/components/common/FormEntry";
+import { EMAIL_KEYBOARD, FormTextField } from "@/components/common/FormTextField";
 import { Panel } from "@/components/common/Panel";
 import { Sheet } from "@/components/common/Sheet";
 import { useCheckedForm } from "@/hooks/use-checked-form";
 import { useOffline } from "@/hooks/use-offline";
 import { useTranslator } from "@/hooks/use-translator";
-import { team } from "@/stores/team";
+import { team } from "@/actions/team";
 import { OneTimeCode } from "./OneTimeCode";
 import { RoleChoice } from "./RoleChoice";
 
@@ -35,14 +35,14 @@ export function InviteForm(): ReactNode {
   return (
     <FormProvider {...form}>
       <Panel title={t("inviteMember")}>
-        <FormEntry
+        <FormTextField
           name="email"
           next="displayName"
           label={t("email")}
           autoComplete="off"
           {...EMAIL_KEYBOARD}
         />
-        <FormEntry
+        <FormTextField
           name="displayName"
           label={t("optional", { label: t("memberName") })}
           autoCapitalize="words"
@@ -50,7 +50,7 @@ export function InviteForm(): ReactNode {
         />
         <RoleChoice />
         <FailureNote failure={failure} />
-        <Action
+        <AppButton
           weight="filled"
           label={t("invite")}
           disabled={offline}

@@ -4,13 +4,13 @@ import { changedFields } from "@domain/changed-fields";
 import { check } from "@domain/schemas/check";
 import type { Member } from "@domain/schemas/records";
 import { memberEditBody, type MemberEditBody } from "@domain/schemas/requests";
-import { Action } from "@/components/common/Action";
+import { AppButton } from "@/components/common/AppButton";
 import { FailureNote } from "@/components/common/FailureNote";
-import { FormEntry } from "@/components/common/FormEntry";
+import { FormTextField } from "@/components/common/FormTextField";
 import { useCheckedForm } from "@/hooks/use-checked-form";
 import { useOffline } from "@/hooks/use-offline";
 import { useTranslator } from "@/hooks/use-translator";
-import { team } from "@/stores/team";
+import { team } from "@/actions/team";
 import { RoleChoice } from "./RoleChoice";
 
 export function MemberForm({
@@ -29,7 +29,7 @@ export function MemberForm({
   });
   return (
     <FormProvider {...form}>
-      <FormEntry
+      <FormTextField
         name="displayName"
         label={t("memberName")}
         hint={member.email}
@@ -38,7 +38,7 @@ export function MemberForm({
       />
       <RoleChoice />
       <FailureNote failure={failure} />
-      <Action
+      <AppButton
         weight="filled"
         label={t("save")}
         disabled={offline}

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import type { Member } from "@domain/schemas/records";
-import { Action } from "@/components/common/Action";
+import { AppButton } from "@/components/common/AppButton";
 import { Confirmation } from "@/components/common/Confirmation";
 import { Box } from "@/components/common/Elements";
 import { FailureNote } from "@/components/common/FailureNote";
@@ -8,7 +8,7 @@ import { Sheet } from "@/components/common/Sheet";
 import { useAttempt } from "@/hooks/use-attempt";
 import { useOffline } from "@/hooks/use-offline";
 import { useTranslator } from "@/hooks/use-translator";
-import { team } from "@/stores/team";
+import { team } from "@/actions/team";
 import { MemberForm } from "./MemberForm";
 import { OneTimeCode } from "./OneTimeCode";
 
@@ -45,17 +45,17 @@ export function MemberSheet({
       {code === null && !isRemoving && (
         <>
           <MemberForm member={member} onSaved={onClose} />
-          <Box className="gap-2 border-t border-hairline pt-3">
+          <Box className="gap-2 border-t border-divider pt-3">
             <FailureNote failure={failure} />
-            <Action
-              glyph="key-outline"
+            <AppButton
+              icon="key-outline"
               label={t("newCode")}
               disabled={offline}
               isBusy={isBusy}
               onPress={() => run(issueCode)}
             />
-            <Action
-              glyph="trash-outline"
+            <AppButton
+              icon="trash-outline"
               tone="alert"
               label={t("removeMember")}
               disabled={offline}

@@ -1,8 +1,8 @@
 import { setStringAsync } from "expo-clipboard";
 import { useState, type ReactNode } from "react";
 import { CODE_VALID_DAYS } from "@domain/limits";
-import { Action } from "@/components/common/Action";
-import { Words } from "@/components/common/Words";
+import { AppButton } from "@/components/common/AppButton";
+import { AppText } from "@/components/common/AppText";
 import { useTranslator } from "@/hooks/use-translator";
 
 export function OneTimeCode({ code, email }: { code: string; email: string }): ReactNode {
@@ -12,7 +12,7 @@ export function OneTimeCode({ code, email }: { code: string; email: string }): R
     setLabel((await setStringAsync(code)) ? "copied" : "notCopied");
   return (
     <>
-      <Words
+      <AppText
         testID="one-time-code"
         selectable
         size="title"
@@ -20,13 +20,13 @@ export function OneTimeCode({ code, email }: { code: string; email: string }): R
         className="rounded-field bg-quiet-wash py-4 text-center"
       >
         {code}
-      </Words>
-      <Words size="label" ink="quiet">
+      </AppText>
+      <AppText size="label" ink="quiet">
         {t("codeDetail", { email, days: CODE_VALID_DAYS })}
-      </Words>
-      <Action
+      </AppText>
+      <AppButton
         weight="filled"
-        glyph={label === "copied" ? "checkmark" : "copy-outline"}
+        icon={label === "copied" ? "checkmark" : "copy-outline"}
         label={t(label)}
         onPress={copy}
       />

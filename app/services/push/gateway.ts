@@ -1,7 +1,7 @@
 import { openSettings, sendIntent } from "expo-linking";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
-import { oneAtATime } from "../one-at-a-time";
+import { oneAtATime } from "@/utils/one-at-a-time";
 import {
   CHANNEL_ID,
   clearAlarms,

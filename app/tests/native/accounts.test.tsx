@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
-import { Client } from "@server/tests/support/client";
-import { PASSWORD } from "../../../e2e/support/desk";
+import { Client } from "@testing/client";
+import { PASSWORD } from "@testing/fixtures";
 import {
   expectTexts,
   hear,

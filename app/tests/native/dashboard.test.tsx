@@ -7,7 +7,7 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 import * as listEntries from "@/hooks/use-list-entries";
 import * as timing from "@/hooks/use-timing";
 import { SHADES } from "@/theme/tokens";
-import { SATURDAY } from "../../../e2e/support/desk";
+import { SATURDAY } from "@testing/fixtures";
 import {
   cutNetwork,
   DRAWN,

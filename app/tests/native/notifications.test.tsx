@@ -2,10 +2,10 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { openSettings, sendIntent } from "expo-linking";
 import { Platform } from "react-native";
 import { MINUTE_MS } from "@domain/days";
-import { noticeKey } from "@domain/notices";
+import { notificationKey } from "@domain/notifications";
 import { wallClockAt } from "@domain/venue-time";
 import { useClock } from "@/stores/clock";
-import { SATURDAY } from "../../../e2e/support/desk";
+import { SATURDAY } from "@testing/fixtures";
 import { centre, pendingInOrder, ringDueAlarms, tapNewest } from "../support/notification-centre";
 import { hear, hearOf, launchAs, moveApp, openVenue, relaunch, tap } from "../support/phone";
 
@@ -31,7 +31,11 @@ function moveToFirstAlarm(afterMs) {
 /** Resolves once the app has acknowledged it. */
 const notify = (kind, reservation) =>
   new Promise((acknowledge) =>
-    hear("notification", { key: noticeKey(kind, reservation), kind, reservation }, acknowledge)
+    hear(
+      "notification",
+      { key: notificationKey(kind, reservation), kind, reservation },
+      acknowledge
+    )
   );
 
 async function withBookingAtEight() {
@@ -98,7 +102,7 @@ describe("the phone's own reminders", () => {
   });
 });
 
-test("a notice shows once, also after a restart, and a tap opens it from a cold start", async () => {
+test("a notification shows once, also after a restart, and a tap opens it from a cold start", async () => {
   const { party } = await withBookingAtEight();
   await notify("new", party);
   expect(await centre.handler.handleNotification()).toMatchObject({ shouldShowBanner: true });

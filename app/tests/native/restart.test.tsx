@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { addNetworkStateListener } from "expo-network";
 import { SHADES } from "@/theme/tokens";
-import { FRIDAY } from "../../../e2e/support/desk";
+import { FRIDAY } from "@testing/fixtures";
 import {
   cutNetwork,
   expectTexts,

@@ -1,6 +1,8 @@
 import { expect, test } from "vitest";
 import { datesIn } from "@domain/days";
-import { book, FRIDAY, openLounge, until } from "@server/tests/support/lounge";
+import { FRIDAY } from "@testing/fixtures";
+import { until } from "@testing/processes";
+import { openLounge } from "@testing/vitest/lounge";
 import { headlessDevice, signedInDevice } from "../support/headless-device";
 
 const TWO_WEEKS = datesIn({ from: "2027-01-11", to: "2027-01-24" });
@@ -17,8 +19,8 @@ const isCached = ({ stored }, date) => stored.get("lounge.1.guests.index")?.incl
 test("after browsing 15,000 reservations, this week and the next still open offline", async () => {
   const lounge = await openLounge({ env: { RATE_LIMIT: "0" } });
   const browsed = { from: "2027-02-01", to: "2027-04-01" };
-  const tonight = await book(lounge.admin);
-  await Promise.all(datesIn(browsed).map((date) => book(lounge.admin, { date })));
+  const tonight = await lounge.admin.book();
+  await Promise.all(datesIn(browsed).map((date) => lounge.admin.book({ date })));
   await lounge.query(`
     with recursive copies (copy) as (select 2 union all select copy + 1 from copies where copy < 250)
     insert into reservations
@@ -40,7 +42,7 @@ test("after browsing 15,000 reservations, this week and the next still open offl
 
 test("one member's cache does not open for another", async () => {
   const lounge = await openLounge();
-  await book(lounge.admin);
+  await lounge.admin.book();
   const owners = await signedInDevice(lounge.admin);
   const strangers = await signedInDevice(await lounge.nobody.signUp("other@example.com"));
   await until(() => isCached(owners, FRIDAY));

@@ -3,7 +3,7 @@ import { cpSync, readFileSync, symlinkSync } from "node:fs";
 import { join, resolve } from "node:path";
 import { promisify } from "node:util";
 import { expect, test } from "vitest";
-import { scratchFolder } from "@server/tests/support/lounge";
+import { scratchFolder } from "@testing/vitest/lounge";
 
 const NEEDED = [
   "package.json",

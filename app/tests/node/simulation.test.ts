@@ -1,9 +1,10 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { afterEach, expect, test, vi } from "vitest";
 import { occupancyOf } from "@domain/occupancy";
-import { fc } from "@domain/tests/fixtures";
+import { guest } from "@testing/fixtures";
+import { openLounge } from "@testing/vitest/lounge";
+import { fc } from "@testing/vitest/records";
 import { STATUSES, TABLE_TYPES } from "@domain/vocabulary";
-import { guest, openLounge } from "@server/tests/support/lounge";
 import { signedInDevice } from "../support/headless-device";
 
 const DATES = ["2027-01-15", "2027-01-16", "2027-01-17"];

@@ -1,8 +1,9 @@
 import { expect, test } from "vitest";
-import { CAPACITIES, FRIDAY, reservationAt } from "@domain/tests/fixtures";
+import { FRIDAY } from "@testing/fixtures";
+import { CAPACITIES, reservationAt } from "@testing/vitest/records";
 import { occupancyOf } from "@domain/occupancy";
 import { de } from "@/i18n/de";
-import { noticeMessage } from "@/i18n/notice-text";
+import { notificationMessage } from "@/i18n/notification-text";
 import { percentText } from "@/i18n/occupancy-text";
 import { readablePhone } from "@/i18n/phone-text";
 import { tr } from "@/i18n/tr";
@@ -35,12 +36,14 @@ test("a percentage follows the language", () => {
 
 test("a notification names the day only when it isn't today, and leaves the guest's name alone", () => {
   const reservation = reservationAt("09:00", { guestName: "%{name} $&", tableType: "okey" });
-  const notice = { key: "key", kind: "new", reservation };
-  expect(noticeMessage(TRANSLATORS.tr, notice, FRIDAY)).toMatchObject({
+  const notification = { key: "key", kind: "new", reservation };
+  expect(notificationMessage(TRANSLATORS.tr, notification, FRIDAY)).toMatchObject({
     title: "Yeni rezervasyon: %{name} $&",
     body: "09:00 · 4 kişi · OKEY masası",
   });
-  expect(noticeMessage(TRANSLATORS.tr, notice, "2027-01-14").body).toMatch(/^15 Oca Cum 09:00/);
+  expect(notificationMessage(TRANSLATORS.tr, notification, "2027-01-14").body).toMatch(
+    /^15 Oca Cum 09:00/
+  );
 });
 
 test.each([

@@ -1,12 +1,6 @@
-import { readSettings } from "@server/settings";
-import { startServer } from "@server/start";
+import { FRIDAY_EVENING, TestServer } from "@testing/server";
 
-let instant = Date.parse("2027-01-15T19:20+01:00");
-
-const { url } = await startServer({
-  settings: readSettings({ PORT: "0", RATE_LIMIT: "0" }),
-  clock: { now: () => instant++ },
-  inMemory: true,
-});
-process.send(url);
-process.on("disconnect", () => process.exit());
+const server = new TestServer(FRIDAY_EVENING);
+await server.start();
+process.send(server.url);
+process.on("disconnect", () => server.dispose().then(() => process.exit()));

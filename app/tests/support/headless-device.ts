@@ -1,6 +1,7 @@
 import { io } from "socket.io-client";
 import { onTestFinished, vi } from "vitest";
-import { PASSWORD, until } from "@server/tests/support/lounge";
+import { PASSWORD } from "@testing/fixtures";
+import { until } from "@testing/processes";
 import { InProcessGateway } from "./in-process-gateway";
 
 const bytesOf = (texts) => texts.reduce((sum, text) => sum + Buffer.byteLength(text), 0);
@@ -54,10 +55,10 @@ export async function headlessDevice({ stored = new Map(), deliver = (hand) => h
   }));
   Object.assign(
     device,
-    await import("@/stores/sign-in"),
-    await import("@/stores/reservation-changes"),
+    await import("@/actions/session"),
+    await import("@/actions/reservations"),
     await import("@/stores/reservations"),
-    await import("@/stores/day-reads"),
+    await import("@/sync/day-reads"),
     await import("@/stores/session"),
     await import("@/stores/connection")
   );

@@ -4,8 +4,9 @@ import { AppState } from "react-native";
 import { LoungeApp } from "@/App";
 import { usePreferences } from "@/stores/preferences";
 import { useSession } from "@/stores/session";
-import { signIn, signOut } from "@/stores/sign-in";
-import { Desk, PASSWORD } from "../../../e2e/support/desk";
+import { signIn, signOut } from "@/actions/session";
+import { openVenueAt } from "@testing/client";
+import { PASSWORD } from "@testing/fixtures";
 import { centre, resetCentre } from "./notification-centre";
 import { socket } from "./socket-stand-in";
 
@@ -15,7 +16,7 @@ export const SERVER = process.env.EXPO_PUBLIC_API_URL;
 export const DRAWN = { includeHiddenElements: true };
 
 export const newEmail = () => `${crypto.randomUUID().slice(0, 8)}@example.com`;
-export const openVenue = () => Desk.open(SERVER, newEmail());
+export const openVenue = () => openVenueAt(SERVER, newEmail());
 
 const realFetch = fetch;
 const appStateListeners = new Set();

@@ -1,10 +1,14 @@
 import { DEFAULT_MIGRATION_TABLE, Migrator, sql, type Migration } from "kysely";
 import { OperatorError } from "@server/operator-error";
 import { firstSchema } from "./migrations/0001-first-schema";
+import { plainNames } from "./migrations/0002-plain-names";
 import type { Db } from "./tables";
 
 /** They run in the order of their names. One that has been released is never changed. */
-export const MIGRATIONS: Record<string, Migration> = { "0001-first-schema": firstSchema };
+export const MIGRATIONS: Record<string, Migration> = {
+  "0001-first-schema": firstSchema,
+  "0002-plain-names": plainNames,
+};
 
 export function refuseNewerSchema(applied: string[], known = MIGRATIONS): void {
   const unknown = applied.find((name) => !(name in known));

@@ -1,6 +1,6 @@
 import type { Kysely } from "kysely";
 import type { Member, Reservation, StatusChange, Venue } from "@domain/schemas/records";
-import type { NoticeKind } from "@domain/vocabulary";
+import type { NotificationKind } from "@domain/vocabulary";
 
 /** SQLite takes no booleans, so both databases store them as 0 and 1. */
 type Stored<Fields> = {
@@ -19,7 +19,7 @@ export interface MemberRow extends Stored<Member> {
   createdAt: string;
 }
 
-interface SignInRow {
+interface SessionRow {
   /** The hash of the bearer token. */
   id: string;
   memberId: string;
@@ -34,11 +34,11 @@ interface StatusChangeRow extends Omit<StatusChange, "byName"> {
   version: number;
 }
 
-/** A notice that one device has not acknowledged yet. */
-interface NoticeRow {
-  signInId: string;
+/** A notification that one device has not acknowledged yet. */
+interface NotificationRow {
+  sessionId: string;
   key: string;
-  kind: NoticeKind;
+  kind: NotificationKind;
   reservationId: string;
   createdAt: string;
 }
@@ -47,10 +47,10 @@ export interface Tables {
   venues: Venue;
   accounts: AccountRow;
   members: MemberRow;
-  signIns: SignInRow;
+  sessions: SessionRow;
   reservations: StoredReservation;
   statusChanges: StatusChangeRow;
-  notices: NoticeRow;
+  notifications: NotificationRow;
 }
 
 export type Db = Kysely<Tables>;

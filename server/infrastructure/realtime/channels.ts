@@ -1,5 +1,5 @@
 import type { LiveEvents } from "@domain/events";
-import type { Notice } from "@domain/notices";
+import type { TeamNotification } from "@domain/notifications";
 
 export type VenueEvent = Exclude<keyof LiveEvents, "notification">;
 
@@ -10,10 +10,10 @@ export interface LiveChannel {
     event: Event,
     ...payload: Parameters<LiveEvents[Event]>
   ): void;
-  disconnect(signInIds: string[]): void;
+  disconnect(sessionIds: string[]): void;
 }
 
-/** Carries stored notices to devices. One that does not arrive stays stored, and is sent again. */
-export interface NoticeCourier {
-  send(signInIds: string[], notice: Notice): void;
+/** Carries stored notifications to devices. One that does not arrive stays stored, and is sent again. */
+export interface NotificationSender {
+  send(sessionIds: string[], notification: TeamNotification): void;
 }

@@ -2,8 +2,8 @@ import { createAdapter } from "@socket.io/postgres-adapter";
 import type pg from "pg";
 import { postgresPool } from "../database/postgres";
 import type { FaultReporter } from "../faults";
-import type { NoticeCourier } from "./channels";
-import { socketCourier, type SocketServer } from "./sockets";
+import type { NotificationSender } from "./channels";
+import { socketSender, type SocketServer } from "./sockets";
 
 // The adapter's own table, for messages too large for NOTIFY. Statements that are sent together are
 // one transaction, so the lock lets processes start at the same moment.
@@ -14,7 +14,7 @@ const CREATE_ATTACHMENTS = `
   )`;
 
 export interface Peers {
-  courier: NoticeCourier;
+  sender: NotificationSender;
   leave(): Promise<void>;
 }
 
@@ -50,13 +50,13 @@ export async function joinPeers(
   io.adapter(createAdapter(pool, { errorHandler: report }));
   await listening;
 
-  const here = socketCourier(io);
-  io.on("notice", here.send);
+  const here = socketSender(io);
+  io.on("notification", here.send);
   return {
-    courier: {
-      send(signInIds, notice) {
-        here.send(signInIds, notice);
-        io.serverSideEmit("notice", signInIds, notice);
+    sender: {
+      send(sessionIds, notification) {
+        here.send(sessionIds, notification);
+        io.serverSideEmit("notification", sessionIds, notification);
       },
     },
     leave: () => pool.end(),

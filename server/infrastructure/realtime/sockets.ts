@@ -1,21 +1,21 @@
 import type { Server as HttpServer } from "node:http";
 import { Server, type Socket } from "socket.io";
 import type { LiveEvents } from "@domain/events";
-import type { Notice } from "@domain/notices";
-import type { LiveChannel, NoticeCourier } from "./channels";
+import type { TeamNotification } from "@domain/notifications";
+import type { LiveChannel, NotificationSender } from "./channels";
 
 const CONNECTIONS_PER_PROCESS = 20_000;
 const MESSAGE_BYTES = 16 * 1024;
 const PATIENCE_MS = 10_000;
 
 interface Device {
-  signInId: string;
+  sessionId: string;
   venueId: string;
-  notify(notice: Notice): void;
+  notify(notification: TeamNotification): void;
 }
 
 interface PeerEvents {
-  notice: NoticeCourier["send"];
+  notification: NotificationSender["send"];
 }
 
 type NoEvents = Record<never, never>;
@@ -23,7 +23,7 @@ export type SocketServer = Server<NoEvents, LiveEvents, PeerEvents, Device>;
 export type DeviceSocket = Socket<NoEvents, LiveEvents, PeerEvents, Device>;
 
 const venueRoom = (venueId: string): string => `venue:${venueId}`;
-const signInRoom = (signInId: string): string => `sign-in:${signInId}`;
+const sessionRoom = (sessionId: string): string => `sign-in:${sessionId}`;
 
 export function attachSockets(httpServer: HttpServer): SocketServer {
   const io: SocketServer = new Server(httpServer, {
@@ -40,13 +40,13 @@ export function attachSockets(httpServer: HttpServer): SocketServer {
 }
 
 export function joinRooms(socket: DeviceSocket): void {
-  void socket.join([venueRoom(socket.data.venueId), signInRoom(socket.data.signInId)]);
+  void socket.join([venueRoom(socket.data.venueId), sessionRoom(socket.data.sessionId)]);
 }
 
 /** Those that this process holds. */
-export function socketsOfSignIn(io: SocketServer, signInId: string): DeviceSocket[] {
+export function socketsOfSession(io: SocketServer, sessionId: string): DeviceSocket[] {
   const { adapter, sockets } = io.of("/");
-  return [...(adapter.rooms.get(signInRoom(signInId)) ?? [])].flatMap(
+  return [...(adapter.rooms.get(sessionRoom(sessionId)) ?? [])].flatMap(
     (id) => sockets.get(id) ?? []
   );
 }
@@ -56,18 +56,18 @@ export function socketChannel(io: SocketServer): LiveChannel {
     announce(venueId, event, ...payload) {
       (io as Server).to(venueRoom(venueId)).emit(event, ...payload);
     },
-    disconnect(signInIds) {
+    disconnect(sessionIds) {
       // To Socket.IO, no room means every socket.
-      if (signInIds.length > 0) io.in(signInIds.map(signInRoom)).disconnectSockets(true);
+      if (sessionIds.length > 0) io.in(sessionIds.map(sessionRoom)).disconnectSockets(true);
     },
   };
 }
 
-export function socketCourier(io: SocketServer): NoticeCourier {
+export function socketSender(io: SocketServer): NotificationSender {
   return {
-    send(signInIds, notice) {
-      for (const signInId of signInIds) {
-        for (const socket of socketsOfSignIn(io, signInId)) socket.data.notify(notice);
+    send(sessionIds, notification) {
+      for (const sessionId of sessionIds) {
+        for (const socket of socketsOfSession(io, sessionId)) socket.data.notify(notification);
       }
     },
   };

@@ -1,0 +1,16 @@
+export const account = {
+  signIn: "Anmelden",
+  signInLead: "Wer kommt wann, und wie voll wird es?",
+  signUp: "Lounge anlegen",
+  signUpLead: "Du wurdest eingeladen? Dann geh zurück und melde dich mit deinem Code an.",
+  toSignUp: "Neue Lounge registrieren",
+  signOut: "Abmelden",
+  email: "E-Mail",
+  password: "Passwort",
+  newPasswordHint: "Wähle ein Passwort mit mindestens %{min} Zeichen.",
+  venueName: "Name der Lounge",
+  serverAddress: "Server-Adresse",
+  haveCode: "Ich habe einen Code",
+  code: "Code",
+  codeHint: "Du bekommst ihn von deiner Lounge, auch wenn du dein Passwort vergessen hast.",
+} as const;

@@ -1,0 +1,15 @@
+export const problems = {
+  problem_required: "Bitte ausfüllen.",
+  problem_invalid: "Diese Eingabe ist ungültig.",
+  problem_email: "Das ist keine gültige E-Mail-Adresse.",
+  problem_phone: "Gib eine Nummer mit %{min} bis %{max} Ziffern ein.",
+  problem_range: "Gib eine Zahl von %{min} bis %{max} ein.",
+  problem_too_short: "Mindestens %{min} Zeichen.",
+  problem_too_long: "Höchstens %{max} Zeichen.",
+  problem_invalid_characters: "Der Text enthält unzulässige Steuerzeichen.",
+  problem_not_quarter_hour: "Wähle eine volle Viertelstunde: 00, 15, 30 oder 45.",
+  problem_skipped_time: "Diese Uhrzeit entfällt wegen der Zeitumstellung.",
+  problem_past_date: "Das Datum liegt in der Vergangenheit.",
+  problem_too_far_ahead: "Höchstens %{years} Jahre im Voraus.",
+  problem_needs_https: "Die Adresse muss mit https:// beginnen.",
+} as const;

@@ -1,0 +1,22 @@
+export const team = {
+  members: "Mitglieder",
+  role: "Rolle",
+  role_admin: "Admin",
+  role_coadmin: "Co-Admin",
+  role_staff: "Personal",
+  roleHint_admin: "Verwaltet Reservierungen, Tische und das Team.",
+  roleHint_coadmin: "Verwaltet Reservierungen.",
+  roleHint_staff: "Sieht Reservierungen und ruft Gäste an.",
+  memberName: "Name",
+  you: "%{name} (du)",
+  invited: "Eingeladen",
+  inviteMember: "Mitglied einladen",
+  invite: "Einladen",
+  codeFor: "Code für %{name}",
+  codeDetail:
+    "Zum Anmelden mit %{email} und einem selbst gewählten Passwort. Der Code gilt einmal, %{days} Tage lang, und wird nur jetzt angezeigt.",
+  newCode: "Neuen Code erstellen",
+  removeMember: "Aus dem Team entfernen",
+  removeDetail: "%{name} wird sofort abgemeldet und sieht keine Reservierungen mehr.",
+  remove: "Entfernen",
+} as const;

@@ -1,0 +1,30 @@
+import type { form as german } from "../de/form";
+import type { TranslationOf } from "../types";
+
+export const form: TranslationOf<typeof german> = {
+  newReservation: "Yeni rezervasyon",
+  tableType: "Masa türü",
+  guestName: "Misafirin adı",
+  phone: "Telefon",
+  willDial: "Aranacak numara: %{phone}",
+  useTurkishNumber: "Türkiye numarası mı? %{phone}",
+  partySize: "Kişi sayısı",
+  date: "Tarih",
+  time: "Saat",
+  note: "Not",
+  optional: "%{label} (isteğe bağlı)",
+  done: "Tamam",
+  typeIsFull: "%{table}: o gün boş masa kalmadı (%{tables}). Yine de kaydedebilirsin.",
+  timeHasPassed: "Bu saat bugün için geçti.",
+  useNextDay: "%{weekday} gününe al",
+  savedFor: "%{day} için kaydedildi",
+  deleteReservation: "Rezervasyonu sil",
+  deleteQuestion: "Rezervasyon silinsin mi?",
+  deleteDetail: "%{name} adına olan rezervasyon, geçmişiyle birlikte kalıcı olarak silinir.",
+  discardQuestion: "Girdiklerin silinsin mi?",
+  discardDetail: "Girdiklerin henüz kaydedilmedi.",
+  discard: "Kaydetmeden çık",
+  wasDeleted: "Bu rezervasyon silindi",
+  history: "Durum geçmişi",
+  noHistory: "Durum henüz değiştirilmedi.",
+};

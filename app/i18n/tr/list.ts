@@ -1,0 +1,42 @@
+import type { list as german } from "../de/list";
+import type { TranslationOf } from "../types";
+
+export const list: TranslationOf<typeof german> = {
+  today: "Bugün",
+  previousWeek: "Önceki hafta",
+  nextWeek: "Sonraki hafta",
+  previousMonth: "Önceki ay",
+  nextMonth: "Sonraki ay",
+  hasReservations: "rezervasyon var",
+
+  type_normal: "Normal",
+  type_okey: "OKEY",
+  type_game: "Oyun",
+  table_normal: "Normal masa",
+  table_okey: "OKEY masası",
+  table_game: "Oyun masası (fun4four)",
+  status_not_arrived: "Gelmedi",
+  status_arrived: "Geldi",
+  status_cancelled: "İptal edildi",
+
+  emptyDay: "Bu gün için rezervasyon yok",
+  emptyDayHint: "İlkini eklemek için “+” düğmesine dokun.",
+  now: "Şimdi",
+  nextUp: "Sıradaki",
+  startsIn: "%{span} sonra",
+  overdueBy: "%{span} gecikti",
+  minutes: "%{minutes} dk",
+  hours: "%{hours} sa",
+  people: { one: "%{count} kişi", other: "%{count} kişi" },
+  hasNote: "notu var",
+  afterMidnight: "Gece yarısından sonra %{count} tane daha",
+  eveningBefore: "Önceki akşama git",
+  stillExpected: "%{count} hâlâ bekleniyor",
+  call: "Ara",
+  noDialer: "Bu cihaz arama yapamıyor:\n%{phone}",
+  dialerUnknown: "Arama başlamadı mı?\n%{phone}",
+  callGuest: "Ara: %{name}",
+  status: "Durum",
+  changeStatus: "%{status}, durumu değiştir: %{name}",
+  statusNotSaved: "Durum değiştirilemedi.",
+};

@@ -1,0 +1,27 @@
+import type { occupancy as german } from "../de/occupancy";
+import type { TranslationOf } from "../types";
+
+export const occupancy: TranslationOf<typeof german> = {
+  occupancy: "Doluluk",
+  percent: "%%{value}",
+  tables: "Masa",
+  guestsHere: { one: "Kişi · %{arrived} geldi", other: "Kişi · %{arrived} geldi" },
+  guests: { one: "%{count} kişi", other: "%{count} kişi" },
+  tablesArrived: "%{count} geldi",
+  tablesExpected: "%{count} bekleniyor",
+  tablesFree: "%{count} boş",
+  tablesOver: "%{count} fazla",
+  tablesFull: "dolu",
+  tablesNone: "yok",
+  spokenTables: "%{capacity} masadan %{occupied} tanesi dolu",
+  spokenGuests: {
+    one: "%{count} misafirden %{arrived} kişi geldi",
+    other: "%{count} misafirden %{arrived} kişi geldi",
+  },
+  noCapacities: "Masa kapasiteleri henüz belirlenmedi",
+  setCapacities: "Kapasiteleri belirle",
+  showCard: "Doluluğu göster",
+  asOf: "Son güncelleme",
+  dayFailed: "Bu gün yüklenemedi",
+  dayNotCached: "Bu gün cihazda kayıtlı değil",
+};

@@ -1,0 +1,25 @@
+import type { team as german } from "../de/team";
+import type { TranslationOf } from "../types";
+
+export const team: TranslationOf<typeof german> = {
+  members: "Üyeler",
+  role: "Rol",
+  role_admin: "Yönetici",
+  role_coadmin: "Yardımcı yönetici",
+  role_staff: "Personel",
+  roleHint_admin: "Rezervasyonları, masaları ve ekibi yönetir.",
+  roleHint_coadmin: "Rezervasyonları yönetir.",
+  roleHint_staff: "Rezervasyonları görür ve misafirleri arar.",
+  memberName: "Ad",
+  you: "%{name} (sen)",
+  invited: "Davet edildi",
+  inviteMember: "Üye davet et",
+  invite: "Davet et",
+  codeFor: "%{name} için kod",
+  codeDetail:
+    "%{email} adresi ve kendi seçeceği bir şifreyle giriş yapması için. Kod tek kullanımlıktır, %{days} gün geçerlidir ve yalnızca şimdi gösterilir.",
+  newCode: "Yeni kod oluştur",
+  removeMember: "Ekipten çıkar",
+  removeDetail: "%{name} hemen çıkış yapar ve artık rezervasyonları göremez.",
+  remove: "Çıkar",
+};

@@ -1,0 +1,83 @@
+import { sql, type ExpressionOrFactory, type SqlBool } from "kysely";
+import { DAY_MS, MINUTE_MS } from "@domain/days";
+import type { SignedIn } from "@domain/schemas/records";
+import { isoOf } from "@domain/venue-time";
+import type { MemberRole } from "@domain/vocabulary";
+import { preparedRead } from "@server/infrastructure/database/prepared-read";
+import { memberOf, type MemberRow, type Tables } from "@server/infrastructure/database/tables";
+import { hashOfToken, randomToken } from "@server/infrastructure/secrets";
+import { transactInVenue, type Actor, type Context, type Work } from "@server/services/context";
+import { venueById } from "@server/services/venues/venues";
+
+const UNUSED_LIFETIME_MS = 90 * DAY_MS;
+const USE_RECORDED_EVERY_MS = MINUTE_MS;
+
+export interface Caller extends Actor {
+  role: MemberRole;
+}
+
+export async function startSession({ db, now }: Work, member: MemberRow): Promise<SignedIn> {
+  const token = randomToken();
+  await db
+    .insertInto("sessions")
+    .values({ id: hashOfToken(token), memberId: member.id, lastUsedAt: isoOf(now) })
+    .execute();
+  return { token, member: memberOf(member), venue: await venueById(db, member.venueId) };
+}
+
+/** Their sockets are closed, and their waiting notifications go with them. */
+async function endSessions(
+  { db, live }: Work,
+  which: ExpressionOrFactory<Tables, "sessions", SqlBool>
+): Promise<void> {
+  const ended = await db.deleteFrom("sessions").where(which).returning("id").execute();
+  live.disconnect(ended.map(({ id }) => id));
+}
+
+export function endSessionsOfMember(work: Work, memberId: string): Promise<void> {
+  return endSessions(work, (eb) => eb("memberId", "=", memberId));
+}
+
+export function endOwnSession(context: Context, { sessionId, venueId }: Actor): Promise<void> {
+  return transactInVenue(context, venueId, (work) =>
+    endSessions(work, (eb) => eb("id", "=", sessionId))
+  );
+}
+
+export function endUnusedSessions(work: Work): Promise<void> {
+  return endSessions(work, (eb) => eb("lastUsedAt", "<=", isoOf(work.now - UNUSED_LIFETIME_MS)));
+}
+
+// Nothing waits for this, so reads go on while the database takes no writes.
+function recordUse({ store, report }: Context, sessionId: string, now: number): void {
+  store
+    .write((db) =>
+      db
+        .updateTable("sessions")
+        .set({ lastUsedAt: isoOf(now) })
+        .where("id", "=", sessionId)
+        .execute()
+    )
+    .catch(report);
+}
+
+const findSession = preparedRead<"sessionId", Omit<Caller, "sessionId"> & { lastUsedAt: string }>(
+  ({ db }, argument) =>
+    db
+      .selectFrom("sessions")
+      .innerJoin("members", "members.id", "sessions.memberId")
+      .select(["memberId", "venueId", "role", "lastUsedAt"])
+      .where("sessions.id", "=", argument("sessionId"))
+      .where("status", "=", sql.lit("active" as const))
+);
+
+export async function callerOf(context: Context, token: string): Promise<Caller | null> {
+  const sessionId = hashOfToken(token);
+  const found = await findSession(context.store, { sessionId });
+  if (!found) return null;
+  const now = context.clock.now();
+  const unusedMs = now - Date.parse(found.lastUsedAt);
+  if (unusedMs >= UNUSED_LIFETIME_MS) return null;
+  if (unusedMs >= USE_RECORDED_EVERY_MS) recordUse(context, sessionId, now);
+  return { sessionId, memberId: found.memberId, venueId: found.venueId, role: found.role };
+}

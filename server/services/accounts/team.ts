@@ -1,0 +1,79 @@
+import type { Invitation, Member } from "@domain/schemas/records";
+import type { InviteBody, MemberEditBody, SelfEditBody } from "@domain/schemas/requests";
+import { memberOf, rowOf, type MemberRow } from "@server/infrastructure/database/tables";
+import { Refusal } from "@server/refusal";
+import { freshCode, NO_CODE } from "./codes";
+import { transactInVenue, type Actor, type Context, type Work } from "@server/services/context";
+import { addMember, teamMember, teamOf } from "./memberships";
+import { assignPushToken } from "@server/services/notifications/notifications";
+import { endSessionsOfMember } from "./sessions";
+
+export async function listTeam({ store }: Context, { venueId }: Actor): Promise<Member[]> {
+  const rows = await teamOf(store.db, venueId).orderBy("createdAt").orderBy("email").execute();
+  return rows.map(memberOf);
+}
+
+export async function readSelf({ store }: Context, { venueId, memberId }: Actor): Promise<Member> {
+  return memberOf(await teamMember(store.db, venueId, memberId));
+}
+
+export async function invite(
+  context: Context,
+  { venueId }: Actor,
+  body: InviteBody
+): Promise<Invitation> {
+  const { code, columns } = await freshCode(body.email, context.clock.now());
+  return transactInVenue(context, venueId, async (work) => {
+    const taken = await teamOf(work.db, venueId).where("email", "=", body.email).executeTakeFirst();
+    if (taken) throw new Refusal("email_in_use");
+    const invited = await addMember(work, { ...body, ...columns, venueId, status: "invited" });
+    work.live.announce(venueId, "member:changed", { id: invited.id });
+    return { ...memberOf(invited), code };
+  });
+}
+
+/** Whatever the change, it is undone if it leaves the venue with no active admin. */
+async function changeMember(
+  { db, live }: Work,
+  venueId: string,
+  id: string,
+  changes: Partial<MemberRow>
+): Promise<Member> {
+  const stored = await teamMember(db, venueId, id);
+  if (Object.keys(changes).length > 0) {
+    await db.updateTable("members").set(changes).where("id", "=", id).execute();
+    await teamOf(db, venueId)
+      .where("role", "=", "admin")
+      .where("status", "=", "active")
+      .executeTakeFirstOrThrow(() => new Refusal("last_admin"));
+    live.announce(venueId, "member:changed", { id });
+  }
+  return memberOf({ ...stored, ...changes });
+}
+
+export function editMember(
+  context: Context,
+  { venueId }: Actor,
+  id: string,
+  body: MemberEditBody
+): Promise<Member> {
+  return transactInVenue(context, venueId, (work) => changeMember(work, venueId, id, body));
+}
+
+export function removeMember(context: Context, { venueId }: Actor, id: string): Promise<void> {
+  return transactInVenue(context, venueId, async (work) => {
+    await changeMember(work, venueId, id, { status: "removed", ...NO_CODE });
+    await endSessionsOfMember(work, id);
+  });
+}
+
+export function editSelf(
+  context: Context,
+  actor: Actor,
+  { pushToken, ...toggles }: SelfEditBody
+): Promise<Member> {
+  return transactInVenue(context, actor.venueId, async (work) => {
+    if (pushToken !== undefined) await assignPushToken(work, actor.sessionId, pushToken);
+    return changeMember(work, actor.venueId, actor.memberId, rowOf(toggles));
+  });
+}

@@ -1,0 +1,127 @@
+import { HOUR_MS } from "@domain/days";
+import {
+  isStillTrue,
+  notificationKey,
+  TOGGLE_OF_NOTIFICATION,
+  type TeamNotification,
+} from "@domain/notifications";
+import type { Reservation } from "@domain/schemas/records";
+import { isoOf } from "@domain/venue-time";
+import { REMINDER_KINDS, type NotificationKind } from "@domain/vocabulary";
+import { reservationOf } from "@server/infrastructure/database/tables";
+import type { Actor, Context, Work } from "@server/services/context";
+import { teamMember } from "@server/services/accounts/memberships";
+
+const NOTIFICATION_LIFETIME_MS = 12 * HOUR_MS;
+
+/** The waiting notifications of the same reservation that a new one takes the place of. */
+const SUPERSEDES: Partial<Record<NotificationKind, readonly NotificationKind[]>> = {
+  cancelled: ["cancelled"],
+  reminder30: REMINDER_KINDS,
+  reminder15: REMINDER_KINDS,
+};
+
+/** Stores the notification for each device that wants it, and sends it after the commit. */
+export async function notifyTeam(
+  { db, now, sender }: Work,
+  kind: NotificationKind,
+  reservation: Reservation,
+  author?: Actor
+): Promise<void> {
+  const superseded = SUPERSEDES[kind];
+  if (superseded) {
+    await db
+      .deleteFrom("notifications")
+      .where("reservationId", "=", reservation.id)
+      .where("kind", "in", superseded)
+      .execute();
+  }
+  const key = notificationKey(kind, reservation);
+  const devices = db
+    .selectFrom("members")
+    .innerJoin("sessions", "sessions.memberId", "members.id")
+    .select(({ val }) => [
+      "sessions.id",
+      val(key).as("key"),
+      val(kind).as("kind"),
+      val(reservation.id).as("reservationId"),
+      val(isoOf(now)).as("createdAt"),
+    ])
+    .where("venueId", "=", reservation.venueId)
+    .where("members.id", "!=", author?.memberId ?? "")
+    .where(TOGGLE_OF_NOTIFICATION[kind], "=", 1)
+    .where("pushToken", "is not", null);
+  const stored = await db
+    .insertInto("notifications")
+    .columns(["sessionId", "key", "kind", "reservationId", "createdAt"])
+    .expression(devices)
+    .returning("sessionId")
+    .execute();
+  const sessionIds = stored.map(({ sessionId }) => sessionId);
+  if (sessionIds.length > 0) sender.send(sessionIds, { key, kind, reservation });
+}
+
+export async function missedNotifications(
+  { store, clock }: Context,
+  actor: Actor
+): Promise<TeamNotification[]> {
+  const now = clock.now();
+  const waiting = await store.db
+    .selectFrom("notifications")
+    .innerJoin("reservations", "reservations.id", "notifications.reservationId")
+    .selectAll("reservations")
+    .select(["key", "kind"])
+    .where("sessionId", "=", actor.sessionId)
+    .where("notifications.createdAt", ">=", isoOf(now - NOTIFICATION_LIFETIME_MS))
+    .orderBy("notifications.createdAt")
+    .execute();
+  if (waiting.length === 0) return [];
+  const member = await teamMember(store.db, actor.venueId, actor.memberId);
+  return waiting
+    .map(({ key, kind, ...row }) => ({ key, kind, reservation: reservationOf(row) }))
+    .filter(
+      (notification) =>
+        member[TOGGLE_OF_NOTIFICATION[notification.kind]] && isStillTrue(notification, now)
+    );
+}
+
+export async function settleNotification(
+  { store }: Context,
+  { sessionId }: Actor,
+  key: string
+): Promise<void> {
+  await store.write((db) =>
+    db
+      .deleteFrom("notifications")
+      .where("sessionId", "=", sessionId)
+      .where("key", "=", key)
+      .execute()
+  );
+}
+
+export async function dropOldNotifications({ db, now }: Work): Promise<void> {
+  await db
+    .deleteFrom("notifications")
+    .where("createdAt", "<", isoOf(now - NOTIFICATION_LIFETIME_MS))
+    .execute();
+}
+
+/** A sign-in that gives up its token, or loses it to another, also loses its waiting notifications. */
+export async function assignPushToken(
+  { db }: Work,
+  sessionId: string,
+  pushToken: string | null
+): Promise<void> {
+  const silenced = await db
+    .updateTable("sessions")
+    .set({ pushToken: null })
+    .where((eb) =>
+      pushToken
+        ? eb("pushToken", "=", pushToken).and("id", "!=", sessionId)
+        : eb("id", "=", sessionId)
+    )
+    .returning("id")
+    .executeTakeFirst();
+  if (silenced) await db.deleteFrom("notifications").where("sessionId", "=", silenced.id).execute();
+  await db.updateTable("sessions").set({ pushToken }).where("id", "=", sessionId).execute();
+}
