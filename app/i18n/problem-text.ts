@@ -24,20 +24,25 @@ export function failureText(t: Translator, failure: unknown): string {
 export function fieldProblemText(t: Translator, field: string, problem: string): string {
   if (field === "partySize") return t("problem_range", PARTY_SIZE);
   if (problem === "required") return t("problem_required");
-  if (field === "phone") return t("problem_phone", PHONE_DIGITS);
   switch (problem) {
     case "too_short":
     case "too_long":
+      if (field === "phone") return t("problem_phone", PHONE_DIGITS);
       return t(`problem_${problem}`, LENGTHS[field] ?? NAME_LENGTH);
     case "too_far_ahead":
       return t("problem_too_far_ahead", { years: YEARS_AHEAD });
     case "invalid_characters":
+    case "two_numbers":
+    case "has_extension":
+    case "zero_country_code":
+    case "cut_number":
     case "not_quarter_hour":
     case "skipped_time":
     case "past_date":
     case "needs_https":
       return t(`problem_${problem}`);
     default:
+      if (field === "phone") return t("problem_phone_characters");
       return t(field === "email" ? "problem_email" : "problem_invalid");
   }
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
-import { dialableNumber, phoneProblem, turkishReading } from "@domain/phone";
+import { dialableNumber, phoneProblem, otherReading } from "@domain/phone";
 import { AppButton } from "@/components/common/AppButton";
 import { FormTextField } from "@/components/common/FormTextField";
 import { useTranslator } from "@/hooks/use-translator";
@@ -13,7 +13,7 @@ export function PhoneField(): ReactNode {
   const hint = phoneProblem(typed)
     ? undefined
     : t("willDial", { phone: readablePhone(dialableNumber(typed)) });
-  const turkish = turkishReading(typed);
+  const other = otherReading(typed);
   return (
     <>
       <FormTextField
@@ -23,10 +23,12 @@ export function PhoneField(): ReactNode {
         inputMode="tel"
         autoComplete="off"
       />
-      {turkish !== null && (
+      {other !== null && (
         <AppButton
-          label={t("useTurkishNumber", { phone: readablePhone(turkish) })}
-          onPress={() => setValue("phone", turkish, { shouldDirty: true })}
+          label={t(other.startsWith("+905") ? "useTurkishNumber" : "useForeignNumber", {
+            phone: readablePhone(other),
+          })}
+          onPress={() => setValue("phone", other, { shouldDirty: true })}
         />
       )}
     </>

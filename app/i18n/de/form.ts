@@ -5,6 +5,7 @@ export const form = {
   phone: "Telefon",
   willDial: "Gewählt wird %{phone}",
   useTurkishNumber: "Türkisches Handy? %{phone}",
+  useForeignNumber: "Mit Ländervorwahl? %{phone}",
   partySize: "Personen",
   date: "Datum",
   time: "Uhrzeit",

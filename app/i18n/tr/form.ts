@@ -8,6 +8,7 @@ export const form: TranslationOf<typeof german> = {
   phone: "Telefon",
   willDial: "Aranacak numara: %{phone}",
   useTurkishNumber: "Türkiye numarası mı? %{phone}",
+  useForeignNumber: "Ülke koduyla mı? %{phone}",
   partySize: "Kişi sayısı",
   date: "Tarih",
   time: "Saat",
