@@ -39,7 +39,7 @@ export function holdsTable({ status }: { status: Status }): boolean {
 }
 
 // Whole numbers throughout: in floating point, 23 / 40 * 100 falls just short of its half.
-function percentOf(occupied: number, capacity: number): number | null {
+export function percentOf(occupied: number, capacity: number): number | null {
   return capacity === 0 ? null : Math.floor((200 * occupied + capacity) / (2 * capacity));
 }
 

@@ -3,7 +3,7 @@ import type { Tone } from "./tones";
 
 export const TABLE_ICONS = {
   normal: "cafe-outline",
-  okey: "dice-outline",
+  okey: "okey-rack",
   game: "game-controller-outline",
 } as const satisfies Record<TableType, string>;
 

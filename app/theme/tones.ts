@@ -28,3 +28,23 @@ export const FILLS: Record<Tone, string> = {
   alert: "bg-alert",
   over: "bg-over",
 };
+
+export const BORDERS: Record<Tone, string> = {
+  quiet: "border-divider",
+  accent: "border-accent-ink",
+  good: "border-good-ink",
+  alert: "border-alert-ink",
+  over: "border-over-ink",
+};
+
+/** For what is drawn from boxes in the colour of text. */
+export const INK_FILLS: Record<Ink, string> = {
+  plain: "bg-ink",
+  quiet: "bg-quiet",
+  accent: "bg-accent-ink",
+  good: "bg-good-ink",
+  alert: "bg-alert-ink",
+  over: "bg-over-ink",
+  onFill: "bg-on-fill",
+  onOver: "bg-on-over",
+};

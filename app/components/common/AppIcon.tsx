@@ -3,15 +3,23 @@ import type { ReactNode } from "react";
 import icons from "@/assets/icons.json";
 import { INKS, type Ink } from "@/theme/tones";
 import { BareText } from "./Elements";
+import { OkeyRack } from "./OkeyRack";
 
-/** The Ionicons that the web's font subset holds. `npm run assets` makes both. */
-export type IconName = keyof typeof icons;
+/** The Ionicons that the web's font subset holds (`npm run assets` makes both), and our own. */
+export type IconName = keyof typeof icons | "okey-rack";
+
+const SQUARES = {
+  tiny: "size-[12px]",
+  small: "size-[14px]",
+  medium: "size-[18px]",
+  large: "size-[24px]",
+};
 
 const SIZES = {
-  tiny: "w-[12px] text-[12px] leading-[12px]",
-  small: "w-[14px] text-[14px] leading-[14px]",
-  medium: "w-[18px] text-[18px] leading-[18px]",
-  large: "w-[24px] text-[24px] leading-[24px]",
+  tiny: "text-[12px] leading-[12px]",
+  small: "text-[14px] leading-[14px]",
+  medium: "text-[18px] leading-[18px]",
+  large: "text-[24px] leading-[24px]",
 };
 
 interface AppIconProps {
@@ -21,11 +29,12 @@ interface AppIconProps {
 }
 
 export function AppIcon({ name, size = "medium", ink = "quiet" }: AppIconProps): ReactNode {
+  if (name === "okey-rack") return <OkeyRack ink={ink} className={SQUARES[size]} />;
   return (
     <BareText
       aria-hidden
       maxFontSizeMultiplier={1}
-      className={clsx("shrink-0 select-none font-icon", SIZES[size], INKS[ink])}
+      className={clsx("shrink-0 select-none font-icon", SQUARES[size], SIZES[size], INKS[ink])}
     >
       {String.fromCodePoint(icons[name])}
     </BareText>

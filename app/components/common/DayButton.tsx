@@ -1,6 +1,5 @@
 import { clsx } from "clsx";
 import type { PropsWithChildren, ReactNode } from "react";
-import { Platform } from "react-native";
 import { useTranslator } from "@/hooks/use-translator";
 import { dateText, dayOfMonth } from "@/i18n/date-text";
 import { useClock } from "@/stores/clock";
@@ -20,9 +19,6 @@ interface DayButtonProps extends ChoosableDay, PropsWithChildren {
   remarks: (string | false | undefined)[];
 }
 
-// ARIA calls a chosen button "pressed", and phones call it "selected".
-const CHOSEN_STATE = Platform.OS === "web" ? "aria-pressed" : "aria-selected";
-
 export function DayButton({
   date,
   isChosen,
@@ -40,7 +36,7 @@ export function DayButton({
       aria-label={[isToday && t("today"), dateText(t, date, "full"), ...remarks]
         .filter(Boolean)
         .join(", ")}
-      {...{ [CHOSEN_STATE]: isChosen }}
+      aria-selected={isChosen}
       onPress={() => onChoose(date)}
       className={clsx(
         "relative flex-1 items-center rounded-field border-2 pb-1 pt-0.5",

@@ -1,35 +1,8 @@
-import type { PropsWithChildren } from "react";
-import type { Role } from "react-native";
+import { Pressable, Text, View } from "react-native";
+import type { Elements } from "./element-types";
 
-export { Pressable as BarePress, Text as BareText, View as Box } from "react-native";
+export type * from "./element-types";
 
-// The props below are those that the web's twins of these three pass on.
-interface ElementProps extends PropsWithChildren {
-  className?: string;
-  testID?: string;
-  role?: Role;
-  accessible?: boolean;
-  "aria-label"?: string;
-  "aria-hidden"?: boolean;
-}
-
-export interface BoxProps extends ElementProps {
-  style?: object;
-}
-
-export interface BareTextProps extends ElementProps {
-  "aria-level"?: number;
-  numberOfLines?: 1 | 2;
-  selectable?: boolean;
-  maxFontSizeMultiplier?: number;
-  style?: { fontVariant: "tabular-nums"[] };
-}
-
-export interface BarePressProps extends ElementProps {
-  onPress: () => void;
-  disabled?: boolean;
-  accessibilityHint?: string;
-  accessibilityValue?: { text: string };
-  "aria-busy"?: boolean;
-  "aria-checked"?: boolean;
-}
+export const Box: Elements["Box"] = View;
+export const BareText: Elements["BareText"] = Text;
+export const BarePress: Elements["BarePress"] = Pressable;

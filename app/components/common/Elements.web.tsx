@@ -1,41 +1,47 @@
 // A screen has hundreds of these, and react-native-web's own take twice as long to draw and paint.
 import { clsx } from "clsx";
-import type { MouseEvent, ReactNode } from "react";
-import type { BarePressProps, BareTextProps, BoxProps } from "./Elements";
+import type { ButtonHTMLAttributes, MouseEvent } from "react";
+import type { Elements } from "./element-types";
 
 const LINE_LIMITS = { 1: "web:max-w-full web:truncate", 2: "web:line-clamp-2" };
 
-export function Box({ className, testID, accessible, ...rest }: BoxProps): ReactNode {
-  return <div className={clsx("box", className)} data-testid={testID} {...rest} />;
-}
+type Unknown<Props> = Exclude<keyof Props, keyof ButtonHTMLAttributes<HTMLElement>>;
 
-export function BareText({
+/** Fails the type check for a prop that a browser doesn't know and this file doesn't translate. */
+const attributes = <Props,>(props: Props & Record<Unknown<Props>, never>): Props => props;
+
+export const Box: Elements["Box"] = ({ className, testID, accessible, ...rest }) => (
+  <div className={clsx("box", className)} data-testid={testID} {...attributes(rest)} />
+);
+
+export const BareText: Elements["BareText"] = ({
   className,
   testID,
+  accessible,
   numberOfLines,
   style,
   selectable,
   maxFontSizeMultiplier,
   ...rest
-}: BareTextProps): ReactNode {
-  return (
-    <div
-      className={clsx(className, numberOfLines && LINE_LIMITS[numberOfLines])}
-      data-testid={testID}
-      style={style && { fontVariant: style.fontVariant.join(" ") }}
-      {...rest}
-    />
-  );
-}
+}) => (
+  <div
+    className={clsx(className, numberOfLines && LINE_LIMITS[numberOfLines])}
+    data-testid={testID}
+    style={style && { fontVariant: style.fontVariant.join(" ") }}
+    {...attributes(rest)}
+  />
+);
 
-export function BarePress({
+export const BarePress: Elements["BarePress"] = ({
   className,
   testID,
   onPress,
   accessible = true,
   accessibilityHint,
+  accessibilityValue,
+  "aria-selected": isSelected,
   ...rest
-}: BarePressProps): ReactNode {
+}) => {
   const Tag = accessible ? "button" : "div";
   function press(click: MouseEvent): void {
     click.stopPropagation();
@@ -46,8 +52,11 @@ export function BarePress({
       className={clsx("box web:cursor-pointer web:[touch-action:manipulation]", className)}
       data-testid={testID}
       title={accessibilityHint}
+      aria-description={accessibilityValue?.text}
+      // ARIA calls a chosen button "pressed", and phones call it "selected".
+      {...{ [rest.role === "tab" ? "aria-selected" : "aria-pressed"]: isSelected }}
       onClick={press}
-      {...rest}
+      {...attributes(rest)}
     />
   );
-}
+};

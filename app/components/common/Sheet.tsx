@@ -1,6 +1,8 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ToastBar } from "@/components/shell/ToastBar";
+import { useOpenSheet } from "@/hooks/use-open-sheet";
 import { useTranslator } from "@/hooks/use-translator";
 import { AppButton } from "./AppButton";
 import { Box } from "./Elements";
@@ -10,12 +12,18 @@ import { AppText } from "./AppText";
 interface SheetProps extends PropsWithChildren {
   title: string;
   onClose: () => void;
+  /** Keeps it open, as while its write is under way. */
+  isLocked?: boolean;
 }
 
 /** Open while it is mounted. iOS can't open one as another closes, so change the content instead. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+export function Sheet({ title, onClose, isLocked, children }: SheetProps): ReactNode {
   const t = useTranslator();
   const { top, bottom } = useSafeAreaInsets();
+  function close(): void {
+    if (!isLocked) onClose();
+  }
+  const isTopmost = useOpenSheet(title, close);
   return (
     <Modal
       transparent
@@ -23,22 +31,23 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
       navigationBarTranslucent
       supportedOrientations={["portrait", "landscape"]}
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={close}
     >
       <GestureRoot>
         <KeyboardAvoidingView behavior="padding" className="flex-1 bg-veil">
           <Pressable
             aria-hidden
             tabIndex={-1}
-            onPress={onClose}
+            onPress={close}
             className="min-h-touch grow"
             style={{ marginTop: top }}
           />
+          {isTopmost && <ToastBar className="pb-2" />}
           <Box
             className="w-full max-w-form shrink self-center rounded-t-sheet border border-divider bg-panel"
             style={{ paddingBottom: bottom }}
           >
-            <PullDown onPulled={onClose}>
+            <PullDown onPulled={close}>
               <Box className="flex-row items-center gap-2 pl-4 pr-2 pt-2">
                 <AppText
                   role="heading"
@@ -55,7 +64,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
                   icon="close"
                   weight="bare"
                   label={t("close")}
-                  onPress={onClose}
+                  disabled={isLocked}
+                  onPress={close}
                 />
               </Box>
             </PullDown>

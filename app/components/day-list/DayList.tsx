@@ -8,7 +8,7 @@ import { EmptyDay } from "./EmptyDay";
 import { ListRuler } from "./ListRuler";
 import { AfterMidnightLink, EveningBeforeLink } from "./MidnightLinks";
 import { NowLine } from "./NowLine";
-import { ReservationRow } from "./ReservationRow";
+import { LiveRow } from "./ReservationRow";
 import { RowKeys } from "./RowKeys";
 
 const FIRST_SCREENFUL = 5;
@@ -53,7 +53,7 @@ export function DayList({
         index === entries.length - 1 && "rounded-b-panel"
       )}
     >
-      {item === NOW_ENTRY ? <NowLine /> : <ReservationRow id={item} />}
+      {item === NOW_ENTRY ? <NowLine /> : <LiveRow id={item} />}
     </View>
   );
 

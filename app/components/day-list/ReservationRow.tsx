@@ -9,19 +9,27 @@ import { AppText } from "@/components/common/AppText";
 import { useReservation } from "@/hooks/use-day";
 import { useTiming } from "@/hooks/use-timing";
 import { useTranslator } from "@/hooks/use-translator";
+import { dateText } from "@/i18n/date-text";
 import { rowSentence } from "@/i18n/row-text";
 import { FILLS, WASHES } from "@/theme/tones";
 import { RowActions } from "./RowActions";
 import { RowFacts } from "./RowFacts";
 
+interface ReservationRowProps {
+  reservation: Reservation;
+  /** For a row outside its day's list, such as a search result. Its status is set in the detail. */
+  withDate?: boolean;
+}
+
 // The whole row takes a tap, but a button can't hold buttons: to a screen reader or a keyboard,
 // the name's line is the one that opens the reservation.
-function RowContent({ reservation }: { reservation: Reservation }): ReactNode {
+export function ReservationRow({ reservation, withDate }: ReservationRowProps): ReactNode {
   const t = useTranslator();
   const navigation = useNavigation();
   const { isNext, text: timing } = useTiming(reservation);
   const isMuted = !holdsTable(reservation);
   const tone = isMuted ? "quiet" : "accent";
+  const day = withDate && dateText(t, reservation.date, "full");
   const open = (): void => navigation.navigate("Detail", { id: reservation.id });
   return (
     <BarePress
@@ -45,7 +53,7 @@ function RowContent({ reservation }: { reservation: Reservation }): ReactNode {
       <Box className="shrink grow basis-[10rem]">
         <BarePress
           role="button"
-          aria-label={rowSentence(t, reservation, timing)}
+          aria-label={[day, rowSentence(t, reservation, timing)].filter(Boolean).join(", ")}
           onPress={open}
           className="flex-row items-center gap-2 pr-1.5"
         >
@@ -63,9 +71,14 @@ function RowContent({ reservation }: { reservation: Reservation }): ReactNode {
             </AppText>
           )}
         </BarePress>
+        {day && (
+          <AppText aria-hidden size="label" ink="quiet">
+            {day}
+          </AppText>
+        )}
         <Box className="flex-row flex-wrap items-center justify-end">
           <RowFacts reservation={reservation} />
-          <RowActions reservation={reservation} />
+          <RowActions reservation={reservation} isReadOnly={withDate} />
         </Box>
       </Box>
     </BarePress>
@@ -73,7 +86,7 @@ function RowContent({ reservation }: { reservation: Reservation }): ReactNode {
 }
 
 /** Reads its own record, so that a change to it renders this row and not the list. */
-export function ReservationRow({ id }: { id: string }): ReactNode {
+export function LiveRow({ id }: { id: string }): ReactNode {
   const reservation = useReservation(id);
-  return reservation && <RowContent reservation={reservation} />;
+  return reservation && <ReservationRow reservation={reservation} />;
 }

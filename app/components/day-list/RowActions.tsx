@@ -9,9 +9,15 @@ import { useTranslator } from "@/hooks/use-translator";
 import { callGuest, offerStatuses } from "@/actions/rows";
 import { StatusChip } from "./StatusChip";
 
-export function RowActions({ reservation }: { reservation: Reservation }): ReactNode {
+export function RowActions({
+  reservation,
+  isReadOnly,
+}: {
+  reservation: Reservation;
+  isReadOnly?: boolean;
+}): ReactNode {
   const t = useTranslator();
-  const mayEdit = usePermission("editReservations");
+  const mayEdit = usePermission("editReservations") && !isReadOnly;
   const offline = useOffline();
   const { id, guestName: name, status, phone } = reservation;
   return (

@@ -1,15 +1,17 @@
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
-import { useLayoutEffect, type PropsWithChildren, type ReactNode } from "react";
+import { useEffect, useLayoutEffect, type PropsWithChildren, type ReactNode } from "react";
 import { KeyboardAvoidingView, Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Box } from "@/components/common/Elements";
 import { useScheme } from "@/hooks/use-scheme";
 import { dressWindow } from "@/services/app-window";
+import { routeBackToSheets } from "@/services/back-button";
 import { usePreferences } from "@/stores/preferences";
 import { SHADES } from "@/theme/tokens";
 import { OfflineStrip } from "./OfflineStrip";
-import { ToastBar } from "./ToastBar";
+import { ScreenToast } from "./ScreenToast";
+import { TapGuard } from "./TapGuard";
 
 /** Keeps every screen clear of the system's bars, and of Android's keyboard. */
 export function AppFrame({ children }: PropsWithChildren): ReactNode {
@@ -21,6 +23,8 @@ export function AppFrame({ children }: PropsWithChildren): ReactNode {
     dressWindow({ language, choice: theme, scheme });
     setBackgroundColorAsync(SHADES[scheme].floor).catch(() => {});
   }, [language, theme, scheme]);
+
+  useEffect(routeBackToSheets, []);
 
   return (
     <KeyboardAvoidingView
@@ -35,8 +39,10 @@ export function AppFrame({ children }: PropsWithChildren): ReactNode {
         style={{ marginTop: top, marginRight: right, marginBottom: bottom, marginLeft: left }}
       >
         <OfflineStrip />
-        {children}
-        <ToastBar />
+        <TapGuard>
+          {children}
+          <ScreenToast />
+        </TapGuard>
       </Box>
     </KeyboardAvoidingView>
   );

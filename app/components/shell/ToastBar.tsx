@@ -1,30 +1,43 @@
+import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { AppButton } from "@/components/common/AppButton";
-import { Box } from "@/components/common/Elements";
 import { AppText } from "@/components/common/AppText";
-import { useAnnouncement } from "@/hooks/use-announcement";
+import { Box } from "@/components/common/Elements";
 import { useTranslator } from "@/hooks/use-translator";
+import { guardAgainstDoubleTap } from "@/services/tap-guard";
 import { dismissToast, useToast } from "@/stores/toast";
+import { BORDERS, WASHES } from "@/theme/tones";
 
-export function ToastBar(): ReactNode {
+function close(): void {
+  guardAgainstDoubleTap();
+  dismissToast();
+}
+
+export function ToastBar({ className }: { className: string }): ReactNode {
   const t = useTranslator();
   const toast = useToast((state) => state.toast);
-  useAnnouncement(toast?.text);
   if (!toast) return null;
+  const { text, action, tone = "accent" } = toast;
+  function act(): void {
+    close();
+    action?.run();
+  }
   return (
-    <Box className="absolute bottom-[68px] w-full max-w-form self-center px-3">
+    <Box className={clsx("w-full max-w-form self-center px-3", className)}>
       <Box
         testID="toast"
         role="alert"
-        className="flex-row flex-wrap items-center justify-end rounded-panel border border-accent-ink bg-accent-wash py-1 pl-3 pr-1"
+        className={clsx(
+          "flex-row flex-wrap items-center justify-end rounded-panel border py-1 pl-3 pr-1",
+          BORDERS[tone],
+          WASHES[tone]
+        )}
       >
         <AppText size="label" weight="strong" className="shrink grow basis-[8rem]">
-          {toast.text}
+          {text}
         </AppText>
-        {toast.action && (
-          <AppButton weight="bare" label={toast.action.label} onPress={toast.action.run} />
-        )}
-        <AppButton iconOnly icon="close" weight="bare" label={t("close")} onPress={dismissToast} />
+        {action && <AppButton weight="bare" label={action.label} onPress={act} />}
+        <AppButton iconOnly icon="close" weight="bare" label={t("close")} onPress={close} />
       </Box>
     </Box>
   );

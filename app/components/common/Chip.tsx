@@ -1,0 +1,44 @@
+import { clsx } from "clsx";
+import type { ReactNode } from "react";
+import { AppIcon, type IconName } from "./AppIcon";
+import { AppText } from "./AppText";
+import { Box } from "./Elements";
+import { Tappable } from "./Tappable";
+
+interface ChipProps {
+  label: string;
+  isOn: boolean;
+  onPress: () => void;
+  icon?: IconName;
+  /** Draws the icon alone while it is off, and leaves the label to screen readers. */
+  isBrief?: boolean;
+  testID?: string;
+}
+
+/** A small choice that stays on, in a target as large as any other. */
+export function Chip({ label, isOn, onPress, icon, isBrief, testID }: ChipProps): ReactNode {
+  const ink = isOn ? "accent" : "quiet";
+  return (
+    <Tappable
+      testID={testID}
+      aria-label={label}
+      aria-selected={isOn}
+      onPress={onPress}
+      className="max-w-full justify-center"
+    >
+      <Box
+        className={clsx(
+          "flex-row items-center justify-center gap-1 rounded-full border px-2.5 py-1.5",
+          isOn ? "border-accent-ink bg-accent-wash" : "border-divider bg-panel"
+        )}
+      >
+        {icon && <AppIcon name={icon} ink={ink} />}
+        {(isOn || !isBrief) && (
+          <AppText size="label" weight="strong" ink={ink} className="shrink">
+            {label}
+          </AppText>
+        )}
+      </Box>
+    </Tappable>
+  );
+}

@@ -1,0 +1,14 @@
+import { useEffectEvent, useId, useLayoutEffect } from "react";
+import { takeBack } from "@/services/back-button";
+import { addSheet, useSheets } from "@/stores/sheets";
+import { useDoubleTapGuard } from "./use-double-tap-guard";
+
+/** What every open sheet does, whatever it shows. Says whether it is the topmost. */
+export function useOpenSheet(title: string, onClose: () => void): boolean {
+  const id = useId();
+  const close = useEffectEvent(onClose);
+  useDoubleTapGuard(title);
+  useLayoutEffect(() => addSheet(id), [id]);
+  useLayoutEffect(() => takeBack(() => close()), []);
+  return useSheets(({ ids }) => !ids.slice(0, -1).includes(id));
+}
