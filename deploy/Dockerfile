@@ -7,7 +7,7 @@ RUN npm install --global --prefix /opt/lounge --allow-scripts=better-sqlite3 \
 FROM node:22-bookworm-slim
 COPY --from=install /opt/lounge /opt/lounge
 RUN install -d -o node -g node -m 0700 /data
-ENV PATH=/opt/lounge/bin:$PATH HOST=0.0.0.0 DATA_DIR=/data
+ENV PATH=/opt/lounge/bin:$PATH HOST=0.0.0.0 DATA_DIR=/data SIGNUP=first
 USER node
 VOLUME /data
 EXPOSE 3000

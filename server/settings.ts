@@ -6,7 +6,13 @@ export interface Settings {
   port: number;
   host: string;
   dataDir: string;
+  /** False where `dataDir` is only the default, which depends on the working folder. */
+  isDataDirNamed: boolean;
+  /** A second folder that gets each automatic backup. */
+  backupDir?: string;
   databaseUrl?: string;
+  /** "first" is open until a venue exists, and after that only to the server's own machine. */
+  signUp: "first" | "open" | "closed";
   signUpOpen: boolean;
   trustedProxies: string[];
   /** Requests a minute for one sign-in. 0 also lifts the limits on sign-ups and sockets. */
@@ -29,13 +35,17 @@ const variables = z.object({
     .union([z.ipv6(), z.hostname()])
     .default("127.0.0.1")
     .describe("an address or a host name"),
-  DATA_DIR: z.string().default("data").describe("a folder"),
+  DATA_DIR: z.string().optional().describe("a folder"),
+  BACKUP_DIR: z.string().optional().describe("a folder"),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//)
     .optional()
     .describe("a postgres:// address"),
-  SIGNUP: z.enum(["open", "closed"]).default("open").describe('"open" or "closed"'),
+  SIGNUP: z
+    .enum(["first", "open", "closed"])
+    .default("first")
+    .describe('"first", "open" or "closed"'),
   TRUST_PROXY: addressList
     .default([])
     .describe('addresses, CIDR ranges or "loopback", separated by commas'),
@@ -53,9 +63,12 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
   return {
     port: data.PORT,
     host: data.HOST,
-    dataDir: resolve(data.DATA_DIR),
+    dataDir: resolve(data.DATA_DIR ?? "data"),
+    isDataDirNamed: data.DATA_DIR !== undefined,
+    backupDir: data.BACKUP_DIR && resolve(data.BACKUP_DIR),
     databaseUrl: data.DATABASE_URL,
-    signUpOpen: data.SIGNUP === "open",
+    signUp: data.SIGNUP,
+    signUpOpen: data.SIGNUP !== "closed",
     trustedProxies: data.TRUST_PROXY,
     rateLimit: data.RATE_LIMIT,
   };
