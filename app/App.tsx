@@ -5,7 +5,7 @@ import { CrashGuard } from "@/components/shell/CrashGuard";
 import { AppNavigator } from "@/navigation/app-navigator";
 import { finishLaunch } from "@/services/app-window";
 import { loadTypefaces } from "@/services/fonts";
-import { restorePreferences } from "@/stores/preferences";
+import { restorePreferences } from "@/actions/preferences";
 import { resumeSession } from "@/actions/session";
 
 export function LoungeApp(): ReactNode {

@@ -10,6 +10,7 @@ export const STATUS_OF_ERROR = {
   not_found: 404,
   email_in_use: 409,
   id_in_use: 409,
+  changed: 409,
   too_large: 413,
   unsupported_type: 415,
   invalid: 422,

@@ -1,5 +1,6 @@
-import { holdsTable } from "./occupancy";
-import type { Member, Reservation } from "./schemas/records";
+import { meaningOf } from "./statuses";
+import type { Reservation } from "./schemas/records";
+import type { Member } from "./schemas/accounts";
 import type { NotificationKind } from "./vocabulary";
 
 export interface TeamNotification {
@@ -26,8 +27,8 @@ export function notificationKey(
 
 /** `reservation` is the record as it stands now, which may be later than the notification. */
 export function isStillTrue({ key, kind, reservation }: TeamNotification, now: number): boolean {
-  if (kind === "cancelled") return !holdsTable(reservation);
-  if (!holdsTable(reservation)) return false;
+  if (kind === "cancelled") return meaningOf(reservation).isCalledOff;
+  if (meaningOf(reservation).isCalledOff) return false;
   if (kind === "new") return true;
   return key === notificationKey(kind, reservation) && now < Date.parse(reservation.startsAt);
 }

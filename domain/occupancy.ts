@@ -1,3 +1,4 @@
+import { meaningOf } from "./statuses";
 import { TABLE_TYPES, type Status, type TableType } from "./vocabulary";
 
 export const CAPACITY_FIELD = {
@@ -34,16 +35,12 @@ export interface DayOccupancy {
   guestsArrived: number;
 }
 
-export function holdsTable({ status }: { status: Status }): boolean {
-  return status !== "cancelled";
-}
-
 // Whole numbers throughout: in floating point, 23 / 40 * 100 falls just short of its half.
 export function percentOf(occupied: number, capacity: number): number | null {
   return capacity === 0 ? null : Math.floor((200 * occupied + capacity) / (2 * capacity));
 }
 
-const hasArrived = ({ status }: Party): boolean => status === "arrived";
+const hasArrived = (party: Party): boolean => meaningOf(party).isPresent;
 
 const guestsOf = (parties: Party[]): number =>
   parties.reduce((sum, { partySize }) => sum + partySize, 0);
@@ -67,7 +64,7 @@ export function totalCapacityOf(capacities: Capacities): number {
 }
 
 export function occupancyOf(day: readonly Party[], capacities: Capacities): DayOccupancy {
-  const holding = day.filter(holdsTable);
+  const holding = day.filter((party) => meaningOf(party).isCounted);
   const loadOfType = (type: TableType): TableLoad =>
     loadOf(
       holding.filter(({ tableType }) => tableType === type),
@@ -99,6 +96,6 @@ export function wouldOverbook(
   stored?: Placement & { status: Status }
 ): boolean {
   const staysPut = stored?.date === wanted.date && stored.tableType === wanted.tableType;
-  if (stored && (staysPut || !holdsTable(stored))) return false;
+  if (stored && (staysPut || !meaningOf(stored).isCounted)) return false;
   return occupancy.byType[wanted.tableType].free === 0;
 }

@@ -7,6 +7,8 @@ const GRANTS = {
   editReservations: ["admin", "coadmin"],
   seeNotificationToggles: ["admin", "coadmin"],
   editVenue: ["admin"],
+  /** Import, export, the review, erasing guests, and the state of the backups. */
+  manageData: ["admin"],
   editTeam: ["admin"],
 } satisfies Record<string, readonly MemberRole[]>;
 

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from "./days";
-import { holdsTable } from "./occupancy";
+import { meaningOf } from "./statuses";
 import type { Reservation } from "./schemas/records";
 import { REMINDER_KINDS, type ReminderKind } from "./vocabulary";
 
@@ -30,7 +30,7 @@ export function flagsOnScheduling(
 
 /** The one reminder to send now: the latest whose moment has come, and none after the start. */
 export function dueReminder(reservation: Remindable, now: number): ReminderKind | null {
-  if (!holdsTable(reservation) || now >= Date.parse(reservation.startsAt)) return null;
+  if (!meaningOf(reservation).isReminded || now >= Date.parse(reservation.startsAt)) return null;
   const latest = REMINDER_KINDS.findLast(
     (kind) => reminderMoment(reservation.startsAt, kind) <= now
   );

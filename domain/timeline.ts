@@ -1,5 +1,5 @@
 import { MINUTE_MS, shiftDay } from "./days";
-import { holdsTable } from "./occupancy";
+import { meaningOf } from "./statuses";
 import type { Reservation } from "./schemas/records";
 import { isoOf, type WallClock } from "./venue-time";
 
@@ -29,7 +29,7 @@ export function isInShift(date: string, now: WallClock): boolean {
 }
 
 export function afterMidnightOf(nextDay: readonly Reservation[]): Reservation[] {
-  return nextDay.filter((entry) => isAfterMidnight(entry.time) && holdsTable(entry));
+  return nextDay.filter((entry) => isAfterMidnight(entry.time) && meaningOf(entry).isCounted);
 }
 
 /** Whole minutes on the clock face; negative once the start has passed. */

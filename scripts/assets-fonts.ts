@@ -15,7 +15,13 @@ const ICONS = `add alert-circle arrow-down cafe-outline calendar-outline call ch
   chevron-forward close cloud-offline-outline copy-outline create-outline dice-outline
   document-text-outline game-controller-outline grid-outline key-outline log-out-outline
   moon-outline notifications-off-outline people-outline remove settings-outline speedometer-outline
-  swap-horizontal time-outline trash-outline warning`.split(/\s+/);
+  swap-horizontal time-outline trash-outline warning alarm-outline arrow-forward arrow-undo-outline arrow-up
+  apps-outline bar-chart-outline business-outline checkmark-circle chevron-down chevron-up cloud-upload-outline
+  download-outline ellipse-outline exit-outline filter-outline globe-outline help-circle-outline hourglass-outline
+  information-circle-outline link-outline list-outline location-outline lock-closed-outline notifications-outline
+  open-outline person-add-outline person-circle-outline person-outline person-remove-outline phone-portrait-outline
+  print-outline qr-code-outline reorder-four-outline repeat search server-outline share-outline shield-checkmark-outline
+  star sunny-outline walk-outline`.split(/\s+/);
 
 const span = (first: number, last: number): string =>
   String.fromCodePoint(...Array.from({ length: last - first + 1 }, (_, index) => first + index));

@@ -4,6 +4,8 @@ import Fastify, { type FastifyInstance } from "fastify";
 import { serializerCompiler } from "fastify-type-provider-zod";
 import { Refusal } from "./refusal";
 import { accountRoutes } from "@server/routes/auth";
+import { dataRoutes } from "@server/routes/data";
+import { zoneRoutes } from "@server/routes/zones";
 import { memberRoutes } from "@server/routes/members";
 import { reservationRoutes } from "@server/routes/reservations";
 import { systemRoutes } from "@server/routes/system";
@@ -53,6 +55,8 @@ export async function addRoutes(
     reservationRoutes(api, context);
     venueRoutes(api, context);
     memberRoutes(api, context);
+    zoneRoutes(api, context);
+    dataRoutes(api, context);
     systemRoutes(api, context);
   });
 }

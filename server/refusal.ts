@@ -17,6 +17,7 @@ const MESSAGES: Record<RefusalCode, string> = {
   not_found: "Not found",
   email_in_use: "This e-mail address is already in use",
   id_in_use: "This id is already in use",
+  changed: "The record has changed since that version",
   too_large: "The body is larger than 64 KiB",
   unsupported_type: "The body must be application/json",
   invalid: "Some fields are wrong",

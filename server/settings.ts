@@ -13,7 +13,6 @@ export interface Settings {
   databaseUrl?: string;
   /** "first" is open until a venue exists, and after that only to the server's own machine. */
   signUp: "first" | "open" | "closed";
-  signUpOpen: boolean;
   trustedProxies: string[];
   /** Requests a minute for one sign-in. 0 also lifts the limits on sign-ups and sockets. */
   rateLimit: number;
@@ -68,7 +67,6 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
     backupDir: data.BACKUP_DIR && resolve(data.BACKUP_DIR),
     databaseUrl: data.DATABASE_URL,
     signUp: data.SIGNUP,
-    signUpOpen: data.SIGNUP !== "closed",
     trustedProxies: data.TRUST_PROXY,
     rateLimit: data.RATE_LIMIT,
   };

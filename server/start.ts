@@ -8,12 +8,13 @@ import { keepBackup } from "./infrastructure/database/backups";
 import { lockDataDir } from "./infrastructure/database/data-dir";
 import { openStore, storePlaceOf, type StorePlace } from "./infrastructure/database/open-store";
 import { loggableFault, type FaultReporter } from "./infrastructure/faults";
-import { attachSockets, socketChannel, socketSender } from "./infrastructure/realtime/sockets";
+import { openChannels } from "./infrastructure/realtime/open-channels";
+import { attachSockets } from "./infrastructure/realtime/sockets";
 import { schedule, type RecurringJob } from "./infrastructure/scheduler";
 import { codeOfError, OperatorError } from "./operator-error";
 import { socketRoute } from "./routes/socket";
 import type { Context } from "./services/context";
-import { sendDueReminders } from "./services/notifications/reminders";
+import { venueJobs } from "./services/jobs";
 import { dropExpired } from "./services/upkeep";
 import type { Settings } from "./settings";
 
@@ -43,7 +44,7 @@ type Closer = () => unknown;
 
 function jobsOf(context: Context, { dataDir }: StorePlace): RecurringJob[] {
   const jobs = [
-    { everyMs: 0, run: () => sendDueReminders(context) },
+    ...venueJobs(context),
     { everyMs: UPKEEP_EVERY_MS, run: () => dropExpired(context) },
   ];
   if (!dataDir) return jobs;
@@ -84,13 +85,9 @@ async function assemble(
   // Before Socket.IO attaches, so that its long polls do not count as open requests.
   const cutConnections = trackConnections(app.server);
   const io = attachSockets(app.server);
-  const context = { store, clock, report, live: socketChannel(io), sender: socketSender(io) };
-  if (place.databaseUrl) {
-    const { joinPeers } = await import("./infrastructure/realtime/peers");
-    const peers = await joinPeers(io, place.databaseUrl, report);
-    context.sender = peers.sender;
-    onClose(peers.leave);
-  }
+  const { leave, ...channels } = await openChannels(io, store, report, place.databaseUrl);
+  onClose(leave);
+  const context = { store, clock, report, ...channels };
   onClose(() => app.close());
   onClose(() => Promise.all([io.close(), cutConnections()]));
 

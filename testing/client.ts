@@ -1,6 +1,7 @@
 import { io, type ManagerOptions, type Socket } from "socket.io-client";
 import type { LiveEvents } from "@domain/events";
-import type { Invitation, Reservation, SignedIn } from "@domain/schemas/records";
+import type { Reservation } from "@domain/schemas/records";
+import type { Invitation, SignedIn } from "@domain/schemas/accounts";
 import type { NewReservationBody } from "@domain/schemas/requests";
 import type { MemberRole, Status } from "@domain/vocabulary";
 import { FRIDAY, guest, OWNER, PASSWORD } from "./fixtures";

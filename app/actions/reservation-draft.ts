@@ -8,7 +8,10 @@ import { countOf } from "@domain/text";
 import { useClock } from "@/stores/clock";
 
 /** A reservation as it stands in the form. */
-export type ReservationDraft = Record<keyof ReservationFields, string>;
+export type ReservationDraft = Record<
+  Exclude<keyof ReservationFields, "minutes" | "tableNumbers">,
+  string
+>;
 
 const USUAL_TIME = "20:00";
 

@@ -1,5 +1,4 @@
 import { setStringAsync } from "expo-clipboard";
-import { create } from "zustand";
 import type { Status } from "@domain/vocabulary";
 import { failureText } from "@/i18n/problem-text";
 import { readablePhone } from "@/i18n/phone-text";
@@ -7,12 +6,8 @@ import { openDialer } from "@/services/dialer";
 import { buzz } from "@/services/haptics";
 import { currentTranslator } from "@/stores/preferences";
 import { saveStatus } from "./reservations";
+import { offerStatuses } from "@/stores/status-choice";
 import { showToast } from "@/stores/toast";
-
-/** The reservation whose status sheet is open. */
-export const useStatusChoice = create<{ id: string | null }>(() => ({ id: null }));
-
-export const offerStatuses = (id: string | null): void => useStatusChoice.setState({ id });
 
 export function chooseStatus(id: string, status: Status): void {
   offerStatuses(null);

@@ -1,5 +1,4 @@
-import type { SignedIn } from "@domain/schemas/records";
-import type { SignInBody, SignUpBody } from "@domain/schemas/requests";
+import type { SignedIn, SignInBody, SignUpBody } from "@domain/schemas/accounts";
 import { authRequests } from "@/api/auth";
 import { RequestFailure, setServerAccess } from "@/api/client";
 import { readStored, removeStored, writeStored } from "@/services/storage";
@@ -7,7 +6,7 @@ import { refreshClock, restoreClock, startClock } from "@/stores/clock";
 import { restoreDays, startDayCache } from "@/sync/day-cache";
 import { startConnection, type Connection } from "@/sync/connection";
 import { startNotificationInbox } from "@/sync/notifications/inbox";
-import { choosePreferences } from "@/stores/preferences";
+import { choosePreferences } from "./preferences";
 import { pushGateway, startPushRegistration } from "@/sync/notifications/registration";
 import { startReminderAlarms } from "@/sync/notifications/alarms";
 import { forgetReservations } from "@/stores/reservations";

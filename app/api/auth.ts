@@ -1,5 +1,4 @@
-import type { SignedIn } from "@domain/schemas/records";
-import type { SignInBody, SignUpBody } from "@domain/schemas/requests";
+import type { SignedIn, SignInBody, SignUpBody } from "@domain/schemas/accounts";
 import { askServer } from "./client";
 
 export const authRequests = {

@@ -4,12 +4,13 @@ import {
   type RefusalBody,
   type RefusalCode,
 } from "@domain/errors";
+import { ExpectedFailure } from "@/utils/faults";
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 
 export type FailureCode = RefusalCode | "unreachable";
 
-export class RequestFailure extends Error {
+export class RequestFailure extends ExpectedFailure {
   constructor(
     readonly code: FailureCode,
     readonly fields: FieldProblems = {}

@@ -1,5 +1,11 @@
-import type { Invitation, IssuedCode, Member } from "@domain/schemas/records";
-import type { InviteBody, MemberEditBody, SelfEditBody } from "@domain/schemas/requests";
+import type {
+  Invitation,
+  IssuedCode,
+  Member,
+  InviteBody,
+  MemberEditBody,
+  SelfEditBody,
+} from "@domain/schemas/accounts";
 import { askServer } from "./client";
 
 export const memberRequests = {

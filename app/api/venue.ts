@@ -1,5 +1,5 @@
 import type { Venue, VenueClock } from "@domain/schemas/records";
-import type { VenueEditBody } from "@domain/schemas/requests";
+import type { VenueEditBody } from "@domain/schemas/venue";
 import { askServer } from "./client";
 
 export const venueRequests = {

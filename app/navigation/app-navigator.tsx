@@ -1,15 +1,14 @@
 import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, useState, type ReactNode } from "react";
-import { StatusSheet } from "@/components/day-list/StatusSheet";
+import { GlobalSheets } from "@/components/shell/GlobalSheets";
 import { usePermission } from "@/hooks/use-permission";
 import { useScheme } from "@/hooks/use-scheme";
-import type { PushMessage } from "@/services/push/types";
-import { pushGateway } from "@/sync/notifications/registration";
 import { useSession } from "@/stores/session";
 import { SHADES, type Scheme } from "@/theme/tokens";
 import { laterScreen } from "./later-screen";
 import { MainTabs } from "./main-tabs";
+import { openNotifiedBookings } from "./open-notified";
 import { navigationRoot, SIGNED_IN_PAGES, SIGNED_OUT_PAGES, type StackRoutes } from "./routes";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -18,6 +17,16 @@ const SignUp = laterScreen("SignUpScreen");
 const Detail = laterScreen("DetailScreen");
 const NewReservation = laterScreen("NewReservationScreen");
 const EditReservation = laterScreen("EditReservationScreen");
+const Search = laterScreen("SearchScreen");
+const Guest = laterScreen("GuestScreen");
+const Account = laterScreen("AccountScreen");
+const NightSheet = laterScreen("NightSheetScreen");
+const Tables = laterScreen("TablesScreen");
+const Hours = laterScreen("HoursScreen");
+const Import = laterScreen("ImportScreen");
+const Export = laterScreen("ExportScreen");
+const Review = laterScreen("ReviewScreen");
+const Join = laterScreen("JoinScreen");
 const Team = laterScreen("TeamScreen");
 
 function navigationTheme(scheme: Scheme): Theme {
@@ -33,20 +42,18 @@ function navigationTheme(scheme: Scheme): Theme {
   return { ...DefaultTheme, dark: scheme === "dark", colors };
 }
 
-function openNotified({ reservationId }: PushMessage): void {
-  if (reservationId) navigationRoot.navigate("Detail", { id: reservationId });
-}
-
 export function AppNavigator(): ReactNode {
   const scheme = useScheme();
   const isSignedIn = useSession(({ token }) => token !== undefined);
   const venueName = useSession(({ venue }) => venue?.name ?? "Lounge");
   const mayEdit = usePermission("editReservations");
   const mayEditTeam = usePermission("editTeam");
+  const mayEditVenue = usePermission("editVenue");
+  const mayManageData = usePermission("manageData");
   const [isReady, setReady] = useState(false);
 
   useEffect(
-    () => (isReady && isSignedIn ? pushGateway.onReceive(openNotified) : undefined),
+    () => (isReady && isSignedIn ? openNotifiedBookings() : undefined),
     [isReady, isSignedIn]
   );
 
@@ -62,19 +69,37 @@ export function AppNavigator(): ReactNode {
         {isSignedIn ? (
           <>
             <Stack.Screen name="Tabs" component={MainTabs} />
-            <Stack.Screen name="Detail" component={Detail} getId={({ params }) => params.id} />
+            <Stack.Screen name="Detail" component={Detail} />
+            <Stack.Screen name="Search" component={Search} />
+            <Stack.Screen name="Guest" component={Guest} />
+            <Stack.Screen name="Account" component={Account} />
+            <Stack.Screen name="NightSheet" component={NightSheet} />
           </>
         ) : (
           <>
             <Stack.Screen name="SignIn" component={SignIn} />
             <Stack.Screen name="SignUp" component={SignUp} />
+            <Stack.Screen name="Join" component={Join} />
           </>
         )}
         {mayEdit && <Stack.Screen name="NewReservation" component={NewReservation} />}
         {mayEdit && <Stack.Screen name="EditReservation" component={EditReservation} />}
         {mayEditTeam && <Stack.Screen name="Team" component={Team} />}
+        {mayEditVenue && (
+          <>
+            <Stack.Screen name="Tables" component={Tables} />
+            <Stack.Screen name="Hours" component={Hours} />
+          </>
+        )}
+        {mayManageData && (
+          <>
+            <Stack.Screen name="Import" component={Import} />
+            <Stack.Screen name="Export" component={Export} />
+            <Stack.Screen name="Review" component={Review} />
+          </>
+        )}
       </Stack.Navigator>
-      <StatusSheet />
+      <GlobalSheets />
     </NavigationContainer>
   );
 }

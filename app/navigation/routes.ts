@@ -6,18 +6,37 @@ import {
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 export type TabRoutes = {
-  Dashboard: undefined;
+  Dashboard: { date?: string } | undefined;
   Calendar: undefined;
   Settings: { focus?: "capacities" } | undefined;
 };
+
+/** These stand in the page's address, so a guest is named by the id of a reservation, `like`. */
+export interface NewReservationParams {
+  date?: string;
+  time?: string;
+  tableType?: string;
+  tableNumber?: string;
+  like?: string;
+}
 
 export type StackRoutes = {
   SignIn: undefined;
   SignUp: undefined;
   Tabs: NavigatorScreenParams<TabRoutes>;
   Detail: { id: string };
-  NewReservation: { date?: string } | undefined;
+  NewReservation: NewReservationParams | undefined;
   EditReservation: { id: string };
+  Search: undefined;
+  Guest: { id: string };
+  Account: undefined;
+  NightSheet: { date: string };
+  Tables: undefined;
+  Hours: undefined;
+  Import: undefined;
+  Export: undefined;
+  Review: undefined;
+  Join: undefined;
   Team: undefined;
 };
 
@@ -41,6 +60,15 @@ export const SIGNED_IN_PAGES: LinkingOptions<StackRoutes> = {
       NewReservation: "booking/new",
       Detail: "booking/:id",
       EditReservation: "booking/:id/edit",
+      Search: "find",
+      Guest: "guest/:id",
+      Account: "account",
+      NightSheet: "print/:date",
+      Tables: "tables",
+      Hours: "hours",
+      Import: "data/import",
+      Export: "data/export",
+      Review: "data/review",
       Team: "team",
     },
   },
@@ -48,5 +76,5 @@ export const SIGNED_IN_PAGES: LinkingOptions<StackRoutes> = {
 
 export const SIGNED_OUT_PAGES: LinkingOptions<StackRoutes> = {
   prefixes: [],
-  config: { initialRouteName: "SignIn", screens: { SignIn: "", SignUp: "sign-up" } },
+  config: { initialRouteName: "SignIn", screens: { SignIn: "", SignUp: "sign-up", Join: "join" } },
 };

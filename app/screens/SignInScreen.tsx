@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { FormProvider } from "react-hook-form";
-import { signInBody } from "@domain/schemas/requests";
+import { signInBody } from "@domain/schemas/accounts";
 import { failureCodeOf } from "@/api/client";
 import { AccountFields } from "@/components/auth/AccountFields";
 import { WelcomeMark } from "@/components/auth/WelcomeMark";

@@ -1,7 +1,7 @@
 import { getCalendars } from "expo-localization";
 import type { ReactNode } from "react";
 import { FormProvider } from "react-hook-form";
-import { signUpBody } from "@domain/schemas/requests";
+import { signUpBody } from "@domain/schemas/accounts";
 import { AccountFields } from "@/components/auth/AccountFields";
 import { WelcomeMark } from "@/components/auth/WelcomeMark";
 import { AppButton } from "@/components/common/AppButton";

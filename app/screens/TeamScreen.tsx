@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import type { Member } from "@domain/schemas/records";
+import type { Member } from "@domain/schemas/accounts";
 import { LinkLine } from "@/components/common/LinkLine";
 import { Panel } from "@/components/common/Panel";
 import { ReadProgress } from "@/components/common/ReadProgress";

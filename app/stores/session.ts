@@ -1,7 +1,8 @@
 import { create } from "zustand";
 import { shallow } from "zustand/shallow";
-import type { Member, SignedIn, Venue } from "@domain/schemas/records";
-import type { SelfEditBody, VenueEditBody } from "@domain/schemas/requests";
+import type { Venue } from "@domain/schemas/records";
+import type { Member, SignedIn, SelfEditBody } from "@domain/schemas/accounts";
+import type { VenueEditBody } from "@domain/schemas/venue";
 import { memberRequests } from "@/api/members";
 import { venueRequests } from "@/api/venue";
 

@@ -1,7 +1,16 @@
 import * as z from "zod";
 import { BOOKABLE_TIMES } from "../booking-window";
 import type { FieldProblem } from "../errors";
-import { EMAIL_LENGTH, NAME_LENGTH, NOTE_LENGTH, type Bounds } from "../limits";
+import {
+  EMAIL_LENGTH,
+  NAME_LENGTH,
+  NOTE_LENGTH,
+  STAY_MINUTES,
+  TABLE_NUMBER,
+  TABLES_PER_PARTY,
+  TIME_STEP_MINUTES,
+  type Bounds,
+} from "../limits";
 import { dialableNumber, phoneProblem } from "../phone";
 import { textProblem, tidyEmail, tidyLine, tidyText } from "../text";
 
@@ -16,7 +25,7 @@ function refusing(
   };
 }
 
-function textField(tidy: (typed: string) => string, length: Bounds): z.ZodString {
+export function textField(tidy: (typed: string) => string, length: Bounds): z.ZodString {
   return z
     .string()
     .overwrite(tidy)
@@ -62,3 +71,13 @@ export const zoneField: TextField = z
   .regex(/^[A-Za-z][\w+/-]{0,63}$/, "unknown_zone");
 
 export const idField: TextField = z.guid().toLowerCase();
+
+/** Null stands for the usual stay. */
+export const stayField = countField(STAY_MINUTES)
+  .multipleOf(TIME_STEP_MINUTES, "not_quarter_hour")
+  .nullable();
+
+export const tableNumbersField = z
+  .array(countField(TABLE_NUMBER))
+  .max(TABLES_PER_PARTY, "too_long")
+  .overwrite((numbers) => [...new Set(numbers)].sort((a, b) => a - b));

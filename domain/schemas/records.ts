@@ -1,7 +1,9 @@
 import * as z from "zod";
-import { MEMBER_ROLES, MEMBER_STATUSES, STATUSES, TABLE_TYPES } from "../vocabulary";
+import { STATUSES, TABLE_TYPES } from "../vocabulary";
 
 const instant = z.iso.datetime();
+
+const openingHours = z.object({ opens: z.string(), closes: z.string() });
 
 export const venueRecord = z.object({
   id: z.string(),
@@ -9,6 +11,16 @@ export const venueRecord = z.object({
   capacityNormal: z.int(),
   capacityOkey: z.int(),
   capacityGame: z.int(),
+  stayNormal: z.int().nullable(),
+  stayOkey: z.int().nullable(),
+  stayGame: z.int().nullable(),
+  /** For each type, the names from table 1 on. An empty or missing one leaves the number. */
+  tableNames: z.record(z.enum(TABLE_TYPES), z.array(z.string())),
+  /** Seven nights from Monday's, with null for a closed one. Null while no hours are set. */
+  hoursByWeekday: z.array(openingHours.nullable()).nullable(),
+  hoursByDate: z.array(openingHours.extend({ date: z.iso.date() })),
+  closures: z.array(z.object({ from: z.iso.date(), to: z.iso.date() })),
+  keepGuestsMonths: z.int().nullable(),
   timezone: z.string(),
   createdAt: instant,
   version: z.int(),
@@ -21,33 +33,6 @@ export const venueClockRecord = z.object({
 });
 export type VenueClock = z.infer<typeof venueClockRecord>;
 
-export const memberRecord = z.object({
-  id: z.string(),
-  venueId: z.string(),
-  authUid: z.string().nullable(),
-  email: z.string(),
-  displayName: z.string(),
-  role: z.enum(MEMBER_ROLES),
-  status: z.enum(MEMBER_STATUSES),
-  notifyNew: z.boolean(),
-  notifyCancel: z.boolean(),
-  notifyReminders: z.boolean(),
-});
-export type Member = z.infer<typeof memberRecord>;
-
-export const codeRecord = z.object({ code: z.string() });
-export type IssuedCode = z.infer<typeof codeRecord>;
-
-export const invitationRecord = memberRecord.extend(codeRecord.shape);
-export type Invitation = z.infer<typeof invitationRecord>;
-
-export const signedInRecord = z.object({
-  token: z.string(),
-  member: memberRecord,
-  venue: venueRecord,
-});
-export type SignedIn = z.infer<typeof signedInRecord>;
-
 export const reservationRecord = z.object({
   id: z.string(),
   venueId: z.string(),
@@ -59,7 +44,14 @@ export const reservationRecord = z.object({
   time: z.string(),
   startsAt: instant,
   note: z.string().nullable(),
+  minutes: z.int().nullable(),
+  tableNumbers: z.array(z.int()),
   status: z.enum(STATUSES),
+  leftAt: instant.nullable(),
+  /** Null once the guest is erased, which also empties the name, the phone and the note. */
+  guestId: z.string().nullable(),
+  /** The same on all reservations of a weekly round. */
+  seriesId: z.string().nullable(),
   createdBy: z.string(),
   createdAt: instant,
   updatedAt: instant,
@@ -80,7 +72,72 @@ export const statusChangeRecord = z.object({
 });
 export type StatusChange = z.infer<typeof statusChangeRecord>;
 
+/** The fields whose edits are kept. */
+export const trackedFields = reservationRecord.pick({
+  date: true,
+  time: true,
+  partySize: true,
+  tableType: true,
+  tableNumbers: true,
+});
+export type TrackedFields = z.infer<typeof trackedFields>;
+
+/** `from` and `to` hold the fields that one edit changed. */
+export const editRecord = z.object({
+  from: trackedFields.partial(),
+  to: trackedFields.partial(),
+  byMemberId: z.string(),
+  byName: z.string(),
+  at: instant,
+});
+export type ReservationEdit = z.infer<typeof editRecord>;
+
 export const reservationWithHistoryRecord = reservationRecord.extend({
   history: z.array(statusChangeRecord),
+  edits: z.array(editRecord),
+  createdByName: z.string(),
+  /** How many reservations of its weekly round come later. */
+  laterInSeries: z.int(),
 });
 export type ReservationWithHistory = z.infer<typeof reservationWithHistoryRecord>;
+
+const partyRecord = reservationRecord.pick({
+  id: true,
+  venueId: true,
+  tableType: true,
+  partySize: true,
+  version: true,
+});
+
+export const walkInRecord = partyRecord.extend({
+  guestName: z.string().nullable(),
+  date: z.iso.date(),
+  /** The minute at which it was entered, which need not be a quarter hour. */
+  time: z.string(),
+  startsAt: instant,
+  minutes: z.int().nullable(),
+  tableNumbers: z.array(z.int()),
+  leftAt: instant.nullable(),
+  createdBy: z.string(),
+});
+export type WalkIn = z.infer<typeof walkInRecord>;
+
+export const waitingPartyRecord = partyRecord.extend({
+  guestName: z.string(),
+  phone: z.string().nullable(),
+  joinedAt: instant,
+});
+export type WaitingParty = z.infer<typeof waitingPartyRecord>;
+
+const wallClockRecord = reservationRecord.pick({ date: true, time: true });
+
+export const queuedPartyRecord = waitingPartyRecord.extend({
+  expected: wallClockRecord.nullable(),
+});
+export type QueuedParty = z.infer<typeof queuedPartyRecord>;
+
+export const availabilityRecord = z.record(
+  z.enum(TABLE_TYPES),
+  z.object({ free: z.int(), nextFree: wallClockRecord.nullable() })
+);
+export type AvailabilityReply = z.infer<typeof availabilityRecord>;

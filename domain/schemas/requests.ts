@@ -1,41 +1,18 @@
 import * as z from "zod";
 import { dayCountOf } from "../days";
-import { DAYS_PER_READ, PARTY_SIZE, PASSWORD_LENGTH, TABLES_PER_TYPE } from "../limits";
-import { textProblem, tidyCode } from "../text";
-import { MEMBER_ROLES, STATUSES, TABLE_TYPES } from "../vocabulary";
+import { DAYS_PER_READ, PARTY_SIZE, SERIES_WEEKS } from "../limits";
+import { STATUSES, TABLE_TYPES } from "../vocabulary";
 import {
   countField,
   dateField,
-  emailField,
   idField,
   nameField,
   noteField,
-  passwordField,
   phoneField,
+  stayField,
+  tableNumbersField,
   timeField,
-  zoneField,
 } from "./fields";
-
-export const signUpBody = z.strictObject({
-  email: emailField,
-  password: passwordField(PASSWORD_LENGTH),
-  venueName: nameField,
-  timezone: zoneField.optional(),
-});
-export type SignUpBody = z.infer<typeof signUpBody>;
-
-/** With a code the password is a new one, so only then does its minimum length apply. */
-export const signInBody = z
-  .strictObject({
-    email: emailField,
-    password: passwordField({ ...PASSWORD_LENGTH, min: 1 }),
-    code: z.string().overwrite(tidyCode).optional(),
-  })
-  .superRefine(({ password, code }, context) => {
-    const problem = code ? textProblem(password, PASSWORD_LENGTH) : null;
-    if (problem) context.addIssue({ code: "custom", path: ["password"], message: problem });
-  });
-export type SignInBody = z.infer<typeof signInBody>;
 
 export const dayRangeQuery = z
   .object({ from: dateField, to: dateField })
@@ -53,49 +30,71 @@ export const reservationFields = z.strictObject({
   date: dateField,
   time: timeField,
   note: noteField.optional(),
+  minutes: stayField.optional(),
+  tableNumbers: tableNumbersField.optional(),
 });
 export type ReservationFields = z.infer<typeof reservationFields>;
 
 export const newReservationBody = reservationFields.extend({ id: idField.optional() });
 export type NewReservationBody = z.infer<typeof newReservationBody>;
 
-export const reservationEditBody = reservationFields.partial();
+/** `id` names the weekly round. With that of an existing one, the dates extend it. */
+export const seriesBody = reservationFields.omit({ date: true }).extend({
+  id: idField.optional(),
+  dates: z.array(dateField).min(SERIES_WEEKS.min, "required").max(SERIES_WEEKS.max, "too_long"),
+});
+export type SeriesBody = z.infer<typeof seriesBody>;
+
+/** Also changes the later reservations of its weekly round. */
+const later = z.boolean().optional();
+
+export const reservationEditBody = reservationFields
+  .partial()
+  .extend({ ifVersion: z.int().optional(), later });
 export type ReservationEditBody = z.infer<typeof reservationEditBody>;
 
-export const statusBody = z.strictObject({ status: z.enum(STATUSES) });
-
-const capacityField = countField(TABLES_PER_TYPE);
-
-export const venueEditBody = z
-  .strictObject({
-    name: nameField,
-    timezone: zoneField,
-    capacityNormal: capacityField,
-    capacityOkey: capacityField,
-    capacityGame: capacityField,
-  })
-  .partial();
-export type VenueEditBody = z.infer<typeof venueEditBody>;
-
-export const inviteBody = z.strictObject({
-  email: emailField,
-  role: z.enum(MEMBER_ROLES),
-  displayName: nameField.optional(),
+/** With `tableNumbers`, a party is marked arrived and given its table in one write. */
+export const statusBody = z.strictObject({
+  status: z.enum(STATUSES),
+  tableNumbers: tableNumbersField.optional(),
+  later,
 });
-export type InviteBody = z.infer<typeof inviteBody>;
+export type StatusBody = z.infer<typeof statusBody>;
 
-export const memberEditBody = inviteBody.omit({ email: true }).partial();
-export type MemberEditBody = z.infer<typeof memberEditBody>;
+export const leftBody = z.strictObject({ left: z.boolean() });
 
-export const selfEditBody = z
-  .strictObject({
-    pushToken: z
-      .string()
-      .regex(/^[ -~]{1,200}$/)
-      .nullable(),
-    notifyNew: z.boolean(),
-    notifyCancel: z.boolean(),
-    notifyReminders: z.boolean(),
-  })
-  .partial();
-export type SelfEditBody = z.infer<typeof selfEditBody>;
+export const walkInFields = reservationFields
+  .pick({ tableType: true, partySize: true, minutes: true, tableNumbers: true })
+  .extend({ guestName: nameField.nullable().optional() });
+export type WalkInFields = z.infer<typeof walkInFields>;
+
+export const newWalkInBody = walkInFields.extend({ id: idField.optional() });
+export type NewWalkInBody = z.infer<typeof newWalkInBody>;
+
+export const walkInEditBody = walkInFields.partial().extend({ ifVersion: z.int().optional() });
+export type WalkInEditBody = z.infer<typeof walkInEditBody>;
+
+export const waitingFields = reservationFields
+  .pick({ tableType: true, partySize: true, guestName: true })
+  .extend({ phone: phoneField.nullable().optional() });
+export type WaitingFields = z.infer<typeof waitingFields>;
+
+/** `joinedAt` gives a party its place back, under a new id, when its removal is undone. */
+export const newWaitingBody = waitingFields.extend({
+  id: idField.optional(),
+  joinedAt: z.iso.datetime().optional(),
+});
+export type NewWaitingBody = z.infer<typeof newWaitingBody>;
+
+export const waitingEditBody = waitingFields.partial().extend({ ifVersion: z.int().optional() });
+export type WaitingEditBody = z.infer<typeof waitingEditBody>;
+
+export const seatBody = reservationFields.pick({ tableNumbers: true });
+export type SeatBody = z.infer<typeof seatBody>;
+
+export const availabilityQuery = z.object({
+  date: dateField,
+  time: timeField,
+  minutes: z.coerce.number<string>().pipe(stayField.unwrap()).optional(),
+});
+export type AvailabilityQuery = z.infer<typeof availabilityQuery>;

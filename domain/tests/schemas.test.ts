@@ -1,12 +1,8 @@
 import { expect, test } from "vitest";
 import { check } from "../schemas/check";
-import {
-  dayRangeQuery,
-  reservationFields,
-  signInBody,
-  signUpBody,
-  venueEditBody,
-} from "../schemas/requests";
+import { dayRangeQuery, reservationFields } from "../schemas/requests";
+import { venueEditBody } from "../schemas/venue";
+import { signInBody, signUpBody } from "../schemas/accounts";
 import { FRIDAY } from "@testing/fixtures";
 import { fc } from "@testing/vitest/records";
 

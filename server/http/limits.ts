@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifyRequest } from "fastify";
 import pLimit from "p-limit";
 import { HOUR_MS, MINUTE_MS } from "@domain/days";
 import type { RefusalCode } from "@domain/errors";
-import type { SignInBody } from "@domain/schemas/requests";
+import type { SignInBody } from "@domain/schemas/accounts";
 import { Refusal } from "@server/refusal";
 import type { Settings } from "@server/settings";
 

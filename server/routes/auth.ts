@@ -1,5 +1,4 @@
-import { signedInRecord } from "@domain/schemas/records";
-import { signInBody, signUpBody } from "@domain/schemas/requests";
+import { signedInRecord, signInBody, signUpBody } from "@domain/schemas/accounts";
 import { emptyReply, type Api } from "@server/http/api";
 import { signInThrottle, signUpLimit } from "@server/http/limits";
 import { Refusal } from "@server/refusal";
@@ -22,7 +21,7 @@ export function accountRoutes(api: Api, context: Context, settings: Settings): v
       response: { 201: signedInRecord },
     },
     async handler(request, reply) {
-      if (!settings.signUpOpen) throw new Refusal("signup_closed");
+      if (settings.signUp === "closed") throw new Refusal("signup_closed");
       await countSignUp(request);
       return reply.code(201).send(await signUp(context, request.body));
     },

@@ -1,6 +1,12 @@
 import * as z from "zod";
-import { codeRecord, invitationRecord, memberRecord } from "@domain/schemas/records";
-import { inviteBody, memberEditBody, selfEditBody } from "@domain/schemas/requests";
+import {
+  codeRecord,
+  invitationRecord,
+  memberRecord,
+  inviteBody,
+  memberEditBody,
+  selfEditBody,
+} from "@domain/schemas/accounts";
 import { emptyReply, idInPath, type Api } from "@server/http/api";
 import { issueCode } from "@server/services/accounts/codes";
 import type { Context } from "@server/services/context";

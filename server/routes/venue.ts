@@ -1,9 +1,7 @@
-import * as z from "zod";
 import { venueClockRecord, venueRecord } from "@domain/schemas/records";
-import { venueEditBody } from "@domain/schemas/requests";
+import { venueEditBody } from "@domain/schemas/venue";
 import type { Api } from "@server/http/api";
 import type { Context } from "@server/services/context";
-import { zoneNames } from "@server/services/venues/zone";
 import { editVenue, readVenue, readVenueClock } from "@server/services/venues/venues";
 
 export function venueRoutes(api: Api, context: Context): void {
@@ -36,13 +34,5 @@ export function venueRoutes(api: Api, context: Context): void {
       response: { 200: venueClockRecord },
     },
     handler: ({ caller }) => readVenueClock(context, caller),
-  });
-
-  api.route({
-    method: "GET",
-    url: "/venue/timezones",
-    config: { permission: "readVenue" },
-    schema: { summary: "List the time zones", response: { 200: z.array(z.string()) } },
-    handler: async () => zoneNames(),
   });
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { covers, datesIn, monthOf, weekdayOf, weekOf, wholeWeeksOf } from "@domain/days";
-import { holdsTable } from "@domain/occupancy";
+import { meaningOf } from "@domain/statuses";
 import { DayButton, type ChoosableDay } from "@/components/common/DayButton";
 import { Box } from "@/components/common/Elements";
 import { AppIcon } from "@/components/common/AppIcon";
@@ -14,7 +14,9 @@ import { useReservations } from "@/stores/reservations";
 function MonthDay({ date, isChosen, onChoose }: ChoosableDay): ReactNode {
   const t = useTranslator();
   const offline = useOffline();
-  const isBooked = useReservations(({ days }) => days[date]?.some(holdsTable) === true);
+  const isBooked = useReservations(
+    ({ days }) => days[date]?.some((each) => meaningOf(each).isCounted) === true
+  );
   const isUnknown = useReservations(
     ({ days, reads }) => !days[date] && (offline || reads[date] === "failed")
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { holdsTable } from "@domain/occupancy";
+import { meaningOf } from "@domain/statuses";
 import type { Reservation } from "@domain/schemas/records";
 import { ClockTime } from "@/components/common/ClockTime";
 import { BarePress, Box } from "@/components/common/Elements";
@@ -27,7 +27,7 @@ export function ReservationRow({ reservation, withDate }: ReservationRowProps): 
   const t = useTranslator();
   const navigation = useNavigation();
   const { isNext, text: timing } = useTiming(reservation);
-  const isMuted = !holdsTable(reservation);
+  const isMuted = meaningOf(reservation).isCalledOff;
   const tone = isMuted ? "quiet" : "accent";
   const day = withDate && dateText(t, reservation.date, "full");
   const open = (): void => navigation.navigate("Detail", { id: reservation.id });

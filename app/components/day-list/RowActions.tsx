@@ -6,7 +6,8 @@ import { Tappable } from "@/components/common/Tappable";
 import { useOffline } from "@/hooks/use-offline";
 import { usePermission } from "@/hooks/use-permission";
 import { useTranslator } from "@/hooks/use-translator";
-import { callGuest, offerStatuses } from "@/actions/rows";
+import { callGuest } from "@/actions/rows";
+import { offerStatuses } from "@/stores/status-choice";
 import { StatusChip } from "./StatusChip";
 
 export function RowActions({

@@ -11,7 +11,8 @@ import { useReservation } from "@/hooks/use-day";
 import { useOffline } from "@/hooks/use-offline";
 import { usePermission } from "@/hooks/use-permission";
 import { useTranslator } from "@/hooks/use-translator";
-import { chooseStatus, offerStatuses, useStatusChoice } from "@/actions/rows";
+import { chooseStatus } from "@/actions/rows";
+import { offerStatuses, useStatusChoice } from "@/stores/status-choice";
 import { STATUS_TONES } from "@/theme/symbols";
 import { WASHES } from "@/theme/tones";
 

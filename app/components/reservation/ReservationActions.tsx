@@ -6,7 +6,8 @@ import { ButtonGroup } from "@/components/common/ButtonGroup";
 import { useOffline } from "@/hooks/use-offline";
 import { usePermission } from "@/hooks/use-permission";
 import { useTranslator } from "@/hooks/use-translator";
-import { callGuest, offerStatuses } from "@/actions/rows";
+import { callGuest } from "@/actions/rows";
+import { offerStatuses } from "@/stores/status-choice";
 
 export function ReservationActions({
   reservation: { id, phone },

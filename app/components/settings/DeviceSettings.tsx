@@ -3,7 +3,8 @@ import { Panel } from "@/components/common/Panel";
 import { Segments } from "@/components/common/Segments";
 import { useTranslator } from "@/hooks/use-translator";
 import { LANGUAGES } from "@/i18n/translator";
-import { choosePreferences, usePreferences } from "@/stores/preferences";
+import { usePreferences } from "@/stores/preferences";
+import { choosePreferences } from "@/actions/preferences";
 
 const OWN_NAMES = { de: "Deutsch", tr: "Türkçe" };
 const THEMES = ["light", "dark", "system"] as const;

@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { FormProvider } from "react-hook-form";
 import { check } from "@domain/schemas/check";
-import type { Invitation } from "@domain/schemas/records";
-import { inviteBody, type InviteBody } from "@domain/schemas/requests";
+import { type Invitation, inviteBody, type InviteBody } from "@domain/schemas/accounts";
 import { tidyLine } from "@domain/text";
 import { AppButton } from "@/components/common/AppButton";
 import { FailureNote } from "@/components/common/FailureNote";

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import type { Member } from "@domain/schemas/records";
+import type { Member } from "@domain/schemas/accounts";
 import { AppButton } from "@/components/common/AppButton";
 import { Confirmation } from "@/components/common/Confirmation";
 import { Box } from "@/components/common/Elements";

@@ -11,6 +11,7 @@ export const failures = {
   failure_not_found: "Dieser Eintrag existiert nicht mehr.",
   failure_email_in_use: "Diese E-Mail-Adresse wird schon verwendet.",
   failure_id_in_use: "Diese Reservierung lässt sich nicht speichern. Leg sie bitte neu an.",
+  failure_changed: "Jemand hat das gerade geändert.",
   failure_too_large: "Die Eingabe ist zu lang.",
   failure_unsupported_type: "Der Server kennt dieses Datenformat nicht.",
   failure_invalid: "Bitte prüfe deine Eingaben.",

@@ -14,6 +14,7 @@ export const failures: TranslationOf<typeof german> = {
   failure_not_found: "Bu kayıt artık yok.",
   failure_email_in_use: "Bu e-posta adresi zaten kullanılıyor.",
   failure_id_in_use: "Bu rezervasyon kaydedilemiyor. Lütfen yeniden oluştur.",
+  failure_changed: "Biri bunu az önce değiştirdi.",
   failure_too_large: "Girilen metin çok uzun.",
   failure_unsupported_type: "Sunucu bu veri biçimini tanımıyor.",
   failure_invalid: "Lütfen girdiklerini kontrol et.",

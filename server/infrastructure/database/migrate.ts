@@ -2,12 +2,20 @@ import { DEFAULT_MIGRATION_TABLE, Migrator, sql, type Migration } from "kysely";
 import { OperatorError } from "@server/operator-error";
 import { firstSchema } from "./migrations/0001-first-schema";
 import { plainNames } from "./migrations/0002-plain-names";
+import { access } from "./migrations/0003-access";
+import { nights } from "./migrations/0004-nights";
+import { guests } from "./migrations/0005-guests";
+import { imports } from "./migrations/0006-imports";
 import type { Db } from "./tables";
 
 /** They run in the order of their names. One that has been released is never changed. */
 export const MIGRATIONS: Record<string, Migration> = {
   "0001-first-schema": firstSchema,
   "0002-plain-names": plainNames,
+  "0003-access": access,
+  "0004-nights": nights,
+  "0005-guests": guests,
+  "0006-imports": imports,
 };
 
 export function refuseNewerSchema(applied: string[], known = MIGRATIONS): void {

@@ -12,13 +12,19 @@ const OUTAGE_MESSAGE = /Connection terminated|not queryable|timeout exceeded|Que
 
 const json: JsonSyntax = {
   boolean: (bit) => sql`${bit} = 1`,
+  nested: (text) => sql`${text}::json`,
   arrayOfObjects: (entries) => sql`coalesce(json_agg(json_build_object(${entries})), '[]')::text`,
 };
+
+// The driver gives counts as text, where SQLite gives numbers.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
 
 export function postgresPool(connectionString: string): pg.Pool {
   const pool = new pg.Pool({
     connectionString,
     keepAlive: true,
+    types,
     connectionTimeoutMillis: 5000,
     lock_timeout: 5000,
     query_timeout: 60_000,

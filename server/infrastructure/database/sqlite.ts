@@ -11,6 +11,7 @@ const OUTAGE_CODE = /^SQLITE_(BUSY|LOCKED|FULL|IOERR|READONLY|CANTOPEN|NOMEM)/;
 
 const json: JsonSyntax = {
   boolean: (bit) => sql`iif(${bit}, json('true'), json('false'))`,
+  nested: (text) => sql`json(${text})`,
   // As bytes, the reply goes from SQLite to the socket without being decoded.
   arrayOfObjects: (entries) => sql`cast(json_group_array(json_object(${entries})) as blob)`,
 };

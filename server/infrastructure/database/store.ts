@@ -6,6 +6,7 @@ export type EncodedJson = string | Buffer;
 /** How a database writes JSON, which is the one part of the queries that is not portable. */
 export interface JsonSyntax {
   boolean(bit: Expression<unknown>): Expression<unknown>;
+  nested(text: Expression<unknown>): Expression<unknown>;
   /** An aggregate over ordered rows. `entries` alternates names and values. */
   arrayOfObjects(entries: Expression<unknown>): RawBuilder<EncodedJson>;
 }

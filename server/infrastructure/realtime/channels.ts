@@ -10,7 +10,7 @@ export interface LiveChannel {
     event: Event,
     ...payload: Parameters<LiveEvents[Event]>
   ): void;
-  disconnect(sessionIds: string[]): void;
+  disconnect(venueId: string, sessionIds: string[]): void;
 }
 
 /** Carries stored notifications to devices. One that does not arrive stays stored, and is sent again. */

@@ -56,7 +56,7 @@ export function socketChannel(io: SocketServer): LiveChannel {
     announce(venueId, event, ...payload) {
       (io as Server).to(venueRoom(venueId)).emit(event, ...payload);
     },
-    disconnect(sessionIds) {
+    disconnect(_venueId, sessionIds) {
       // To Socket.IO, no room means every socket.
       if (sessionIds.length > 0) io.in(sessionIds.map(sessionRoom)).disconnectSockets(true);
     },

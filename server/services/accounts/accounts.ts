@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
-import type { SignedIn } from "@domain/schemas/records";
-import type { SignInBody, SignUpBody } from "@domain/schemas/requests";
+import type { SignedIn, SignInBody, SignUpBody } from "@domain/schemas/accounts";
 import type { AccountRow, Db, MemberRow } from "@server/infrastructure/database/tables";
 import { hashOfCode, hashOfPassword, passwordMatches } from "@server/infrastructure/secrets";
 import { Refusal } from "@server/refusal";
 import { spendCode } from "./codes";
 import { transact, type Context, type Work } from "@server/services/context";
-import { addMember, membershipOf } from "./memberships";
+import { addMember } from "./memberships";
+import { membershipOf } from "@server/queries/members";
 import { endSessionsOfMember, startSession } from "./sessions";
 import { addVenue, isUnusedVenue } from "@server/services/venues/venues";
 
@@ -75,7 +75,7 @@ async function signInByPassword(context: Context, body: SignInBody): Promise<Sig
 }
 
 async function giveUpMistakenVenue(work: Work, founder: MemberRow): Promise<void> {
-  if (!(await isUnusedVenue(work.db, founder))) throw new Refusal("email_in_use");
+  if (!(await isUnusedVenue(work, founder))) throw new Refusal("email_in_use");
   await endSessionsOfMember(work, founder.id);
   await work.db.deleteFrom("venues").where("id", "=", founder.venueId).execute();
 }

@@ -1,12 +1,12 @@
 import { DAY_MS } from "@domain/days";
 import { CODE_VALID_DAYS } from "@domain/limits";
-import type { IssuedCode } from "@domain/schemas/records";
+import type { IssuedCode } from "@domain/schemas/accounts";
 import { isoOf } from "@domain/venue-time";
 import type { MemberRow } from "@server/infrastructure/database/tables";
 import { hashOfCode, randomCode } from "@server/infrastructure/secrets";
 import { Refusal } from "@server/refusal";
 import type { Actor, Context, Work } from "@server/services/context";
-import { teamMember } from "./memberships";
+import { teamMember } from "@server/queries/members";
 
 type CodeColumns = Pick<MemberRow, "codeHash" | "codeExpiresAt">;
 type Issuer = Pick<Context, "store" | "clock">;

@@ -1,13 +1,13 @@
 import { sql, type ExpressionOrFactory, type SqlBool } from "kysely";
 import { DAY_MS, MINUTE_MS } from "@domain/days";
-import type { SignedIn } from "@domain/schemas/records";
+import type { SignedIn } from "@domain/schemas/accounts";
 import { isoOf } from "@domain/venue-time";
 import type { MemberRole } from "@domain/vocabulary";
 import { preparedRead } from "@server/infrastructure/database/prepared-read";
 import { memberOf, type MemberRow, type Tables } from "@server/infrastructure/database/tables";
 import { hashOfToken, randomToken } from "@server/infrastructure/secrets";
 import { transactInVenue, type Actor, type Context, type Work } from "@server/services/context";
-import { venueById } from "@server/services/venues/venues";
+import { venueById } from "@server/queries/venues";
 
 const UNUSED_LIFETIME_MS = 90 * DAY_MS;
 const USE_RECORDED_EVERY_MS = MINUTE_MS;
@@ -30,16 +30,29 @@ async function endSessions(
   { db, live }: Work,
   which: ExpressionOrFactory<Tables, "sessions", SqlBool>
 ): Promise<void> {
-  const ended = await db.deleteFrom("sessions").where(which).returning("id").execute();
-  live.disconnect(ended.map(({ id }) => id));
+  const ended = await db
+    .deleteFrom("sessions")
+    .where(which)
+    .returning(({ selectFrom }) => [
+      "id",
+      selectFrom("members")
+        .select("venueId")
+        .whereRef("members.id", "=", "memberId")
+        .$asScalar()
+        .$notNull()
+        .as("venueId"),
+    ])
+    .execute();
+  for (const { id, venueId } of ended) live.disconnect(venueId, [id]);
 }
 
 export function endSessionsOfMember(work: Work, memberId: string): Promise<void> {
   return endSessions(work, (eb) => eb("memberId", "=", memberId));
 }
 
-export function endOwnSession(context: Context, { sessionId, venueId }: Actor): Promise<void> {
-  return transactInVenue(context, venueId, (work) =>
+export function endOwnSession(context: Context, actor: Actor): Promise<void> {
+  const { sessionId } = actor;
+  return transactInVenue(context, actor, (work) =>
     endSessions(work, (eb) => eb("id", "=", sessionId))
   );
 }

@@ -1,10 +1,16 @@
-import type { Invitation, Member } from "@domain/schemas/records";
-import type { InviteBody, MemberEditBody, SelfEditBody } from "@domain/schemas/requests";
+import type {
+  Invitation,
+  Member,
+  InviteBody,
+  MemberEditBody,
+  SelfEditBody,
+} from "@domain/schemas/accounts";
 import { memberOf, rowOf, type MemberRow } from "@server/infrastructure/database/tables";
 import { Refusal } from "@server/refusal";
 import { freshCode, NO_CODE } from "./codes";
 import { transactInVenue, type Actor, type Context, type Work } from "@server/services/context";
-import { addMember, teamMember, teamOf } from "./memberships";
+import { addMember } from "./memberships";
+import { teamMember, teamOf } from "@server/queries/members";
 import { assignPushToken } from "@server/services/notifications/notifications";
 import { endSessionsOfMember } from "./sessions";
 
@@ -19,11 +25,12 @@ export async function readSelf({ store }: Context, { venueId, memberId }: Actor)
 
 export async function invite(
   context: Context,
-  { venueId }: Actor,
+  actor: Actor,
   body: InviteBody
 ): Promise<Invitation> {
+  const { venueId } = actor;
   const { code, columns } = await freshCode(body.email, context.clock.now());
-  return transactInVenue(context, venueId, async (work) => {
+  return transactInVenue(context, actor, async (work) => {
     const taken = await teamOf(work.db, venueId).where("email", "=", body.email).executeTakeFirst();
     if (taken) throw new Refusal("email_in_use");
     const invited = await addMember(work, { ...body, ...columns, venueId, status: "invited" });
@@ -53,15 +60,17 @@ async function changeMember(
 
 export function editMember(
   context: Context,
-  { venueId }: Actor,
+  actor: Actor,
   id: string,
   body: MemberEditBody
 ): Promise<Member> {
-  return transactInVenue(context, venueId, (work) => changeMember(work, venueId, id, body));
+  const { venueId } = actor;
+  return transactInVenue(context, actor, (work) => changeMember(work, venueId, id, body));
 }
 
-export function removeMember(context: Context, { venueId }: Actor, id: string): Promise<void> {
-  return transactInVenue(context, venueId, async (work) => {
+export function removeMember(context: Context, actor: Actor, id: string): Promise<void> {
+  const { venueId } = actor;
+  return transactInVenue(context, actor, async (work) => {
     await changeMember(work, venueId, id, { status: "removed", ...NO_CODE });
     await endSessionsOfMember(work, id);
   });
@@ -72,7 +81,7 @@ export function editSelf(
   actor: Actor,
   { pushToken, ...toggles }: SelfEditBody
 ): Promise<Member> {
-  return transactInVenue(context, actor.venueId, async (work) => {
+  return transactInVenue(context, actor, async (work) => {
     if (pushToken !== undefined) await assignPushToken(work, actor.sessionId, pushToken);
     return changeMember(work, actor.venueId, actor.memberId, rowOf(toggles));
   });

@@ -10,7 +10,7 @@ import { isoOf } from "@domain/venue-time";
 import { REMINDER_KINDS, type NotificationKind } from "@domain/vocabulary";
 import { reservationOf } from "@server/infrastructure/database/tables";
 import type { Actor, Context, Work } from "@server/services/context";
-import { teamMember } from "@server/services/accounts/memberships";
+import { teamMember } from "@server/queries/members";
 
 const NOTIFICATION_LIFETIME_MS = 12 * HOUR_MS;
 

@@ -5,9 +5,9 @@ import type { Reservation } from "@domain/schemas/records";
 import { isoOf } from "@domain/venue-time";
 import { REMINDER_KINDS, type ReminderKind } from "@domain/vocabulary";
 import { rowOf, type Db } from "@server/infrastructure/database/tables";
-import { transactInVenue, type Context, type Work } from "@server/services/context";
+import { transactAsServer, type Context, type Work } from "@server/services/context";
 import { notifyTeam } from "./notifications";
-import { findReservation } from "@server/services/reservations/reads";
+import { findReservation } from "@server/queries/reservations";
 
 // Fewer than the connections of the PostgreSQL pool, so requests get through on the quarter hour.
 const CLAIMS_AT_ONCE = 8;
@@ -49,6 +49,6 @@ export async function sendDueReminders(context: Context): Promise<void> {
   const candidates = await reminderCandidates(context.store.db, context.clock.now());
   const inTurn = pLimit(CLAIMS_AT_ONCE);
   const claim = (candidate: Candidate): Promise<void> =>
-    transactInVenue(context, candidate.venueId, (work) => claimReminder(work, candidate));
+    transactAsServer(context, candidate.venueId, (work) => claimReminder(work, candidate));
   await Promise.all(candidates.map((candidate) => inTurn(claim, candidate).catch(context.report)));
 }

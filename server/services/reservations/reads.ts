@@ -1,42 +1,18 @@
 import { sql } from "kysely";
 import type { DayRange } from "@domain/days";
-import {
-  reservationRecord,
-  type Reservation,
-  type ReservationWithHistory,
-} from "@domain/schemas/records";
+import { reservationRecord, type ReservationWithHistory } from "@domain/schemas/records";
 import { preparedRead } from "@server/infrastructure/database/prepared-read";
 import type { EncodedJson } from "@server/infrastructure/database/store";
-import { reservationOf, type Db } from "@server/infrastructure/database/tables";
-import { notFound } from "@server/refusal";
+import { columnsOf } from "@server/infrastructure/database/tables";
+import { storedReservation } from "@server/queries/reservations";
 import type { Actor, Context } from "@server/services/context";
-
-export async function findReservation(
-  db: Db,
-  venueId: string,
-  id: string
-): Promise<Reservation | undefined> {
-  const row = await db
-    .selectFrom("reservations")
-    .selectAll()
-    .where("id", "=", id)
-    .where("venueId", "=", venueId)
-    .executeTakeFirst();
-  return row && reservationOf(row);
-}
-
-export async function storedReservation(db: Db, venueId: string, id: string): Promise<Reservation> {
-  const reservation = await findReservation(db, venueId, id);
-  if (!reservation) throw notFound();
-  return reservation;
-}
 
 // The database writes the JSON, which is several times faster than making an object of each row.
 const encodeDays = preparedRead<"venueId" | keyof DayRange, { list: EncodedJson }>(
   ({ db, json }, argument) => {
-    const entries = Object.entries(reservationRecord.shape).flatMap(([name, { type }]) => [
+    const entries = columnsOf(reservationRecord).flatMap(([name, kind]) => [
       sql.lit(name),
-      type === "boolean" ? json.boolean(sql.ref(name)) : sql.ref(name),
+      kind === "plain" ? sql.ref(name) : json[kind === "bit" ? "boolean" : "nested"](sql.ref(name)),
     ]);
     const days = db
       .selectFrom("reservations")
@@ -75,5 +51,5 @@ export async function readReservation(
     .where("version", "<=", reservation.version)
     .orderBy("version")
     .execute();
-  return { ...reservation, history };
+  return { ...reservation, history, edits: [], createdByName: "", laterInSeries: 0 };
 }

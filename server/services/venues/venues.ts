@@ -1,22 +1,12 @@
 import { randomUUID } from "node:crypto";
 import type { Venue, VenueClock } from "@domain/schemas/records";
-import type { VenueEditBody } from "@domain/schemas/requests";
+import type { VenueEditBody } from "@domain/schemas/venue";
 import { DEFAULT_VENUE_ZONE, isoOf } from "@domain/venue-time";
-import type { Db, MemberRow } from "@server/infrastructure/database/tables";
-import { notFound } from "@server/refusal";
-import {
-  lockVenue,
-  transactInVenue,
-  type Actor,
-  type Context,
-  type Work,
-} from "@server/services/context";
-import { teamOf } from "@server/services/accounts/memberships";
+import { rowOf, type MemberRow } from "@server/infrastructure/database/tables";
+import { venueById } from "@server/queries/venues";
+import { transactInVenue, type Actor, type Context, type Work } from "@server/services/context";
+import { teamOf } from "@server/queries/members";
 import { acceptedZone, offsetsOfVenue, retimeReservations } from "./zone";
-
-export function venueById(db: Db, id: string): Promise<Venue> {
-  return db.selectFrom("venues").selectAll().where("id", "=", id).executeTakeFirstOrThrow(notFound);
-}
 
 export async function addVenue(
   { db, now }: Work,
@@ -41,8 +31,9 @@ export async function addVenue(
 }
 
 /** Whether the member's venue has nobody else and no reservation. It stays so until the commit. */
-export async function isUnusedVenue(db: Db, { id, venueId }: MemberRow): Promise<boolean> {
-  await lockVenue(db, venueId);
+export async function isUnusedVenue(work: Work, { id, venueId }: MemberRow): Promise<boolean> {
+  const { db } = work;
+  await work.lockVenue(venueId);
   const colleague = await teamOf(db, venueId).where("id", "!=", id).limit(1).executeTakeFirst();
   const reservation = await db
     .selectFrom("reservations")
@@ -63,15 +54,17 @@ export async function readVenueClock(context: Context, actor: Actor): Promise<Ve
   return { now: isoOf(now), offsets: offsetsOfVenue(venue, now) };
 }
 
-export function editVenue(
-  context: Context,
-  { venueId }: Actor,
-  body: VenueEditBody
-): Promise<Venue> {
-  return transactInVenue(context, venueId, async (work, stored) => {
+export function editVenue(context: Context, actor: Actor, body: VenueEditBody): Promise<Venue> {
+  const { venueId } = actor;
+  return transactInVenue(context, actor, async (work, stored) => {
     const timezone = body.timezone ? acceptedZone(body.timezone) : stored.timezone;
-    const changes = { ...body, timezone, version: stored.version + 1 };
-    await work.db.updateTable("venues").set(changes).where("id", "=", venueId).execute();
+    const changes = {
+      ...body,
+      tableNames: { ...stored.tableNames, ...body.tableNames },
+      timezone,
+      version: stored.version + 1,
+    };
+    await work.db.updateTable("venues").set(rowOf(changes)).where("id", "=", venueId).execute();
     const venue = { ...stored, ...changes };
     work.live.announce(venueId, "venue:changed", { id: venueId, venue });
     if (timezone !== stored.timezone) await retimeReservations(work, venue);

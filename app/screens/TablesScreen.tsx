@@ -1,0 +1,5 @@
+import type { ReactNode } from "react";
+
+export function TablesScreen(): ReactNode {
+  return null;
+}
