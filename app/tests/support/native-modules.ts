@@ -16,7 +16,10 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default
 );
 jest.mock("expo-crypto", () => require("node:crypto"));
-jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock("expo-clipboard", () => ({
+  setStringAsync: jest.fn(async () => true),
+  getStringAsync: jest.fn(async () => ""),
+}));
 jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }));
 jest.mock("expo-haptics", () => ({
   ...jest.requireActual("expo-haptics"),
