@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import {
   useForm,
   type DefaultValues,
@@ -12,28 +13,36 @@ import { useAttempt } from "./use-attempt";
 export type Reading<Body> =
   { value: Body; problems?: undefined } | { problems: Record<string, string> };
 
-interface FormPlan<Typed, Body> {
+interface FormRules<Typed, Body> {
   initial: DefaultValues<Typed>;
   /** Turns what was typed into what is sent, by the rules that the server applies too. */
   read: (typed: Typed) => Reading<Body>;
-  send: (body: Body) => Promise<unknown>;
 }
 
-export interface CheckedForm<Typed extends FieldValues, Body> {
+interface FormProgress<Typed extends FieldValues, Body> {
   form: UseFormReturn<Typed, unknown, Body>;
-  submit: () => void;
   isBusy: boolean;
   failure: unknown;
 }
 
-export function useCheckedForm<Typed extends FieldValues, Body>({
+export interface CheckedForm<Typed extends FieldValues, Body> extends FormProgress<Typed, Body> {
+  submit: () => void;
+}
+
+interface LockingForm<Typed extends FieldValues, Body> extends FormProgress<Typed, Body> {
+  /** Locks the fields while the write runs, and marks those that the server refuses. */
+  attempt: (write: () => Promise<unknown>) => Promise<void>;
+}
+
+/** For a form that has something to ask between checking and sending. */
+export function useLockingForm<Typed extends FieldValues, Body>({
   initial,
   read,
-  send,
-}: FormPlan<Typed, Body>): CheckedForm<Typed, Body> {
+}: FormRules<Typed, Body>): LockingForm<Typed, Body> {
   const { isBusy, failure, run } = useAttempt();
   const form = useForm<Typed, unknown, Body>({
     defaultValues: initial,
+    disabled: isBusy,
     resolver(typed) {
       const reading = read(typed);
       if (!reading.problems) return { values: reading.value, errors: {} };
@@ -42,6 +51,21 @@ export function useCheckedForm<Typed extends FieldValues, Body>({
     },
   });
 
+  // The library checks only the field that changed, but a date can also mend a time.
+  const { subscribe, getValues, getFieldState, trigger } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ name }) {
+          const fields = Object.keys(getValues()) as Path<Typed>[];
+          const wrong = fields.filter((field) => field !== name && getFieldState(field).invalid);
+          if (name && wrong.length > 0) void trigger(wrong);
+        },
+      }),
+    [subscribe, getValues, getFieldState, trigger]
+  );
+
   function markRefusedFields(refusal: unknown): never {
     const fields = refusal instanceof RequestFailure ? refusal.fields : {};
     for (const [field, type] of Object.entries(fields))
@@ -49,9 +73,16 @@ export function useCheckedForm<Typed extends FieldValues, Body>({
     throw refusal;
   }
 
-  function submit(): void {
-    if (!isBusy) void form.handleSubmit((body) => run(() => send(body).catch(markRefusedFields)))();
-  }
+  return { form, isBusy, failure, attempt: (write) => run(() => write().catch(markRefusedFields)) };
+}
 
+export function useCheckedForm<Typed extends FieldValues, Body>({
+  send,
+  ...rules
+}: FormRules<Typed, Body> & { send: (body: Body) => Promise<unknown> }): CheckedForm<Typed, Body> {
+  const { form, attempt, isBusy, failure } = useLockingForm(rules);
+  function submit(): void {
+    if (!isBusy) void form.handleSubmit((body) => attempt(() => send(body)))();
+  }
   return { form, submit, isBusy, failure };
 }

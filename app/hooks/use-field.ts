@@ -6,6 +6,7 @@ export interface BoundField<Value> {
   value: Value;
   onChange: (value: Value) => void;
   problem?: string;
+  disabled?: boolean;
 }
 
 /** One field of the surrounding form. `attach` lets the form focus it when it is wrong. */
@@ -15,5 +16,6 @@ export function useField<Value = string>(
   const t = useTranslator();
   const { field, fieldState } = useController({ name });
   const problem = fieldState.error && fieldProblemText(t, name, fieldState.error.type);
-  return { value: field.value, onChange: field.onChange, attach: field.ref, problem };
+  const { value, onChange, ref: attach, disabled } = field;
+  return { value, onChange, attach, problem, disabled };
 }

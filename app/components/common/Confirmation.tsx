@@ -11,7 +11,7 @@ interface ConfirmationProps extends AppButtonProps {
   onCancel: () => void;
 }
 
-/** What a sheet shows before something is lost for good. */
+/** What a sheet shows before something is lost for good. Lock the sheet while it is busy. */
 export function Confirmation({
   detail,
   failure,
@@ -24,7 +24,7 @@ export function Confirmation({
       <AppText>{detail}</AppText>
       <FailureNote failure={failure} />
       <ButtonGroup>
-        <AppButton label={t("cancel")} onPress={onCancel} />
+        <AppButton label={t("cancel")} disabled={action.isBusy} onPress={onCancel} />
         <AppButton weight="filled" tone="alert" {...action} />
       </ButtonGroup>
     </>

@@ -19,7 +19,7 @@ export const EMAIL_KEYBOARD = {
 
 export function FormTextField({ name, hint, next, ...field }: FormTextFieldProps): ReactNode {
   const { setFocus } = useFormContext();
-  const { value, onChange, attach, problem } = useField(name);
+  const { value, onChange, attach, problem, disabled } = useField(name);
   return (
     <Labelled label={field.label} hint={hint} problem={problem}>
       <TextField
@@ -27,6 +27,7 @@ export function FormTextField({ name, hint, next, ...field }: FormTextFieldProps
         value={value}
         onChangeText={onChange}
         problem={problem}
+        readOnly={disabled}
         {...(next && {
           enterKeyHint: "next",
           submitBehavior: "submit",

@@ -12,7 +12,6 @@ import { Labelled } from "./Labelled";
 interface StepperProps extends BoundField<string> {
   label: string;
   bounds: Bounds;
-  disabled?: boolean;
   attach?: Ref<TextInput>;
 }
 

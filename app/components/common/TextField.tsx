@@ -1,6 +1,7 @@
 import { clsx } from "clsx";
-import type { ReactNode, Ref } from "react";
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from "react";
 import { TextInput, type TextInputProps } from "react-native";
+import { useGrowingField } from "@/hooks/use-growing-field";
 import { useShades } from "@/hooks/use-scheme";
 
 export interface TextFieldProps extends TextInputProps {
@@ -16,14 +17,18 @@ export const fieldLook = (problem?: string): string =>
     problem ? "border-alert-ink" : "border-divider"
   );
 
-export function TextField({ label, problem, className, ...input }: TextFieldProps): ReactNode {
+export function TextField({ label, problem, className, ref, ...input }: TextFieldProps): ReactNode {
   const { quiet } = useShades();
+  const field = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => field.current!, []);
+  useGrowingField(field, input.value);
   return (
     <TextInput
+      ref={field}
       aria-label={label}
       aria-invalid={problem !== undefined}
       placeholderTextColor={quiet}
-      className={clsx(fieldLook(problem), className)}
+      className={clsx(fieldLook(problem), input.readOnly && "opacity-60", className)}
       {...input}
     />
   );

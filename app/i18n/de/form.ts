@@ -26,4 +26,8 @@ export const form = {
   wasDeleted: "Diese Reservierung wurde gelöscht",
   history: "Statusverlauf",
   noHistory: "Der Status wurde noch nicht geändert.",
+  roundScopeDetail:
+    "Diese Reservierung gehört zu einer wöchentlichen Runde. Wofür soll das gelten?",
+  roundScopeOne: "Nur dieser Termin",
+  roundScopeLater: "Dieser und alle späteren",
 } as const;

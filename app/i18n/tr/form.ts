@@ -28,4 +28,7 @@ export const form: TranslationOf<typeof german> = {
   wasDeleted: "Bu rezervasyon silindi",
   history: "Durum geçmişi",
   noHistory: "Durum henüz değiştirilmedi.",
+  roundScopeDetail: "Bu rezervasyon her hafta tekrarlanıyor. Hangileri için geçerli olsun?",
+  roundScopeOne: "Yalnızca bu tarih",
+  roundScopeLater: "Bu tarih ve sonrakiler",
 };
