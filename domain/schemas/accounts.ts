@@ -40,11 +40,13 @@ export const signUpBody = z.strictObject({
 });
 export type SignUpBody = z.infer<typeof signUpBody>;
 
+const knownPasswordField = passwordField({ ...PASSWORD_LENGTH, min: 1 });
+
 /** With a code the password is a new one, so only then does its minimum length apply. */
 export const signInBody = z
   .strictObject({
     email: emailField,
-    password: passwordField({ ...PASSWORD_LENGTH, min: 1 }),
+    password: knownPasswordField,
     code: z.string().overwrite(tidyCode).optional(),
   })
   .superRefine(({ password, code }, context) => {
@@ -53,6 +55,24 @@ export const signInBody = z
   });
 export type SignInBody = z.infer<typeof signInBody>;
 
+export const passwordChangeBody = z.strictObject({
+  password: knownPasswordField,
+  newPassword: passwordField(PASSWORD_LENGTH),
+});
+export type PasswordChangeBody = z.infer<typeof passwordChangeBody>;
+
+export const authOptionsRecord = z.object({ signUp: z.boolean(), now: z.iso.datetime() });
+export type AuthOptions = z.infer<typeof authOptionsRecord>;
+
+export const setupRecord = z.object({
+  isDismissed: z.boolean(),
+  hasTeam: z.boolean(),
+  hasImport: z.boolean(),
+});
+export type Setup = z.infer<typeof setupRecord>;
+
+const toggles = { notifyNew: z.boolean(), notifyCancel: z.boolean(), notifyReminders: z.boolean() };
+
 export const inviteBody = z.strictObject({
   email: emailField,
   role: z.enum(MEMBER_ROLES),
@@ -60,7 +80,7 @@ export const inviteBody = z.strictObject({
 });
 export type InviteBody = z.infer<typeof inviteBody>;
 
-export const memberEditBody = inviteBody.omit({ email: true }).partial();
+export const memberEditBody = inviteBody.omit({ email: true }).extend(toggles).partial();
 export type MemberEditBody = z.infer<typeof memberEditBody>;
 
 export const selfEditBody = z
@@ -69,9 +89,7 @@ export const selfEditBody = z
       .string()
       .regex(/^[ -~]{1,200}$/)
       .nullable(),
-    notifyNew: z.boolean(),
-    notifyCancel: z.boolean(),
-    notifyReminders: z.boolean(),
+    ...toggles,
   })
   .partial();
 export type SelfEditBody = z.infer<typeof selfEditBody>;

@@ -3,13 +3,13 @@ import type { MemberStatus } from "@domain/vocabulary";
 import type { Db, MemberRow, Tables } from "@server/infrastructure/database/tables";
 import { notFound } from "@server/refusal";
 
-/** The invited and the active members. */
-export function teamOf(db: Db, venueId: string): SelectQueryBuilder<Tables, "members", MemberRow> {
-  return db
-    .selectFrom("members")
-    .selectAll()
-    .where("venueId", "=", venueId)
-    .where("status", "!=", "removed");
+type Members = SelectQueryBuilder<Tables, "members", MemberRow>;
+
+const invitedOrActive = (db: Db): Members =>
+  db.selectFrom("members").selectAll().where("status", "!=", "removed");
+
+export function teamOf(db: Db, venueId: string): Members {
+  return invitedOrActive(db).where("venueId", "=", venueId);
 }
 
 export function teamMember(db: Db, venueId: string, id: string): Promise<MemberRow> {
@@ -17,16 +17,14 @@ export function teamMember(db: Db, venueId: string, id: string): Promise<MemberR
 }
 
 /** Looks in every venue. */
+export function membershipsOf(db: Db, email: string): Members {
+  return invitedOrActive(db).where("email", "=", email);
+}
+
 export function membershipOf(
   db: Db,
   email: string,
   status: MemberStatus
 ): Promise<MemberRow | undefined> {
-  return db
-    .selectFrom("members")
-    .selectAll()
-    .where("email", "=", email)
-    .where("status", "=", status)
-    .limit(1)
-    .executeTakeFirst();
+  return membershipsOf(db, email).where("status", "=", status).limit(1).executeTakeFirst();
 }

@@ -1,15 +1,38 @@
-import { signedInRecord, signInBody, signUpBody } from "@domain/schemas/accounts";
+import {
+  authOptionsRecord,
+  passwordChangeBody,
+  signedInRecord,
+  signInBody,
+  signUpBody,
+} from "@domain/schemas/accounts";
+import { isoOf } from "@domain/venue-time";
 import { emptyReply, type Api } from "@server/http/api";
-import { signInThrottle, signUpLimit } from "@server/http/limits";
-import { Refusal } from "@server/refusal";
-import { signIn, signUp } from "@server/services/accounts/accounts";
-import type { Context } from "@server/services/context";
+import { networkOf, signUpLimit } from "@server/http/limits";
+import { signUpRightOf } from "@server/http/sign-up-right";
+import { maySignUp, signUp } from "@server/services/accounts/accounts";
+import { guardedSignIn } from "@server/services/accounts/guarded-sign-in";
+import { changePassword } from "@server/services/accounts/passwords";
 import { endOwnSession } from "@server/services/accounts/sessions";
+import type { Context } from "@server/services/context";
 import type { Settings } from "@server/settings";
 
 export function accountRoutes(api: Api, context: Context, settings: Settings): void {
   const countSignUp = signUpLimit(api, settings);
-  const throttled = signInThrottle(api);
+  const signIn = guardedSignIn(context);
+
+  api.route({
+    method: "GET",
+    url: "/auth/options",
+    config: { permission: "public" },
+    schema: {
+      summary: "Read whether this caller could sign up, and the server's time",
+      response: { 200: authOptionsRecord },
+    },
+    handler: async (request) => ({
+      signUp: await maySignUp(context.store.db, signUpRightOf(request, settings)),
+      now: isoOf(context.clock.now()),
+    }),
+  });
 
   api.route({
     method: "POST",
@@ -21,9 +44,9 @@ export function accountRoutes(api: Api, context: Context, settings: Settings): v
       response: { 201: signedInRecord },
     },
     async handler(request, reply) {
-      if (settings.signUp === "closed") throw new Refusal("signup_closed");
       await countSignUp(request);
-      return reply.code(201).send(await signUp(context, request.body));
+      const right = signUpRightOf(request, settings);
+      return reply.code(201).send(await signUp(context, request.body, right));
     },
   });
 
@@ -36,7 +59,22 @@ export function accountRoutes(api: Api, context: Context, settings: Settings): v
       body: signInBody,
       response: { 200: signedInRecord },
     },
-    handler: (request) => throttled(request, () => signIn(context, request.body)),
+    handler: (request) => signIn(request.body, networkOf(request)),
+  });
+
+  api.route({
+    method: "POST",
+    url: "/auth/password",
+    config: { permission: "editSelf" },
+    schema: {
+      summary: "Change the caller's password, and end their other sign-ins",
+      body: passwordChangeBody,
+      response: emptyReply,
+    },
+    async handler({ caller, body }, reply) {
+      await changePassword(context, caller, body);
+      return reply.code(204).send();
+    },
   });
 
   api.route({

@@ -6,9 +6,11 @@ import {
   inviteBody,
   memberEditBody,
   selfEditBody,
+  setupRecord,
 } from "@domain/schemas/accounts";
 import { emptyReply, idInPath, type Api } from "@server/http/api";
 import { issueCode } from "@server/services/accounts/codes";
+import { dismissSetup, readSetup } from "@server/services/accounts/setup";
 import type { Context } from "@server/services/context";
 import {
   editMember,
@@ -38,6 +40,25 @@ export function memberRoutes(api: Api, context: Context): void {
       response: { 200: memberRecord },
     },
     handler: ({ caller, body }) => editSelf(context, caller, body),
+  });
+
+  api.route({
+    method: "GET",
+    url: "/members/me/setup",
+    config: { permission: "editVenue" },
+    schema: { summary: "Read the state of the setup checklist", response: { 200: setupRecord } },
+    handler: ({ caller }) => readSetup(context, caller),
+  });
+
+  api.route({
+    method: "DELETE",
+    url: "/members/me/setup",
+    config: { permission: "editVenue" },
+    schema: { summary: "Dismiss the caller's setup checklist", response: emptyReply },
+    async handler({ caller }, reply) {
+      await dismissSetup(context, caller);
+      return reply.code(204).send();
+    },
   });
 
   api.route({
@@ -74,7 +95,7 @@ export function memberRoutes(api: Api, context: Context): void {
     url: "/members/:id",
     config: { permission: "editTeam" },
     schema: {
-      summary: "Change a member's role or name",
+      summary: "Change a member's role, name or notification toggles",
       params: idInPath,
       body: memberEditBody,
       response: { 200: memberRecord },

@@ -1,14 +1,26 @@
 import * as z from "zod";
+import { zoneRecord } from "@domain/schemas/zones";
 import type { Api } from "@server/http/api";
 import type { Context } from "@server/services/context";
-import { zoneNames } from "@server/services/venues/zone";
+import { listZones, zoneIds } from "@server/services/zones/directory";
 
-export function zoneRoutes(api: Api, _context: Context): void {
+export function zoneRoutes(api: Api, { clock }: Context): void {
   api.route({
     method: "GET",
     url: "/venue/timezones",
     config: { permission: "readVenue" },
-    schema: { summary: "List the time zones", response: { 200: z.array(z.string()) } },
-    handler: async () => zoneNames(),
+    schema: { summary: "List the time zones' names", response: { 200: z.array(z.string()) } },
+    handler: async () => zoneIds(),
+  });
+
+  api.route({
+    method: "GET",
+    url: "/zones",
+    config: { permission: "readVenue" },
+    schema: {
+      summary: "List the time zones with their cities, countries and present offsets",
+      response: { 200: z.array(zoneRecord) },
+    },
+    handler: () => listZones(clock.now()),
   });
 }

@@ -1,3 +1,6 @@
+import { once } from "node:events";
+import { request as httpRequest } from "node:http";
+import { json } from "node:stream/consumers";
 import { expect, test } from "vitest";
 import { FRIDAY, guest, OWNER, PASSWORD } from "@testing/fixtures";
 import { openLounge, outcome } from "@testing/vitest/lounge";
@@ -12,8 +15,10 @@ const ROUTES = {
   //                                admin  coadmin staff  removed  other admin  nobody
   "GET /health":                    [200,  200,    200,   200,     200,         200],
   "GET /openapi.json":              [200,  200,    200,   200,     200,         200],
+  "GET /auth/options":              [200,  200,    200,   200,     200,         200],
   "POST /auth/signup":              [201,  201,    201,   201,     201,         201],
   "POST /auth/signin":              [200,  200,    200,   200,     200,         200],
+  "POST /auth/password":            [204,  204,    204,   OUT,     204,         OUT],
   "POST /auth/signout":             [204,  204,    204,   OUT,     204,         OUT],
   "GET /reservations":              [200,  200,    200,   OUT,     200,         OUT],
   "POST /reservations":             [201,  201,    NO,    OUT,     201,         OUT],
@@ -25,6 +30,7 @@ const ROUTES = {
   "PATCH /venue":                   [200,  NO,     NO,    OUT,     200,         OUT],
   "GET /venue/clock":               [200,  200,    200,   OUT,     200,         OUT],
   "GET /venue/timezones":           [200,  200,    200,   OUT,     200,         OUT],
+  "GET /zones":                     [200,  200,    200,   OUT,     200,         OUT],
   "GET /members":                   [200,  NO,     NO,    OUT,     200,         OUT],
   "POST /members":                  [201,  NO,     NO,    OUT,     201,         OUT],
   "PATCH /members/{id}":            [200,  NO,     NO,    OUT,     HIDDEN,      OUT],
@@ -32,12 +38,15 @@ const ROUTES = {
   "POST /members/{id}/code":        [200,  NO,     NO,    OUT,     HIDDEN,      OUT],
   "GET /members/me":                [200,  200,    200,   OUT,     200,         OUT],
   "PATCH /members/me":              [200,  200,    200,   OUT,     200,         OUT],
+  "GET /members/me/setup":          [200,  NO,     NO,    OUT,     200,         OUT],
+  "DELETE /members/me/setup":       [204,  NO,     NO,    OUT,     204,         OUT],
 };
 
 const bodyFor = (route) =>
   ({
     "POST /auth/signup": { email: unique(), password: PASSWORD, venueName: "Zwei" },
     "POST /auth/signin": { email: OWNER, password: PASSWORD },
+    "POST /auth/password": { password: PASSWORD, newPassword: "a new password" },
     "POST /reservations": guest(),
     "PATCH /reservations/{id}": { partySize: 2 },
     "POST /reservations/{id}/status": { status: "arrived" },
@@ -82,4 +91,48 @@ test.each(Object.entries(ROUTES))("%s admits the right callers", async (route, e
     outcomes.push(await outcome(caller.send(await requestFor(route, admin), bodyFor(route))));
   }
   expect(outcomes).toEqual(expected.map(String));
+});
+
+/** Sends the head, which passes the guard, and the body only after `meanwhile`. */
+async function sendSlowly({ url, token }, request, body, meanwhile) {
+  const [method, path] = request.split(" ");
+  const bytes = Buffer.from(JSON.stringify(body ?? {}));
+  const sending = httpRequest(url + path, {
+    method,
+    headers: {
+      authorization: `Bearer ${token}`,
+      "content-type": "application/json",
+      "content-length": bytes.length,
+      expect: "100-continue",
+    },
+  });
+  let isAnswered = false;
+  const answer = once(sending, "response").finally(() => (isAnswered = true));
+  await once(sending, "continue");
+  await meanwhile();
+  expect(isAnswered, "was answered before its body").toBe(false);
+  sending.end(bytes);
+  const [response] = await answer;
+  return { status: response.statusCode, body: await json(response).catch(() => ({})) };
+}
+
+const WRITES = Object.keys(ROUTES).filter(
+  (route) => !route.startsWith("GET") && ROUTES[route].at(-1) === OUT
+);
+
+test.each([
+  ["removal", "DELETE", undefined, OUT, WRITES],
+  ["demotion", "PATCH", { role: "staff" }, NO, WRITES.filter((route) => ROUTES[route][2] === NO)],
+])("no slow body is obeyed after its sender's %s", async (_, method, change, refusal, routes) => {
+  const { admin } = await openLounge({ env: { RATE_LIMIT: "0" } });
+  const outcomes = {};
+  for (const route of routes) {
+    const sender = await admin.hire("admin", unique());
+    const reply = sendSlowly(sender, await requestFor(route, admin), bodyFor(route), async () => {
+      await sender.ask("GET /venue");
+      await admin.ask(`${method} /members/${sender.member.id}`, change);
+    });
+    outcomes[route] = await outcome(reply);
+  }
+  expect(outcomes).toEqual(Object.fromEntries(routes.map((route) => [route, refusal])));
 });

@@ -27,6 +27,14 @@ describe("signing up", () => {
       capacityNormal: 0,
       capacityOkey: 0,
       capacityGame: 0,
+      stayNormal: null,
+      stayOkey: null,
+      stayGame: null,
+      tableNames: { normal: [], okey: [], game: [] },
+      hoursByWeekday: null,
+      hoursByDate: [],
+      closures: [],
+      keepGuestsMonths: null,
       timezone: "Europe/Berlin",
       createdAt: "2027-01-15T11:00:00.000Z",
       version: 1,
@@ -132,10 +140,39 @@ describe("signing in", () => {
     expect(await outcome(unused.send("GET /venue"))).toBe("401 unauthenticated");
     setClock(NOON + 179 * DAY_MS);
     expect(await outcome(admin.send("GET /venue"))).toBe("200");
-    await expect
-      .poll(() => query(`select id from "sessions"`), { timeout: 30_000 })
-      .toHaveLength(1);
+    await until(
+      async () => (await query(`select id from "sessions" where "lastUsedAt" > '2027-07'`)).length
+    );
+    setClock(NOON + 181 * DAY_MS);
+    expect(await outcome(admin.send("GET /venue"))).toBe("200");
+    let days = 181;
+    await until(async () => {
+      setClock(NOON + (days += 0.01) * DAY_MS);
+      return (await query(`select id from "sessions"`)).length === 1;
+    });
   });
+
+  test.each([87, 120, 3650])(
+    "and a code outlast a clock that leaps %i days ahead and comes back",
+    async (days) => {
+      const { admin, nobody, setClock, stop, startAgain } = await openLounge();
+      const resting = await admin.hire("staff");
+      const { code } = await inviteIlker(admin);
+      setClock(NOON + 2 * DAY_MS + days * DAY_MS);
+      await admin.send("GET /venue");
+      await (await nobody.signIn(OWNER)).ask("GET /venue");
+      expect(await trySignIn(nobody, ILKER, { code })).toBe("401 wrong_code");
+      // The upkeep runs at each start, and a stop waits for it.
+      await stop();
+      await startAgain();
+      await stop();
+      setClock(NOON + 2 * DAY_MS);
+      await startAgain();
+      for (const member of [admin, resting])
+        expect(await outcome(member.send("GET /venue"))).toBe("200");
+      expect(await trySignIn(nobody, ILKER, { code })).toBe("200");
+    }
+  );
 
   test("ends with signing out, on that device alone", async () => {
     const { admin, nobody } = await openLounge();

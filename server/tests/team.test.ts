@@ -67,6 +67,28 @@ test("members set their own toggles, and not their own role", async () => {
   expect(await staff.ask("GET /members/me")).toEqual({ ...staff.member, notifyCancel: false });
 });
 
+test("an admin sets any member's toggles, which that member hears of and is notified by", async () => {
+  const { admin } = await openLounge();
+  const staff = await allowNotifications(await admin.hire("staff"));
+  const device = await listen(staff);
+  const toggles = { notifyNew: false, notifyReminders: false };
+  const changed = await admin.ask(`PATCH /members/${staff.member.id}`, toggles);
+  expect(changed).toEqual({ ...staff.member, ...toggles });
+  expect(await device.hears("member:changed")).toEqual([{ id: staff.member.id }]);
+  await admin.book({ status: "cancelled" });
+  expect(await device.notificationKinds()).toEqual(["cancelled"]);
+});
+
+test("the setup checklist sees the team, and is dismissed for one admin alone", async () => {
+  const { admin } = await openLounge();
+  const setupOf = (client) => client.ask("GET /members/me/setup");
+  expect(await setupOf(admin)).toEqual({ isDismissed: false, hasTeam: false, hasImport: false });
+  const second = await admin.hire("admin");
+  await admin.ask("DELETE /members/me/setup");
+  expect(await setupOf(admin)).toMatchObject({ isDismissed: true, hasTeam: true });
+  expect(await setupOf(second)).toMatchObject({ isDismissed: false });
+});
+
 test("staff learn no other member's role or address", async () => {
   const { admin } = await openLounge();
   const staff = await admin.hire("staff");

@@ -1,52 +1,48 @@
-import { randomUUID } from "node:crypto";
 import type { SignedIn, SignInBody, SignUpBody } from "@domain/schemas/accounts";
-import type { AccountRow, Db, MemberRow } from "@server/infrastructure/database/tables";
-import { hashOfCode, hashOfPassword, passwordMatches } from "@server/infrastructure/secrets";
-import { Refusal } from "@server/refusal";
-import { spendCode } from "./codes";
-import { transact, type Context, type Work } from "@server/services/context";
-import { addMember } from "./memberships";
+import type { Db, MemberRow } from "@server/infrastructure/database/tables";
+import { hashOfCode, hashOfPassword } from "@server/infrastructure/secrets";
 import { membershipOf } from "@server/queries/members";
-import { endSessionsOfMember, startSession } from "./sessions";
+import { Refusal } from "@server/refusal";
+import { transact, type Context, type Work } from "@server/services/context";
 import { addVenue, isUnusedVenue } from "@server/services/venues/venues";
+import { storedSpelling } from "./addresses";
+import { spendCode } from "./codes";
+import { addMember } from "./memberships";
+import { lockAccount, provenHash, storePassword } from "./passwords";
+import { endSessionsOfMember, startSession } from "./sessions";
 
-/** Creates the account if there is none. Work on one address takes turns from here on. */
-function lockAccount(db: Db, email: string, passwordHash: string): Promise<AccountRow> {
-  return db
-    .insertInto("accounts")
-    .values({ id: randomUUID(), email, passwordHash })
-    .onConflict((conflict) => conflict.column("email").doUpdateSet({ email }))
-    .returningAll()
-    .executeTakeFirstOrThrow();
+/** Which venue a caller may create. */
+export type SignUpRight = "any" | "first" | "none";
+
+export async function maySignUp(db: Db, right: SignUpRight): Promise<boolean> {
+  if (right !== "first") return right === "any";
+  return !(await db.selectFrom("venues").select("id").limit(1).executeTakeFirst());
 }
 
-async function storePassword(db: Db, accountId: string, passwordHash: string): Promise<void> {
-  await db.updateTable("accounts").set({ passwordHash }).where("id", "=", accountId).execute();
+async function claimFirstVenue(db: Db): Promise<void> {
+  const lock = { name: "firstVenue" } as const;
+  await db
+    .insertInto("locks")
+    .values(lock)
+    .onConflict((conflict) => conflict.column("name").doUpdateSet(lock))
+    .execute();
+  if (!(await maySignUp(db, "first"))) throw new Refusal("signup_closed");
 }
 
-/**
- * The stored hash, if the password fits it. Hashing is too slow for a transaction, which compares
- * this with the hash that it finds.
- */
-async function provenHash(db: Db, { email, password }: SignInBody): Promise<string | undefined> {
-  const account = await db
-    .selectFrom("accounts")
-    .select("passwordHash")
-    .where("email", "=", email)
-    .executeTakeFirst();
-  return (await passwordMatches(password, account?.passwordHash))
-    ? account?.passwordHash
-    : undefined;
-}
-
-export async function signUp(context: Context, body: SignUpBody): Promise<SignedIn> {
-  const { email, venueName, timezone } = body;
+export async function signUp(
+  context: Context,
+  body: SignUpBody,
+  right: SignUpRight = "any"
+): Promise<SignedIn> {
+  if (!(await maySignUp(context.store.db, right))) throw new Refusal("signup_closed");
+  const email = await storedSpelling(context.store.db, body.email);
   const passwordHash = await hashOfPassword(body.password);
   return transact(context, async (work) => {
-    const venueId = await addVenue(work, venueName, timezone);
+    if (right === "first") await claimFirstVenue(work.db);
+    const venueId = await addVenue(work, body.venueName, body.timezone);
     const account = await lockAccount(work.db, email, passwordHash);
     if (await membershipOf(work.db, email, "active")) throw new Refusal("email_in_use");
-    await storePassword(work.db, account.id, passwordHash);
+    await storePassword(work, account.id, passwordHash);
     const founder = await addMember(work, {
       venueId,
       email,
@@ -94,14 +90,14 @@ async function signInByCode(context: Context, body: SignInBody, code: string): P
     provenHash(context.store.db, body),
   ]);
   return transact(context, async (work) => {
-    const account = await lockAccount(work.db, body.email, passwordHash);
     const holder = await spendCode(work, body.email, codeHash);
+    const account = await lockAccount(work.db, body.email, passwordHash);
     const active = await membershipOf(work.db, body.email, "active");
     if (active && active.id !== holder.id) {
       if (account.passwordHash !== proven) throw new Refusal("email_in_use");
       await giveUpMistakenVenue(work, active);
     } else {
-      await storePassword(work.db, account.id, passwordHash);
+      await storePassword(work, account.id, passwordHash);
       await endSessionsOfMember(work, holder.id);
     }
     const member = holder.status === "invited" ? await join(work, holder, account.id) : holder;
@@ -109,6 +105,7 @@ async function signInByCode(context: Context, body: SignInBody, code: string): P
   });
 }
 
+/** Takes the address in its stored spelling, and counts no failure: see `guardedSignIn`. */
 export function signIn(context: Context, body: SignInBody): Promise<SignedIn> {
   return body.code ? signInByCode(context, body, body.code) : signInByPassword(context, body);
 }

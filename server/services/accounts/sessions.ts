@@ -20,7 +20,12 @@ export async function startSession({ db, now }: Work, member: MemberRow): Promis
   const token = randomToken();
   await db
     .insertInto("sessions")
-    .values({ id: hashOfToken(token), memberId: member.id, lastUsedAt: isoOf(now) })
+    .values({
+      id: hashOfToken(token),
+      memberId: member.id,
+      startedAt: isoOf(now),
+      lastUsedAt: isoOf(now),
+    })
     .execute();
   return { token, member: memberOf(member), venue: await venueById(db, member.venueId) };
 }
@@ -50,6 +55,10 @@ export function endSessionsOfMember(work: Work, memberId: string): Promise<void>
   return endSessions(work, (eb) => eb("memberId", "=", memberId));
 }
 
+export function endOtherSessions(work: Work, { memberId, sessionId }: Actor): Promise<void> {
+  return endSessions(work, (eb) => eb("memberId", "=", memberId).and("id", "!=", sessionId));
+}
+
 export function endOwnSession(context: Context, actor: Actor): Promise<void> {
   const { sessionId } = actor;
   return transactInVenue(context, actor, (work) =>
@@ -57,8 +66,22 @@ export function endOwnSession(context: Context, actor: Actor): Promise<void> {
   );
 }
 
-export function endUnusedSessions(work: Work): Promise<void> {
-  return endSessions(work, (eb) => eb("lastUsedAt", "<=", isoOf(work.now - UNUSED_LIFETIME_MS)));
+/**
+ * The clock may have leapt ahead and be about to come back, so it does not decide this. An old
+ * sign-in does: its last use moves on by less than a lifetime at once, and so no leap puts it two
+ * lifetimes past a sign-in that was valid.
+ */
+export async function endUnusedSessions(work: Work): Promise<void> {
+  const { reached } = await work.db
+    .selectFrom("sessions")
+    .select(({ fn }) => fn.max<string | null>("lastUsedAt").as("reached"))
+    .where((eb) =>
+      eb("startedAt", "is", null).or("startedAt", "<=", isoOf(work.now - UNUSED_LIFETIME_MS))
+    )
+    .executeTakeFirstOrThrow();
+  if (!reached) return;
+  const longOver = Math.min(Date.parse(reached), work.now) - 2 * UNUSED_LIFETIME_MS;
+  await endSessions(work, (eb) => eb("lastUsedAt", "<=", isoOf(longOver)));
 }
 
 // Nothing waits for this, so reads go on while the database takes no writes.

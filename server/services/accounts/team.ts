@@ -5,9 +5,11 @@ import type {
   MemberEditBody,
   SelfEditBody,
 } from "@domain/schemas/accounts";
+import { may } from "@domain/permissions";
 import { memberOf, rowOf, type MemberRow } from "@server/infrastructure/database/tables";
 import { Refusal } from "@server/refusal";
-import { freshCode, NO_CODE } from "./codes";
+import { storedSpelling } from "./addresses";
+import { endCodesIssuedBy, freshCode, NO_CODE } from "./codes";
 import { transactInVenue, type Actor, type Context, type Work } from "@server/services/context";
 import { addMember } from "./memberships";
 import { teamMember, teamOf } from "@server/queries/members";
@@ -29,15 +31,25 @@ export async function invite(
   body: InviteBody
 ): Promise<Invitation> {
   const { venueId } = actor;
-  const { code, columns } = await freshCode(body.email, context.clock.now());
+  const email = await storedSpelling(context.store.db, body.email);
+  const { code, columns } = await freshCode(email, actor.memberId, context.clock.now());
   return transactInVenue(context, actor, async (work) => {
-    const taken = await teamOf(work.db, venueId).where("email", "=", body.email).executeTakeFirst();
+    const taken = await teamOf(work.db, venueId).where("email", "=", email).executeTakeFirst();
     if (taken) throw new Refusal("email_in_use");
-    const invited = await addMember(work, { ...body, ...columns, venueId, status: "invited" });
+    const invited = await addMember(work, {
+      ...body,
+      ...columns,
+      email,
+      venueId,
+      status: "invited",
+    });
     work.live.announce(venueId, "member:changed", { id: invited.id });
     return { ...memberOf(invited), code };
   });
 }
+
+const mayIssueCodes = ({ role, status }: MemberRow): boolean =>
+  status === "active" && may(role, "editTeam");
 
 /** Whatever the change, it is undone if it leaves the venue with no active admin. */
 async function changeMember(
@@ -47,15 +59,17 @@ async function changeMember(
   changes: Partial<MemberRow>
 ): Promise<Member> {
   const stored = await teamMember(db, venueId, id);
+  const changed = { ...stored, ...changes };
   if (Object.keys(changes).length > 0) {
     await db.updateTable("members").set(changes).where("id", "=", id).execute();
     await teamOf(db, venueId)
       .where("role", "=", "admin")
       .where("status", "=", "active")
       .executeTakeFirstOrThrow(() => new Refusal("last_admin"));
+    if (mayIssueCodes(stored) && !mayIssueCodes(changed)) await endCodesIssuedBy(db, venueId, id);
     live.announce(venueId, "member:changed", { id });
   }
-  return memberOf({ ...stored, ...changes });
+  return memberOf(changed);
 }
 
 export function editMember(
@@ -65,7 +79,7 @@ export function editMember(
   body: MemberEditBody
 ): Promise<Member> {
   const { venueId } = actor;
-  return transactInVenue(context, actor, (work) => changeMember(work, venueId, id, body));
+  return transactInVenue(context, actor, (work) => changeMember(work, venueId, id, rowOf(body)));
 }
 
 export function removeMember(context: Context, actor: Actor, id: string): Promise<void> {
