@@ -1,6 +1,6 @@
 import { TABLE_TYPES } from "../vocabulary";
 import { freeDuring } from "./free";
-import { holdOf, type Hold, type NightTables, type Party } from "./holds";
+import { holdOf, meaningOfParty, type Hold, type NightTables, type Party } from "./holds";
 import { overlap, type Period } from "./profile";
 
 export interface Clash<P extends Party = Party> {
@@ -49,7 +49,7 @@ export function clashesOf<P extends Party>(tables: NightTables<P>): Map<string, 
 
 /** The clashes that a party has or would have: it need not be saved, or saved like this. */
 export function clashesWith<P extends Party>(tables: NightTables<P>, party: Party): Clash<P>[] {
-  if (party.status === "cancelled") return [];
+  if (!meaningOfParty(party).holdsTable) return [];
   const { holds } = tables.byType[party.tableType];
   return inTheWay(holds, holdOf(party, tables), tables.now).flatMap((other) =>
     party.tableNumbers

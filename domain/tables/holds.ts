@@ -7,6 +7,7 @@ import {
   type NightBounds,
 } from "../nights";
 import { CAPACITY_FIELD, type Capacities } from "../occupancy";
+import { meaningOf, type StatusMeaning } from "../statuses";
 import type { Status, TableType } from "../vocabulary";
 import { profileOf, type Profile, type Span } from "./profile";
 import { endOfStay, startOf, stayOf, usualStayOf, type Staying, type UsualStays } from "./stays";
@@ -45,18 +46,19 @@ export interface NightTables<P extends Party = Party> extends NightContext {
   byType: Record<TableType, TypeTables<P>>;
 }
 
-type Presence = Pick<Party, "status" | "leftAt">;
+/** A walk-in holds tables as an arrived guest does. */
+export const meaningOfParty = ({ status = "arrived" }: Pick<Party, "status">): StatusMeaning =>
+  meaningOf({ status });
 
-const hasCome = ({ status }: Presence): boolean => status === undefined || status === "arrived";
+const hasCome = (party: Pick<Party, "status">): boolean => meaningOfParty(party).isPresent;
 
-export function isInRoom(party: Presence): boolean {
+export function isInRoom(party: Pick<Party, "status" | "leftAt">): boolean {
   return hasCome(party) && party.leftAt === null;
 }
 
 /** Left can be set on an arrived guest or a walk-in, and on a late guest, to release the table. */
 export function mayLeave(party: Pick<Party, "status" | "startsAt">, now: number): boolean {
-  if (party.status === "cancelled") return false;
-  return party.status !== "not_arrived" || startOf(party) <= now;
+  return hasCome(party) || (meaningOfParty(party).isAwaited && startOf(party) <= now);
 }
 
 // A device's clock can trail the server's, and whoever has left is gone already.
@@ -87,7 +89,7 @@ export function nightTablesOf<P extends Party>(
   const context = { night, venue, now: startOfMinute(now) };
   const holds: Record<TableType, Hold<P>[]> = { normal: [], okey: [], game: [] };
   for (const party of parties) {
-    if (party.status === "cancelled") continue;
+    if (!meaningOfParty(party).holdsTable) continue;
     const hold = holdOf(party, context);
     if (isDuring(night, hold.start)) holds[party.tableType].push(hold);
   }

@@ -1,10 +1,9 @@
 import { MINUTE_MS } from "../days";
-import { TIME_STEP_MINUTES, type Bounds } from "../limits";
+import { STAY_MINUTES, TIME_STEP_MINUTES } from "../limits";
 import { boundsOfNight, nightAt, startOfMinute, type NightBounds } from "../nights";
 import { wallClockAt, type ZoneOffset } from "../venue-time";
 import type { TableType } from "../vocabulary";
 
-export const STAY_MINUTES: Bounds = { min: 15, max: 720 };
 export const EXTENSION_MINUTES = 30;
 
 export const STAY_FIELD = {
