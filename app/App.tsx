@@ -6,15 +6,16 @@ import { AppNavigator } from "@/navigation/app-navigator";
 import { finishLaunch } from "@/services/app-window";
 import { loadTypefaces } from "@/services/fonts";
 import { restorePreferences } from "@/actions/preferences";
-import { resumeSession } from "@/actions/session";
+import { reportFault } from "@/utils/faults";
+import { resumeSession, watchSignIns } from "@/actions/session";
 
 export function LoungeApp(): ReactNode {
   const [isRestored, setRestored] = useState(false);
 
   useLayoutEffect(() => {
-    void Promise.allSettled([loadTypefaces(), restorePreferences().then(resumeSession)]).then(() =>
-      setRestored(true)
-    );
+    const steps = [loadTypefaces(), restorePreferences().then(resumeSession)];
+    void Promise.all(steps.map((step) => step.catch(reportFault))).then(() => setRestored(true));
+    return watchSignIns();
   }, []);
 
   useEffect(() => {

@@ -1,91 +1,132 @@
+// The writes of a form. They show nothing before the server has answered, and reject with a
+// RequestFailure, or with an UnsureWrite if it didn't.
 import { changedFields } from "@domain/changed-fields";
-import type { Reservation, StatusChange } from "@domain/schemas/records";
-import type { ReservationFields } from "@domain/schemas/requests";
+import type { Reservation, ReservationWithHistory } from "@domain/schemas/records";
+import type { ReservationEditBody, ReservationFields, SeriesBody } from "@domain/schemas/requests";
 import type { Status } from "@domain/vocabulary";
 import { failureCodeOf } from "@/api/client";
 import { reservationRequests } from "@/api/reservations";
-import { countOfReads, readDays } from "@/sync/day-reads";
-import { updateReplica, useReservations } from "@/stores/reservations";
+import { readReservation } from "@/sync/record-kinds";
+import { requireSession } from "@/sync/session";
+import { reportFault } from "@/utils/faults";
+import { hasFields } from "@/utils/is-equal";
+import { setStatus } from "./parties";
+import { given } from "./quick-write";
+import { deletionOf, writeOf } from "./record-write";
 
-const markDeleted = (id: string): void => updateReplica((replica) => replica.markDeleted(id));
+export type ReservationChanges = Omit<ReservationEditBody, "ifVersion">;
 
-const rereadDayOf = ({ date }: Reservation): Promise<void> =>
-  readDays({ from: date, to: date }).catch(() => {});
-
-export function acceptChange(id: string, record: Reservation | null): void {
-  if (!record) markDeleted(id);
-  // Either a late event, or a retried save that made the record again. Only the server knows.
-  else if (useReservations.getState().replica.isDeleted(id)) void rereadDayOf(record);
-  else updateReplica((replica) => replica.acceptEvent(record));
-}
-
-async function acceptReply(id: string, request: () => Promise<Reservation>): Promise<Reservation> {
-  const { replica } = useReservations.getState();
-  const askedAt = replica.nextTurn();
-  const readsBefore = countOfReads();
-  const record = await request().catch((failure: unknown) => {
-    if (failureCodeOf(failure) === "not_found") markDeleted(id);
+/** Also brings the reservation itself into the store, from whatever day it is on. */
+export async function readReservationDetail(id: string): Promise<ReservationWithHistory> {
+  const { reservations } = requireSession();
+  return readReservation(reservations, id).catch((failure: unknown) => {
+    if (failureCodeOf(failure) === "not_found") reservations.hear(id, null);
     throw failure;
   });
-  // A read that overtook this reply may lack the record because it has since been deleted.
-  const isInDoubt = countOfReads() > readsBefore && !replica.holds(record);
-  if (isInDoubt) await rereadDayOf(record);
-  else updateReplica(() => replica.accept(record, askedAt));
-  return record;
 }
 
-export async function readHistory(id: string): Promise<StatusChange[]> {
-  const reply = reservationRequests.read(id);
-  await acceptReply(id, () => reply.then(({ history, ...record }) => record));
-  return (await reply).history;
+async function save(
+  id: string,
+  request: () => Promise<Reservation>,
+  isDone: (stored: Reservation) => boolean
+): Promise<Reservation> {
+  const { reservations: records, writes } = requireSession();
+  const write = writeOf({
+    records,
+    id,
+    subject: "form",
+    request,
+    isDone: (stored) => stored !== undefined && isDone(stored),
+  });
+  try {
+    return (await writes.send(write)) ?? records.replica.find(id)!;
+  } catch (failure) {
+    if (failureCodeOf(failure) === "changed") await write.lookUp().catch(reportFault);
+    throw failure;
+  }
 }
 
-/**
- * Sends only the fields that differ from `earlier`, which is the form as it opened and as it was
- * sent before, so that a colleague's edit of other fields stays.
- */
+/** `earlierTries` are those with this id that got no answer. One may be stored, and is then corrected. */
+export async function createReservation(
+  id: string,
+  fields: ReservationFields,
+  earlierTries: ReservationFields[] = []
+): Promise<Reservation> {
+  const wanted = given(fields);
+  const stored = await save(
+    id,
+    () => reservationRequests.create({ id, ...wanted }),
+    (record) => hasFields(record, wanted)
+  );
+  if (hasFields(stored, wanted)) return stored;
+  // What no try has changed may be a colleague's edit, and stays.
+  const changes = changedFields(wanted, earlierTries.length > 0 ? earlierTries : [stored]);
+  return Object.keys(changes).length > 0 ? editReservation(id, changes) : stored;
+}
+
+/** With `later` it also changes the later ones of its weekly round. On "changed", the store is up to date. */
+export function editReservation(
+  id: string,
+  { later, ...changes }: ReservationChanges,
+  ifVersion?: number
+): Promise<Reservation> {
+  return save(
+    id,
+    () => reservationRequests.edit(id, { ...changes, later, ifVersion }),
+    (stored) => hasFields(stored, given(changes))
+  );
+}
+
+export async function deleteReservation(id: string): Promise<void> {
+  const { reservations, writes } = requireSession();
+  await writes.send(writeOf(deletionOf(reservations, id, reservationRequests.remove)));
+}
+
+/** Sets the status of this reservation and of the later ones in its weekly round. */
+export function setRoundStatus(id: string, status: Status): Promise<Reservation> {
+  return save(
+    id,
+    () => reservationRequests.setStatus(id, { status, later: true }),
+    (stored) => stored.status === status
+  );
+}
+
+/** Books a weekly round, or extends the one with this id. A retry books no date twice. */
+export async function createRound(
+  id: string,
+  body: Omit<SeriesBody, "id">
+): Promise<Reservation[]> {
+  const { reservations, writes } = requireSession();
+  const { replica } = reservations;
+  // The round is stored whole or not at all, so one date answers for it.
+  const lastDate = body.dates[body.dates.length - 1]!;
+  const onDate = (date: string): Reservation[] =>
+    replica.day(date)?.filter(({ seriesId }) => seriesId === id) ?? [];
+  const reply = await writes.send({
+    id,
+    subject: "round",
+    async send() {
+      const askedAt = replica.nextTurn();
+      const round = await reservationRequests.createSeries({ id, ...body });
+      await Promise.all(round.map((record) => reservations.acceptReply(record, askedAt)));
+      return round;
+    },
+    confirmed: () => onDate(lastDate)[0],
+    isDone: () => onDate(lastDate).length > 0,
+    lookUp: () => reservations.read([lastDate]),
+  });
+  return reply ?? body.dates.flatMap(onDate);
+}
+
+// TEMPORARY, until their callers have moved.
 export async function saveEdit(
   id: string,
   wanted: ReservationFields,
   earlier: ReservationFields[]
 ): Promise<void> {
   const changes = changedFields(wanted, earlier);
-  if (Object.keys(changes).length > 0)
-    await acceptReply(id, () => reservationRequests.edit(id, changes));
+  if (Object.keys(changes).length > 0) await editReservation(id, changes);
 }
-
-/** `earlier` holds the tries with this id that got no answer, one of which may be stored. */
-export async function saveNew(
-  id: string,
-  wanted: ReservationFields,
-  earlier: ReservationFields[]
-): Promise<void> {
-  const stored = await acceptReply(id, () => reservationRequests.create({ id, ...wanted }));
-  if (Object.keys(changedFields(wanted, [stored])).length > 0) await saveEdit(id, wanted, earlier);
-}
-
-export async function removeReservation(id: string): Promise<void> {
-  await reservationRequests.remove(id).catch((failure: unknown) => {
-    if (failureCodeOf(failure) !== "not_found") throw failure;
-  });
-  markDeleted(id);
-}
-
-const latestTaps = new Map<string, Promise<unknown>>();
-
-/** Shows at once and rolls back on failure. Taps on one row reach the server in their order. */
-export async function saveStatus(id: string, status: Status): Promise<void> {
-  updateReplica((replica) => replica.layStatus(id, status));
-  const send = (): Promise<unknown> =>
-    acceptReply(id, () => reservationRequests.setStatus(id, status));
-  const tap = latestTaps.get(id)?.then(send, send) ?? send();
-  latestTaps.set(id, tap);
-  try {
-    await tap;
-  } finally {
-    if (latestTaps.get(id) === tap) {
-      latestTaps.delete(id);
-      updateReplica((replica) => replica.layStatus(id, null));
-    }
-  }
-}
+export const saveNew = createReservation;
+export const removeReservation = deleteReservation;
+export const saveStatus = setStatus;

@@ -1,84 +1,110 @@
 import type { SignedIn, SignInBody, SignUpBody } from "@domain/schemas/accounts";
 import { authRequests } from "@/api/auth";
 import { RequestFailure, setServerAccess } from "@/api/client";
-import { readStored, removeStored, writeStored } from "@/services/storage";
-import { refreshClock, restoreClock, startClock } from "@/stores/clock";
-import { restoreDays, startDayCache } from "@/sync/day-cache";
-import { startConnection, type Connection } from "@/sync/connection";
-import { startNotificationInbox } from "@/sync/notifications/inbox";
-import { choosePreferences } from "./preferences";
-import { pushGateway, startPushRegistration } from "@/sync/notifications/registration";
-import { startReminderAlarms } from "@/sync/notifications/alarms";
-import { forgetReservations } from "@/stores/reservations";
+import { onStoredElsewhere } from "@/services/other-tabs";
+import { readStored, removeStored, storageSettled, writeStored } from "@/services/storage";
+import { GUEST_DATA } from "@/services/storage-keys";
+import { onForeground, onNetworkChange } from "@/services/wake-ups";
 import { useSession } from "@/stores/session";
 import { dismissToast } from "@/stores/toast";
+import { ClockKeeper, restoreClock } from "@/sync/clock";
+import { readCache, type CachedRecords } from "@/sync/day-cache";
+import { forgetDeviceDuties, startDeviceDuties } from "@/sync/notifications/duties";
+import { currentSession, Session } from "@/sync/session";
+import { finishSignOuts, giveUpSignIn } from "@/sync/sign-outs";
+import { checkedSession, type StoredSession } from "@/sync/stored-values";
+import { reportFault } from "@/utils/faults";
+import { oneAtATime } from "@/utils/one-at-a-time";
+import { choosePreferences, restorePreferences } from "./preferences";
 
-/** The token is kept with its server's address, so that it is never sent to another. */
-type StoredSession = SignedIn & { address: string };
+const SIGN_OUT_RETRY_MS = 15_000;
 
-let link: Connection | undefined;
-let stops: (() => void)[] = [];
+/** A launch, a sign-in, a sign-out and another tab's each finish before the next begins. */
+const inOrder = oneAtATime();
 
-function stopSession(): void {
-  stops.splice(0).forEach((stop) => stop());
-  link = undefined;
-  forgetReservations();
-}
+const readSignIn = (): Promise<StoredSession | null> => readStored("session").then(checkedSession);
 
 async function wipeDevice(): Promise<void> {
-  await Promise.allSettled([
-    removeStored((key) => key === "session" || key.startsWith("guests.")),
-    pushGateway.clear(),
+  await Promise.all([
+    removeStored((key) => key === "session" || key.startsWith(GUEST_DATA)),
+    forgetDeviceDuties().catch(reportFault),
   ]);
 }
 
-function endSession(wasEnded: boolean): Promise<void> {
-  stopSession();
+function leaveSession(wasEnded: boolean): void {
+  currentSession()?.dispose();
   dismissToast();
   useSession.setState({ wasEnded }, true);
-  return wipeDevice();
 }
 
-function beginSession({ address, ...signedIn }: StoredSession): void {
-  const stopSaving = useSession.subscribe((session) =>
-    writeStored("session", { ...session, address })
-  );
-  useSession.setState(signedIn, true);
-  const inbox = startNotificationInbox();
-  link = startConnection({
-    address,
-    token: signedIn.token,
-    onEnded: () => endSession(true),
-    onNotification: inbox.receive,
+function beginSession(signIn: StoredSession, cached?: CachedRecords): Session {
+  const session = Session.start(signIn, cached);
+  session.on("ended", () => void endSession(session, true));
+  session.onEnd(startDeviceDuties(session));
+  return session;
+}
+
+/** Makes the running session the stored one. Needs no network. */
+async function followStorage(): Promise<Session | undefined> {
+  const stored = await readSignIn();
+  const running = currentSession();
+  if (running && running.token === stored?.token && useSession.getState().token) return running;
+  if (running) leaveSession(false);
+  if (!stored) return undefined;
+  const [cached] = await Promise.all([
+    readCache(stored.member.id).catch((failure: unknown) => void reportFault(failure)),
+    restoreClock(),
+  ]);
+  return beginSession(stored, cached);
+}
+
+function endSession(session: Session, wasEnded: boolean): Promise<void> {
+  leaveSession(wasEnded);
+  return inOrder(async () => {
+    if (!wasEnded) await giveUpSignIn(session);
+    const stored = await readSignIn();
+    const isAnothers = stored !== null && stored.token !== session.token;
+    await (isAnothers ? followStorage() : wipeDevice());
   });
-  stops = [
-    stopSaving,
-    inbox.stop,
-    link.stop,
-    startClock(),
-    startDayCache(signedIn.member.id),
-    startPushRegistration(),
-    startReminderAlarms(),
-  ];
 }
 
-/** Picks up the stored sign-in with its cached days. Needs no network. */
-export async function resumeSession(): Promise<void> {
-  stopSession();
-  const [stored] = await Promise.all([readStored<StoredSession>("session"), restoreClock()]);
-  if (!stored) return;
-  await restoreDays(stored.member.id).catch(forgetReservations);
-  beginSession(stored);
+/** Picks up the stored sign-in with its cached days. */
+export function resumeSession(): Promise<void> {
+  return inOrder(async () => {
+    const session = await followStorage();
+    if (session) session.isUnattended = false;
+  });
+}
+
+/** For as long as the app is open: follows other tabs, and delivers sign-outs made offline. */
+export function watchSignIns(): () => void {
+  const deliver = (): void => void finishSignOuts().catch(reportFault);
+  const timer = setInterval(deliver, SIGN_OUT_RETRY_MS);
+  const endings = [
+    () => clearInterval(timer),
+    onForeground(deliver),
+    onNetworkChange(deliver),
+    onStoredElsewhere("session", () => void resumeSession().catch(reportFault)),
+  ];
+  deliver();
+  return () => endings.forEach((end) => end());
 }
 
 async function enter(address: string, request: () => Promise<SignedIn>): Promise<void> {
   setServerAccess({ address });
-  const signedIn = await request();
-  setServerAccess({ address, token: signedIn.token });
-  // "Today" needs the venue's clock. Should this fail, the link reads it again.
-  await Promise.allSettled([refreshClock(), wipeDevice()]);
-  choosePreferences({ serverAddress: address });
-  beginSession({ ...signedIn, address });
+  const signIn = { ...(await request()), address };
+  await inOrder(async () => {
+    const former = await readSignIn();
+    if (former) await giveUpSignIn(former);
+    currentSession()?.dispose();
+    setServerAccess({ address, token: signIn.token });
+    // "Today" needs the venue's clock. Should this fail, the session reads it again.
+    await Promise.all([new ClockKeeper().refresh().catch(reportFault), wipeDevice()]);
+    choosePreferences({ serverAddress: address });
+    await writeStored("session", signIn);
+    beginSession(signIn);
+  });
+  finishSignOuts().catch(reportFault);
 }
 
 export function signIn(address: string, body: SignInBody): Promise<void> {
@@ -95,12 +121,45 @@ export function signUp(address: string, body: SignUpBody): Promise<void> {
   );
 }
 
-/** Wipes the device whether or not the server can be told. */
-export function signOut(): Promise<void> {
-  authRequests.signOut().catch(() => {});
-  return endSession(false);
+/** Wipes the device at once. The server is told now, or at the next contact. */
+export async function signOut(): Promise<void> {
+  const session = currentSession();
+  if (session) await endSession(session, false);
 }
 
 export function reconnectNow(): void {
-  link?.reconnect();
+  currentSession()?.connection.reconnect();
+}
+
+async function catchUpOnce(session: Session): Promise<void> {
+  await new Promise<void>((resolve) => {
+    const removers = [session.on("caughtUp", finish), session.on("notCaughtUp", finish)];
+    function finish(): void {
+      removers.forEach((remove) => remove());
+      resolve();
+    }
+    session.onEnd(resolve);
+  });
+  await session.days.confirming;
+  await session.cache.save();
+}
+
+/** For a background task. `then` runs while the session lives, also if the server was out of reach. */
+export async function syncInBackground(then?: () => Promise<void>): Promise<void> {
+  const session = await inOrder(async () => {
+    const running = currentSession();
+    running?.connection.reconnect();
+    if (running) return running;
+    await restorePreferences();
+    const resumed = await followStorage();
+    if (resumed) resumed.isUnattended = true;
+    return resumed;
+  });
+  try {
+    await Promise.all([session && catchUpOnce(session), finishSignOuts()]);
+    if (session && session === currentSession()) await then?.();
+  } finally {
+    if (session?.isUnattended) session.dispose();
+    await storageSettled();
+  }
 }

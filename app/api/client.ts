@@ -8,14 +8,23 @@ import { ExpectedFailure } from "@/utils/faults";
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 
-export type FailureCode = RefusalCode | "unreachable";
+export type FailureCode = RefusalCode | "unreachable" | "unsure";
 
 export class RequestFailure extends ExpectedFailure {
   constructor(
     readonly code: FailureCode,
-    readonly fields: FieldProblems = {}
+    readonly fields: FieldProblems = {},
+    /** The whole refusal, if the server sent one. */
+    readonly body?: RefusalBody
   ) {
     super(code);
+  }
+}
+
+/** A write that got no answer. It may have been stored, and the server is being asked. */
+export class UnsureWrite extends RequestFailure {
+  constructor(readonly isSaved: Promise<boolean>) {
+    super("unsure");
   }
 }
 
@@ -26,36 +35,56 @@ export function failureCodeOf(thrown: unknown): FailureCode {
 export interface ServerAccess {
   address: string;
   token?: string;
-  onFailure?: (code: FailureCode) => void;
+  /** Called as a request leaves. What it returns hears the outcome, with null for success. */
+  onSend?: () => (failure: FailureCode | null) => void;
 }
 
 let access: ServerAccess = { address: "" };
-let requestsSent = 0;
-let latestAnswered = 0;
 
 export function setServerAccess(next: ServerAccess): void {
   access = next;
 }
 
+export interface RequestOptions {
+  timeoutMs?: number;
+  reply?: "blob";
+  /** For a request that belongs to no current sign-in. */
+  as?: ServerAccess;
+}
+
 type Method = "GET" | "POST" | "PATCH" | "DELETE";
 type Answer = { ok: true; body: unknown } | { ok: false; body: RefusalBody };
 
+function contentOf(body?: object): { type?: string; content?: Blob | string } {
+  if (!body) return {};
+  return body instanceof Blob
+    ? { type: "application/octet-stream", content: body }
+    : { type: "application/json", content: JSON.stringify(body) };
+}
+
 /** Null for silence, and for what a proxy or a wifi login page says in the server's place. */
-async function exchange(method: Method, path: string, body?: object): Promise<Answer | null> {
+async function exchange(
+  method: Method,
+  path: string,
+  body: object | undefined,
+  { as: { address, token } = access, timeoutMs = REQUEST_TIMEOUT_MS, reply }: RequestOptions
+): Promise<Answer | null> {
+  const { type, content } = contentOf(body);
   const timeout = new AbortController();
-  const timer = setTimeout(() => timeout.abort(), REQUEST_TIMEOUT_MS);
+  const timer = setTimeout(() => timeout.abort(), timeoutMs);
   try {
-    const response = await fetch(access.address + path, {
+    const response = await fetch(address + path, {
       method,
       signal: timeout.signal,
       headers: {
-        ...(access.token && { authorization: `Bearer ${access.token}` }),
-        ...(body && { "content-type": "application/json" }),
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(type && { "content-type": type }),
       },
-      body: body && JSON.stringify(body),
+      body: content,
     });
-    const reply = response.status === 204 ? undefined : await response.json();
-    return response.ok || reply.error in STATUS_OF_ERROR ? { ok: response.ok, body: reply } : null;
+    if (response.ok && reply === "blob") return { ok: true, body: await response.blob() };
+    const json = response.status === 204 ? undefined : await response.json();
+    return response.ok || json.error in STATUS_OF_ERROR ? { ok: response.ok, body: json } : null;
   } catch {
     return null;
   } finally {
@@ -66,19 +95,23 @@ async function exchange(method: Method, path: string, body?: object): Promise<An
 export async function askServer<Reply>(
   method: Method,
   path: string,
-  body?: object
+  body?: object,
+  options: RequestOptions = {}
 ): Promise<Reply> {
-  const sender = access;
-  const number = ++requestsSent;
-  const answer = await exchange(method, path, body);
+  const sender = options.as ?? access;
+  const onOutcome = sender.onSend?.();
+  const answer = await exchange(method, path, body, options);
   // A reply that outlives its sign-in must not put guest data back on the device.
-  if (access.token !== sender.token) throw new RequestFailure("unauthenticated");
-  if (!answer) {
-    if (number > latestAnswered) sender.onFailure?.("unreachable");
-    throw new RequestFailure("unreachable");
+  if (!options.as && access.token !== sender.token) throw new RequestFailure("unauthenticated");
+  if (answer?.ok) {
+    onOutcome?.(null);
+    return answer.body as Reply;
   }
-  latestAnswered = Math.max(latestAnswered, number);
-  if (answer.ok) return answer.body as Reply;
-  sender.onFailure?.(answer.body.error);
-  throw new RequestFailure(answer.body.error, answer.body.fields);
+  const failure = new RequestFailure(
+    answer?.body.error ?? "unreachable",
+    answer?.body.fields,
+    answer?.body
+  );
+  onOutcome?.(failure.code);
+  throw failure;
 }

@@ -1,7 +1,11 @@
 import type { DayRange } from "@domain/days";
 import type { Reservation, ReservationWithHistory } from "@domain/schemas/records";
-import type { NewReservationBody, ReservationEditBody } from "@domain/schemas/requests";
-import type { Status } from "@domain/vocabulary";
+import type {
+  NewReservationBody,
+  ReservationEditBody,
+  SeriesBody,
+  StatusBody,
+} from "@domain/schemas/requests";
 import { askServer } from "./client";
 
 const pathOf = (id: string): string => `/reservations/${encodeURIComponent(id)}`;
@@ -12,9 +16,12 @@ export const reservationRequests = {
   read: (id: string): Promise<ReservationWithHistory> => askServer("GET", pathOf(id)),
   create: (body: NewReservationBody): Promise<Reservation> =>
     askServer("POST", "/reservations", body),
+  createSeries: (body: SeriesBody): Promise<Reservation[]> => askServer("POST", "/series", body),
   edit: (id: string, body: ReservationEditBody): Promise<Reservation> =>
     askServer("PATCH", pathOf(id), body),
-  setStatus: (id: string, status: Status): Promise<Reservation> =>
-    askServer("POST", `${pathOf(id)}/status`, { status }),
-  remove: (id: string): Promise<void> => askServer("DELETE", pathOf(id)),
+  setStatus: (id: string, body: StatusBody): Promise<Reservation> =>
+    askServer("POST", `${pathOf(id)}/status`, body),
+  setLeft: (id: string, left: boolean): Promise<Reservation> =>
+    askServer("POST", `${pathOf(id)}/left`, { left }),
+  remove: (id: string): Promise<undefined> => askServer("DELETE", pathOf(id)),
 };

@@ -1,13 +1,14 @@
 import { useEffect } from "react";
 import type { DayRange } from "@domain/days";
 import { occupancyOf, type DayOccupancy } from "@domain/occupancy";
-import type { Reservation } from "@domain/schemas/records";
-import { watchDays } from "@/sync/day-reads";
-import { useReservations, type DayReservations } from "@/stores/reservations";
+import type { Reservation, WaitingParty, WalkIn } from "@domain/schemas/records";
+import { useReservations, type DayReservations, type DayWalkIns } from "@/stores/reservations";
 import { useSession } from "@/stores/session";
+import { currentSession } from "@/sync/session";
 
 export function useWatchedDays({ from, to }: DayRange): void {
-  useEffect(() => watchDays({ from, to }), [from, to]);
+  const token = useSession((session) => session.token);
+  useEffect(() => currentSession()?.days.watch({ from, to }), [from, to, token]);
 }
 
 /** Undefined until the day is known, which is not the same as empty. */
@@ -22,5 +23,27 @@ export function useOccupancy(date: string): DayOccupancy | undefined {
 }
 
 export function useReservation(id: string): Reservation | undefined {
-  return useReservations(({ replica }) => replica.find(id));
+  return useReservations(({ reservationsById }) => reservationsById.get(id));
+}
+
+export function useWalkIns(date: string): DayWalkIns | undefined {
+  return useReservations(({ walkInDays }) => walkInDays[date]);
+}
+
+export function useWalkIn(id: string): WalkIn | undefined {
+  return useReservations(({ walkInsById }) => walkInsById.get(id));
+}
+
+export function useWaiting(): readonly WaitingParty[] | undefined {
+  return useReservations(({ waiting }) => waiting);
+}
+
+/** Of a reservation, which may also be absent because it isn't loaded. */
+export function useIsDeleted(id: string): boolean {
+  return useReservations(() => currentSession()?.reservations.replica.isDeleted(id) ?? false);
+}
+
+/** True once a write to this record has been waiting long enough for a spinner. */
+export function useIsSaving(id: string): boolean {
+  return useReservations(({ slowIds }) => slowIds.includes(id));
 }

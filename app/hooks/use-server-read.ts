@@ -1,31 +1,47 @@
-import { useEffect, useState } from "react";
-import { useConnection } from "@/stores/connection";
+import { keepPreviousData, useQuery, type QueryKey } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { keepReadsFresh, queryClient } from "@/sync/server-reads";
 
 export interface ServerRead<Value> {
   value?: Value;
   failure?: unknown;
+  isReading: boolean;
   reload: () => void;
 }
 
-/** For what one screen alone shows. Reads again after each catch-up, and when `revision` changes. */
+interface ReadPlan<Value> {
+  /** Its first part decides which events make it read again: see `keepReadsFresh`. */
+  key: QueryKey;
+  read: () => Promise<Value>;
+  enabled?: boolean;
+  /** Goes on showing the value of the key before, until that of the new one has come. */
+  keepsPrevious?: boolean;
+}
+
+/** For what one screen alone shows, and the device doesn't store. Not for the first bundle. */
 export function useServerRead<Value>(
-  read: () => Promise<Value>,
+  plan: ReadPlan<Value> | (() => Promise<Value>),
   revision?: unknown
 ): ServerRead<Value> {
-  const catchUps = useConnection((connection) => connection.catchUps);
-  const [reloads, setReloads] = useState(0);
-  const [outcome, setOutcome] = useState<Omit<ServerRead<Value>, "reload">>({});
-
-  useEffect(() => {
-    let isLatest = true;
-    read().then(
-      (value) => isLatest && setOutcome({ value }),
-      (failure: unknown) => isLatest && setOutcome(({ value }) => ({ value, failure }))
-    );
-    return () => {
-      isLatest = false;
-    };
-  }, [read, revision, catchUps, reloads]);
-
-  return { ...outcome, reload: () => setReloads((count) => count + 1) };
+  // TEMPORARY: the function form, until its callers have moved.
+  const { key, read, enabled, keepsPrevious }: ReadPlan<Value> =
+    typeof plan === "function"
+      ? { key: ["team", String(plan), revision], read: plan, keepsPrevious: true }
+      : plan;
+  useEffect(keepReadsFresh, []);
+  const { data, error, isFetching, refetch } = useQuery(
+    {
+      queryKey: key,
+      queryFn: () => read(),
+      enabled,
+      placeholderData: keepsPrevious ? keepPreviousData : undefined,
+    },
+    queryClient
+  );
+  return {
+    value: data,
+    failure: error ?? undefined,
+    isReading: isFetching,
+    reload: () => void refetch(),
+  };
 }

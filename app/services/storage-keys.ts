@@ -1,5 +1,13 @@
-/** Raise the number, and migrate, when the shape of a stored value changes. */
 export const STORAGE_PREFIX = "lounge.1.";
 
+/** What is stored under such a key leaves the device with the sign-in. */
+export const GUEST_DATA = "guests.";
+
 export type StorageKey =
-  "preferences" | "session" | "clock" | "install" | "alarms" | `guests.${string}`;
+  | "preferences"
+  | "session"
+  | "signOuts"
+  | "clock"
+  | "install"
+  | "alarms"
+  | `${typeof GUEST_DATA}${string}`;

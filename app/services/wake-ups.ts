@@ -8,6 +8,8 @@ function onAppState(wanted: "active" | "background", listener: () => void): () =
   return () => subscription.remove();
 }
 
+export const isInForeground = (): boolean => AppState.currentState === "active";
+
 export const onForeground = (listener: () => void): (() => void) => onAppState("active", listener);
 
 export const onBackground = (listener: () => void): (() => void) =>

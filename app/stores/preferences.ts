@@ -7,6 +7,9 @@ export interface LocalPrefs {
   language: Language;
   theme: Scheme | "system";
   serverAddress: string;
+  keepsScreenOn?: boolean;
+  /** Undefined until it has been offered. */
+  worksShifts?: boolean;
 }
 
 export const usePreferences = create<LocalPrefs>(() => ({

@@ -13,17 +13,9 @@ interface SessionState extends Partial<SignedIn> {
 
 export const useSession = create<SessionState>(() => ({}));
 
-export function acceptVenue(venue: Venue): void {
+// TEMPORARY, until their callers import actions/settings.
+function acceptVenue(venue: Venue): void {
   if (venue.version > (useSession.getState().venue?.version ?? 0)) useSession.setState({ venue });
-}
-
-export async function refreshVenue(): Promise<void> {
-  const known = useSession.getState().venue;
-  const venue = await venueRequests.read();
-  // With nothing heard meanwhile even a lower version is right: a backup was restored.
-  const isLatestWord = useSession.getState().venue === known;
-  if (isLatestWord && !shallow(venue, known)) useSession.setState({ venue });
-  else acceptVenue(venue);
 }
 
 export async function saveVenue(changes: VenueEditBody): Promise<void> {
@@ -40,8 +32,6 @@ async function acceptSelf(reply: Promise<Member>): Promise<void> {
   latestAccepted = number;
   if (!shallow(member, useSession.getState().member)) useSession.setState({ member });
 }
-
-export const refreshSelf = (): Promise<void> => acceptSelf(memberRequests.readSelf());
 
 export const saveSelf = (changes: SelfEditBody): Promise<void> =>
   acceptSelf(memberRequests.editSelf(changes));

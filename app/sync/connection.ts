@@ -1,126 +1,147 @@
 import type { LiveEvents } from "@domain/events";
 import { failureCodeOf, setServerAccess, type FailureCode } from "@/api/client";
-import { openLiveSocket } from "@/api/socket";
-import { onForeground, onNetworkChange } from "@/services/wake-ups";
-import { refreshClock, useClock } from "@/stores/clock";
-import { noteTeamChange, useConnection } from "@/stores/connection";
-import { confirmFollowedDays, readDays, rereadDays, stopFollowingDays } from "./day-reads";
-import { acceptChange } from "@/actions/reservations";
-import { acceptVenue, refreshSelf, refreshVenue, useSession } from "@/stores/session";
+import { openLiveSocket, type LiveSocket } from "@/api/socket";
+import { useConnection } from "@/stores/connection";
+import { reportFault } from "@/utils/faults";
 import { shortlyAfter } from "@/utils/shortly-after";
 
 const FIRST_RETRY_MS = 300;
 const LONGEST_RETRY_MS = 6000;
 
-interface LinkOptions {
-  address: string;
-  token: string;
-  onEnded: () => void;
-  onNotification: LiveEvents["notification"];
+const LIVE_EVENTS = Object.keys({
+  "reservation:changed": true,
+  "walkIn:changed": true,
+  "waiting:changed": true,
+  "days:changed": true,
+  "guest:changed": true,
+  "member:changed": true,
+  "venue:changed": true,
+  notification: true,
+} satisfies Record<keyof LiveEvents, true>) as (keyof LiveEvents)[];
+
+export interface ConnectionEvents extends LiveEvents {
+  /** A socket is being opened. */
+  connecting: () => void;
+  /** The socket has shown that it still carries events. */
+  alive: () => void;
+  /** From here on, events are missed. */
+  disconnected: () => void;
+  /** A catch-up has reached the server, or could not. */
+  caughtUp: () => void;
+  notCaughtUp: () => void;
+  /** The server no longer knows this sign-in. */
+  ended: () => void;
 }
 
-export interface Connection {
-  reconnect(): void;
-  stop(): void;
-}
+type Listener = (...payload: unknown[]) => void;
 
 /**
- * Keeps the stores in step with the server. Each attempt to connect ends in a catch-up over HTTP,
- * so a network that blocks sockets still gets fresh lists on every retry.
+ * The socket, and whether the server can be reached. Each attempt to connect ends in a catch-up over
+ * HTTP, so a network that blocks sockets still gets fresh lists on every retry.
  */
-export function startConnection({
-  address,
-  token,
-  onEnded,
-  onNotification,
-}: LinkOptions): Connection {
-  const socket = openLiveSocket({ address, token });
-  let failures = 0;
-  let attempt = 0;
+export class Connection {
+  private readonly socket: LiveSocket;
+  private readonly listeners = new Set<{ event: string; listener: Listener }>();
+  private readonly retry = shortlyAfter(
+    () => this.backoffMs(),
+    () => this.reconnect()
+  );
+  private isStopped = false;
+  private failures = 0;
+  private attempt = 0;
+  private requestsSent = 0;
+  private latestAnswered = 0;
 
-  const backoffMs = (): number =>
-    Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS) * (0.5 + Math.random() / 2);
-  const retry = shortlyAfter(backoffMs, reconnect);
-
-  // Tonight's list doesn't wait for the socket, and its timeout finds a silent server.
-  function readToday(): void {
-    const { today } = useClock.getState();
-    readDays({ from: today, to: today }).catch(() => {});
+  constructor(
+    private readonly address: string,
+    token: string,
+    private readonly readEverything: (hasSocket: boolean) => Promise<unknown>[]
+  ) {
+    setServerAccess({ address, token, onSend: () => this.noteRequest() });
+    const socket = (this.socket = openLiveSocket({ address, token }));
+    socket.on("connect", () => this.catchUp());
+    socket.on("connect_error", () => this.catchUp());
+    socket.on("disconnect", (reason) => {
+      this.emit("disconnected");
+      if (reason === "ping timeout") useConnection.setState({ offline: true });
+      this.retry.request();
+    });
+    socket.io.on("ping", () => this.emit("alive"));
+    for (const event of LIVE_EVENTS)
+      socket.on(event, (...payload: unknown[]) => this.emit(event, ...payload));
   }
 
-  // A socket that slept or changed networks may look open and carry nothing.
-  function reconnect(): void {
-    attempt += 1;
-    socket.disconnect().connect();
-    retry.cancel();
-    readToday();
+  on<Event extends keyof ConnectionEvents>(
+    event: Event,
+    listener: ConnectionEvents[Event]
+  ): () => void {
+    const entry = { event, listener: listener as Listener };
+    this.listeners.add(entry);
+    return () => this.listeners.delete(entry);
   }
 
-  async function catchUp(): Promise<void> {
-    const mine = ++attempt;
-    retry.cancel();
-    const results = await Promise.allSettled([
-      rereadDays(),
-      refreshSelf(),
-      refreshVenue(),
-      refreshClock(),
-    ]);
-    if (mine !== attempt) return;
-    const codes = results.flatMap((result) =>
-      result.status === "rejected" ? failureCodeOf(result.reason) : []
+  /** A socket that slept or changed networks may look open and carry nothing. */
+  reconnect(): void {
+    this.attempt += 1;
+    this.socket.disconnect().connect();
+    this.retry.cancel();
+    this.emit("connecting");
+  }
+
+  async catchUp(): Promise<void> {
+    const attempt = ++this.attempt;
+    this.retry.cancel();
+    const results = await Promise.allSettled(this.readEverything(this.socket.connected));
+    const failures = results.flatMap((result) =>
+      result.status === "rejected" ? result.reason : []
     );
-    const offline = codes.includes("unreachable");
-    useConnection.setState(({ catchUps }) => ({
-      offline,
-      catchUps: offline ? catchUps : catchUps + 1,
-    }));
-    if (codes.length > 0 || !socket.connected) retry.request();
-    else failures = 0;
+    failures.forEach(reportFault);
+    if (attempt !== this.attempt) return;
+    const offline = failures.some((failure) => failureCodeOf(failure) === "unreachable");
+    useConnection.setState({ offline });
+    if (failures.length > 0 || !this.socket.connected) this.retry.request();
+    else this.failures = 0;
+    this.emit(offline ? "notCaughtUp" : "caughtUp");
   }
 
-  function onFailure(code: FailureCode): void {
-    if (code === "unauthenticated" || code === "no_venue") onEnded();
-    if (code !== "unreachable") return;
-    useConnection.setState({ offline: true });
-    retry.request();
+  /** For a read that an event asked for. Should it fail, the next catch-up makes up for it. */
+  insistOn(read: Promise<unknown>): void {
+    read.catch((failure: unknown) => {
+      reportFault(failure);
+      this.retry.request();
+    });
   }
 
-  socket.on("connect", catchUp);
-  socket.on("connect_error", catchUp);
-  socket.on("disconnect", () => {
-    stopFollowingDays();
-    retry.request();
-  });
-  socket.io.on("ping", confirmFollowedDays);
-  socket.on("notification", onNotification);
-  socket.on("reservation:changed", ({ id, reservation }) => acceptChange(id, reservation));
-  socket.on("venue:changed", ({ venue }) => {
-    acceptVenue(venue);
-    refreshClock().catch(retry.request);
-  });
-  socket.on("member:changed", ({ id }) => {
-    noteTeamChange();
-    if (id === useSession.getState().member?.id) refreshSelf().catch(retry.request);
-  });
+  stop(): void {
+    this.attempt += 1;
+    this.isStopped = true;
+    this.listeners.clear();
+    this.socket.off().disconnect();
+    this.retry.stop();
+    setServerAccess({ address: this.address });
+    useConnection.setState({ offline: false });
+  }
 
-  const listeners = [
-    onForeground(reconnect),
-    onNetworkChange(reconnect),
-    useClock.subscribe((face, before) => face.today !== before.today && catchUp()),
-  ];
-  setServerAccess({ address, token, onFailure });
-  readToday();
+  private backoffMs(): number {
+    const longest = Math.min(FIRST_RETRY_MS * 2 ** this.failures++, LONGEST_RETRY_MS);
+    return longest * (0.5 + Math.random() / 2);
+  }
 
-  return {
-    reconnect,
-    stop() {
-      attempt += 1;
-      listeners.forEach((remove) => remove());
-      socket.off().disconnect();
-      retry.stop();
-      stopFollowingDays();
-      setServerAccess({ address });
-      useConnection.setState({ offline: false });
-    },
-  };
+  private emit(event: keyof ConnectionEvents, ...payload: unknown[]): void {
+    for (const entry of this.listeners) if (entry.event === event) entry.listener(...payload);
+  }
+
+  private noteRequest(): (failure: FailureCode | null) => void {
+    const number = ++this.requestsSent;
+    return (failure) => {
+      if (this.isStopped) return;
+      if (failure === "unauthenticated" || failure === "no_venue") this.emit("ended");
+      if (failure !== "unreachable") this.latestAnswered = Math.max(this.latestAnswered, number);
+      // Silence says nothing once a later request has been answered.
+      else if (number > this.latestAnswered) {
+        useConnection.setState({ offline: true });
+        this.retry.request();
+      }
+    };
+  }
 }

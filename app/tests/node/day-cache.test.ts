@@ -29,7 +29,7 @@ test("after browsing 15,000 reservations, this week and the next still open offl
     from reservations, copies where date > '${FRIDAY}'`);
 
   const device = await signedInDevice(lounge.admin);
-  await device.readDays(browsed);
+  await device.currentSession().days.read(browsed);
   expect(Object.values(device.useReservations.getState().days).flat()).toHaveLength(15_001);
   await until(() => isCached(device, browsed.from));
 

@@ -1,7 +1,6 @@
 import { io } from "socket.io-client";
 import { onTestFinished, vi } from "vitest";
 import { PASSWORD } from "@testing/fixtures";
-import { until } from "@testing/processes";
 import { InProcessGateway } from "./in-process-gateway";
 
 const bytesOf = (texts) => texts.reduce((sum, text) => sum + Buffer.byteLength(text), 0);
@@ -34,7 +33,11 @@ export async function headlessDevice({ stored = new Map(), deliver = (hand) => h
     default: androidStorage(stored),
   }));
   vi.doMock("expo-localization", () => ({ getLocales: () => [] }));
+  vi.doMock("expo-crypto", () => ({ getRandomValues: (bytes) => crypto.getRandomValues(bytes) }));
+  vi.doMock("@/services/haptics", () => ({ buzz() {} }));
+  vi.doMock("@/services/screen-lock", () => ({ keepScreenOn: async () => {} }));
   vi.doMock("@/services/wake-ups", () => ({
+    isInForeground: () => true,
     onForeground: unheard,
     onBackground: unheard,
     onNetworkChange: unheard,
@@ -57,18 +60,26 @@ export async function headlessDevice({ stored = new Map(), deliver = (hand) => h
     device,
     await import("@/actions/session"),
     await import("@/actions/reservations"),
+    await import("@/actions/parties"),
+    await import("@/actions/walk-ins"),
+    await import("@/actions/waiting"),
     await import("@/stores/reservations"),
-    await import("@/sync/day-reads"),
     await import("@/stores/session"),
-    await import("@/stores/connection")
+    await import("@/actions/settings"),
+    await import("@/stores/connection"),
+    await import("@/stores/toast"),
+    await import("@/sync/session")
   );
   onTestFinished(() => device.signOut());
   return device;
 }
 
+export const caughtUp = (device) =>
+  new Promise((resolve) => device.currentSession().on("caughtUp", resolve));
+
 export async function signedInDevice({ url, member }, options) {
   const device = await headlessDevice(options);
   await device.signIn(url, { email: member.email, password: PASSWORD });
-  await until(() => device.useConnection.getState().catchUps > 0);
+  await caughtUp(device);
   return device;
 }

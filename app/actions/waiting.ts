@@ -1,0 +1,116 @@
+import type { WaitingParty } from "@domain/schemas/records";
+import type { WaitingFields } from "@domain/schemas/requests";
+import { isoOf } from "@domain/venue-time";
+import { waitingRequests } from "@/api/waiting";
+import { seatedText } from "@/i18n/write-text";
+import { randomId } from "@/services/random-id";
+import { serverNow } from "@/stores/clock";
+import { currentTranslator } from "@/stores/preferences";
+import { useSession } from "@/stores/session";
+import { currentSession } from "@/sync/session";
+import { given, quickWrite, settingFields, valuesBefore } from "./quick-write";
+import { deletionOf } from "./record-write";
+import { expectedWalkIn, removeWalkIn } from "./walk-ins";
+
+/** With `joinedAt` it takes back a place that it had. */
+function join(fields: WaitingFields, joinedAt?: string): string {
+  const id = randomId();
+  const records = currentSession()?.waiting;
+  if (!records) return id;
+  const expected: WaitingParty = {
+    id,
+    venueId: useSession.getState().venue?.id ?? "",
+    phone: null,
+    version: 0,
+    joinedAt: joinedAt ?? isoOf(serverNow()),
+    ...given(fields),
+  };
+  void quickWrite({
+    records,
+    id,
+    subject: "existence",
+    pending: (stored) => stored ?? expected,
+    isDone: (stored) => stored !== undefined,
+    request: () => waitingRequests.create({ id, joinedAt, ...fields }),
+    name: fields.guestName,
+    what: currentTranslator()("write_waiting"),
+    undo: joinedAt ? undefined : () => removeWaiting(id),
+  });
+  return id;
+}
+
+// Under a new id, since a deleted one can't be created again.
+function rejoin({ tableType, partySize, guestName, phone, joinedAt }: WaitingParty): void {
+  join({ tableType, partySize, guestName, phone }, joinedAt);
+}
+
+/** Gives its id, under which it shows at once. */
+export function addWaiting(fields: WaitingFields): string {
+  return join(fields);
+}
+
+async function writeWaiting(
+  id: string,
+  changes: Partial<WaitingFields>,
+  isUndo: boolean
+): Promise<void> {
+  const records = currentSession()?.waiting;
+  const before = records?.shown(id);
+  const fields = settingFields<WaitingParty>(changes);
+  if (!records || !before || fields.isDone(before)) return;
+  await quickWrite({
+    ...fields,
+    records,
+    id,
+    request: () => waitingRequests.edit(id, changes),
+    name: changes.guestName ?? before.guestName,
+    what: currentTranslator()(isUndo ? "write_undone" : "write_edited"),
+    undo: isUndo ? undefined : () => writeWaiting(id, valuesBefore(before, changes), true),
+  });
+}
+
+export function editWaiting(id: string, changes: Partial<WaitingFields>): Promise<void> {
+  return writeWaiting(id, given(changes), false);
+}
+
+export async function removeWaiting(id: string): Promise<void> {
+  const records = currentSession()?.waiting;
+  const before = records?.shown(id);
+  if (!records || !before) return;
+  await quickWrite({
+    ...deletionOf(records, id, waitingRequests.remove),
+    pending: () => undefined,
+    name: before.guestName,
+    what: currentTranslator()("write_removed"),
+    undo: () => rejoin(before),
+  });
+}
+
+/** The party becomes a walk-in with the same id. */
+export async function seatWaiting(id: string, tableNumbers?: number[]): Promise<void> {
+  const session = currentSession();
+  const party = session?.waiting.shown(id);
+  if (!session || !party) return;
+  const { waiting, walkIns } = session;
+  const { tableType, partySize, guestName } = party;
+  const expected = expectedWalkIn(id, { tableType, partySize, guestName, tableNumbers });
+  await quickWrite({
+    records: walkIns,
+    id,
+    subject: "seat",
+    pending: (stored) => stored ?? expected,
+    alsoPending: () => waiting.lay(id, () => undefined),
+    isDone: (stored) => stored !== undefined,
+    async request() {
+      const walkIn = await waitingRequests.seat(id, { tableNumbers });
+      waiting.hear(id, null);
+      return walkIn;
+    },
+    name: guestName,
+    what: seatedText(currentTranslator(), expected, useSession.getState().venue),
+    async undo() {
+      await removeWalkIn(id);
+      if (walkIns.replica.isDeleted(id)) rejoin(party);
+    },
+  });
+}
