@@ -1,6 +1,8 @@
 import { test as base, expect } from "@playwright/test";
+import { FAULT_MARK } from "../../app/utils/faults";
 import { openVenueAt } from "@testing/client";
 import { OWNER } from "@testing/fixtures";
+import { FaultyProxy } from "@testing/proxy";
 import { PHONE, signInAs } from "@testing/screens";
 import { FRIDAY_EVENING, TestServer } from "@testing/server";
 
@@ -15,26 +17,35 @@ export const test = base.extend({
 
   owner: ({ server }, provide) => openVenueAt(server.url).then(provide),
 
+  /** A poor network, for a device that is opened with `{ via: proxy }`. */
+  proxy: async ({ server }, provide) => {
+    const proxy = await FaultyProxy.before(server.url);
+    await provide(proxy);
+    await proxy.close();
+  },
+
   /** Opens a browser context of its own, signed in unless `as` is null. */
   device: async ({ browser, server }, provide) => {
     const contexts = [];
     const faults = [];
-    await provide(async ({ as = OWNER, prepare, ready, ...options } = {}) => {
+    await provide(async ({ as = OWNER, via = server, prepare, ready, ...options } = {}) => {
       const context = await browser.newContext({
         ...PHONE,
-        baseURL: server.url,
+        baseURL: via.url,
         serviceWorkers: "block",
         ...options,
       });
       contexts.push(context);
       const page = await context.newPage();
       page.on("pageerror", (error) => faults.push(error.stack));
-      page.on(
-        "console",
-        (line) => /Content Security Policy/.test(line.text()) && faults.push(line.text())
-      );
+      context.on("console", (line) => {
+        const isFault = ["Content Security Policy", FAULT_MARK].some((mark) =>
+          line.text().includes(mark)
+        );
+        if (isFault) faults.push(line.text());
+      });
       page.on("request", (request) => {
-        if (request.url().startsWith("http") && !request.url().startsWith(server.url))
+        if (request.url().startsWith("http") && !request.url().startsWith(via.url))
           faults.push(`Left the server: ${request.url()}`);
       });
       await prepare?.(page);
