@@ -2,7 +2,9 @@
 import { fileURLToPath } from "node:url";
 import { program } from "commander";
 import manifest from "../package.json" with { type: "json" };
-import { backUpTo, printCode, restoreFrom } from "./commands/maintenance";
+import { doctor } from "./commands/doctor";
+import { backUpTo, printCode } from "./commands/maintenance";
+import { restoreFrom } from "./commands/restore";
 import { serve, serveDemo } from "./commands/serve";
 import { OperatorError } from "./operator-error";
 import { readSettings, type Settings } from "./settings";
@@ -12,8 +14,9 @@ Settings, from the environment:
   PORT          3000
   HOST          127.0.0.1; 0.0.0.0 opens the server to the network
   DATA_DIR      data; holds lounge.db and backups/
+  BACKUP_DIR    a second folder that gets each automatic backup
   DATABASE_URL  a postgres:// address, used in place of SQLite
-  SIGNUP        open; closed refuses new venues
+  SIGNUP        first takes one venue; open takes any number, closed none
   TRUST_PROXY   addresses whose forwarded headers count
   RATE_LIMIT    600 requests a minute for one sign-in; 0 lifts it`;
 
@@ -50,6 +53,16 @@ program
   .command("code <email>")
   .description("print a one-time code with which a member sets a new password")
   .action((email: string) => printCode(email, settings()));
+
+program
+  .command("doctor [url]")
+  .description("check the installation, and its public address; exits 1 on a fault")
+  .action((url?: string) => doctor(url, settings()));
+
+program
+  .command("copy-to-postgres")
+  .description("copy the stopped server's data into the empty database at DATABASE_URL")
+  .action(async () => (await import("./commands/copy-to-postgres")).copyToPostgres(settings()));
 
 try {
   await program.parseAsync();

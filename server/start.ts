@@ -3,14 +3,17 @@ import type { FastifyInstance } from "fastify";
 import { MINUTE_MS } from "@domain/days";
 import { addRoutes, emptyApp } from "./app";
 import { trackConnections } from "./http/connections";
+import { boundUnreadReplies } from "./http/unread-replies";
+import { backupKeeper, NO_BACKUPS } from "./infrastructure/backups/keeper";
 import { machineClock, type Clock } from "./infrastructure/clock";
-import { keepBackup } from "./infrastructure/database/backups";
-import { lockDataDir } from "./infrastructure/database/data-dir";
+import { databaseFileIn, lockDataDir } from "./infrastructure/database/data-dir";
 import { openStore, storePlaceOf, type StorePlace } from "./infrastructure/database/open-store";
+import { scrubber } from "./infrastructure/database/scrub";
 import { loggableFault, type FaultReporter } from "./infrastructure/faults";
 import { openChannels } from "./infrastructure/realtime/open-channels";
 import { attachSockets } from "./infrastructure/realtime/sockets";
-import { schedule, type RecurringJob } from "./infrastructure/scheduler";
+import { dropUnreadSockets } from "./infrastructure/realtime/unread-events";
+import { schedule } from "./infrastructure/scheduler";
 import { codeOfError, OperatorError } from "./operator-error";
 import { socketRoute } from "./routes/socket";
 import type { Context } from "./services/context";
@@ -42,18 +45,6 @@ export interface RunningServer {
 
 type Closer = () => unknown;
 
-function jobsOf(context: Context, { dataDir }: StorePlace): RecurringJob[] {
-  const jobs = [
-    ...venueJobs(context),
-    { everyMs: UPKEEP_EVERY_MS, run: () => dropExpired(context) },
-  ];
-  if (!dataDir) return jobs;
-  return [
-    ...jobs,
-    { everyMs: UPKEEP_EVERY_MS, run: () => keepBackup(dataDir, "daily", context.clock.now()) },
-  ];
-}
-
 async function listen(app: FastifyInstance, { host, port }: Settings): Promise<string> {
   // Fastify would give "localhost" a second server, which Socket.IO is not attached to.
   await app
@@ -75,16 +66,31 @@ async function assemble(
   onClose: (closer: Closer) => void
 ): Promise<string> {
   const { settings, clock = machineClock, webRoot, inMemory, quiet = false } = options;
-  const place = inMemory ? {} : storePlaceOf(settings);
-  if (place.dataDir) onClose(lockDataDir(place.dataDir));
+  const place: StorePlace = inMemory ? {} : storePlaceOf(settings);
+  const { dataDir, backupDir } = place;
+  if (dataDir) onClose(lockDataDir(dataDir));
   const store = await openStore(place, clock);
   onClose(() => store.close());
 
   const app = emptyApp(settings, quiet);
-  const report: FaultReporter = (error) => app.log.error(loggableFault(error), "Fault");
+  const backups = dataDir ? backupKeeper({ dataDir, backupDir }, clock) : NO_BACKUPS;
+  app.decorate("backups", backups);
+  const report: FaultReporter = (error) => {
+    backups.notice(error);
+    app.log.error(loggableFault(error), "Fault");
+  };
+  const scrubbing = dataDir ? scrubber(store.db, databaseFileIn(dataDir), clock) : undefined;
+  // A damaged file stays as it is, for whoever tries to save rows from it.
+  const unlessDamaged = (step?: () => Promise<void>) => async (): Promise<void> => {
+    if (backups.status().state !== "damaged") await step?.().catch(report);
+  };
+  onClose(unlessDamaged(scrubbing?.finish));
+
+  boundUnreadReplies(app);
   // Before Socket.IO attaches, so that its long polls do not count as open requests.
   const cutConnections = trackConnections(app.server);
   const io = attachSockets(app.server);
+  dropUnreadSockets(io);
   const { leave, ...channels } = await openChannels(io, store, report, place.databaseUrl);
   onClose(leave);
   const context = { store, clock, report, ...channels };
@@ -96,7 +102,13 @@ async function assemble(
   await app.ready();
   await options.populate?.(context);
   const url = await listen(app, settings);
-  for (const job of jobsOf(context, place)) onClose(schedule(job, clock, report));
+  const jobs = [
+    ...venueJobs(context),
+    { everyMs: UPKEEP_EVERY_MS, run: () => dropExpired(context) },
+    ...backups.jobs,
+    { everyMs: 0, run: unlessDamaged(scrubbing?.run) },
+  ];
+  for (const job of jobs) onClose(schedule(job, clock, report));
   return url;
 }
 

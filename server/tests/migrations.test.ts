@@ -10,6 +10,16 @@ import { ownStore } from "@testing/vitest/use-cases";
 
 const FIXTURE = readFileSync(new URL("fixtures/release-0.1.0.sql", import.meta.url), "utf8");
 
+const TABLES_OF_FIXTURE = [
+  "venues",
+  "accounts",
+  "members",
+  "sessions",
+  "reservations",
+  "statusChanges",
+  "notifications",
+];
+
 const DEFINITIONS = POSTGRES_URL
   ? `select indexdef from pg_indexes where schemaname = 'public' union
      select conname || pg_get_constraintdef(oid) from pg_constraint order by 1`
@@ -30,11 +40,11 @@ const schemaOf = async ({ db }) => ({
 const withNext = (up) => ({ ...MIGRATIONS, "9999-next": { up } });
 const addTable = (db) => db.schema.createTable("rooms").addColumn("id", "text").execute();
 
-test("an upgraded database has the schema of a fresh one, and rows in every table", async () => {
+test("an upgraded database has the schema of a fresh one, and rows in every old table", async () => {
   const upgraded = await storeFromFixture();
   const schema = await schemaOf(upgraded);
   expect(schema).toEqual(await schemaOf(await ownStore()));
-  for (const { name } of schema.tables) {
+  for (const name of TABLES_OF_FIXTURE) {
     expect(await upgraded.db.selectFrom(name).selectAll().execute(), name).not.toEqual([]);
   }
 });

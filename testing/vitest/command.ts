@@ -1,4 +1,4 @@
-import { onTestFinished } from "vitest";
+import { expect, onTestFinished } from "vitest";
 import { Client } from "@testing/client";
 import { launch, launchServer, LOUNGE_FROM_SOURCE } from "@testing/processes";
 
@@ -13,3 +13,9 @@ export async function serveLounge(variables, command) {
   onTestFinished(() => server.stop("SIGKILL"));
   return { ...server, nobody: new Client(server.url) };
 }
+
+/** The result of a command that ends with one line. */
+export const failure = (line) => ({
+  exitCode: 1,
+  output: expect.stringMatching(new RegExp(`^.*${line}.*$`)),
+});

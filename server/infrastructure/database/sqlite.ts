@@ -49,6 +49,7 @@ export function openSqlite(file: string): Store {
   connection.pragma("journal_mode = WAL");
   connection.pragma("synchronous = FULL");
   connection.pragma("foreign_keys = ON");
+  connection.pragma("secure_delete = ON");
   connection.pragma("temp_store = MEMORY");
   connection.pragma(`busy_timeout = ${BLOCKING_LOCK_WAIT_MS}`);
   const dialect = new AtomicSchemaDialect({ database: reusingStatements(connection) });

@@ -1,0 +1,77 @@
+import type { Socket } from "node:net";
+import { Readable } from "node:stream";
+import type { FastifyInstance } from "fastify";
+
+export const UNREAD_REPLY_BYTES = 64 * 1024 * 1024;
+/** Node looks for progress this often, so a stalled reply is cut within twice the time. */
+const PROGRESS_EVERY_MS = 15_000;
+/** The system's own buffer takes a reply of this size at once. */
+const SMALL_REPLY_BYTES = 8 * 1024;
+
+interface Backlog {
+  bytes: number;
+  reader: string | undefined;
+}
+
+function sizeOf(payload: unknown): number {
+  return typeof payload === "string" || payload instanceof Uint8Array ? payload.length : 0;
+}
+
+/** The longest waiting connection of the sign-in that holds most, so that it alone pays. */
+function worstOf(backlogs: Map<Socket, Backlog>): Socket | undefined {
+  const held = new Map<Backlog["reader"], number>();
+  for (const { reader, bytes } of backlogs.values())
+    held.set(reader, bytes + (held.get(reader) ?? 0));
+  const most = Math.max(...held.values());
+  return [...backlogs].find(([, { reader }]) => held.get(reader) === most)?.[0];
+}
+
+/**
+ * Bounds the memory of replies that clients have not taken yet. It has to be added before the
+ * routes, so that it sees each reply before compression turns it into a stream.
+ */
+export function boundUnreadReplies(app: FastifyInstance): void {
+  const backlogs = new Map<Socket, Backlog>();
+  let total = 0;
+
+  function release(socket: Socket, bytes = Infinity): void {
+    const backlog = backlogs.get(socket);
+    if (!backlog) return;
+    const released = Math.min(bytes, backlog.bytes);
+    total -= released;
+    backlog.bytes -= released;
+    if (backlog.bytes === 0) backlogs.delete(socket);
+  }
+
+  function hold(socket: Socket, bytes: number, reader?: string): void {
+    backlogs.set(socket, { reader, bytes: bytes + (backlogs.get(socket)?.bytes ?? 0) });
+    total += bytes;
+    // One reply may be larger than the limit, as long as it is alone.
+    while (total > UNREAD_REPLY_BYTES && total > bytes) {
+      const worst = worstOf(backlogs) ?? socket;
+      release(worst);
+      worst.destroy();
+    }
+  }
+
+  // A reply that waits behind another on its connection hears nothing of that connection's end.
+  app.server.on("connection", (socket: Socket) => socket.on("close", () => release(socket)));
+
+  // Nobody is left to read what would be worked out. A write that has arrived whole is still done.
+  app.addHook("preHandler", (request, reply, done) => {
+    if (request.method === "GET" && request.raw.socket.destroyed) reply.hijack();
+    done();
+  });
+
+  app.addHook("onSend", (request, reply, payload, done) => {
+    const { socket } = request.raw;
+    const bytes = sizeOf(payload);
+    const isLarge = bytes > SMALL_REPLY_BYTES;
+    if (isLarge || payload instanceof Readable) reply.raw.setTimeout(PROGRESS_EVERY_MS);
+    if (isLarge && !socket.destroyed) {
+      hold(socket, bytes, request.caller?.sessionId);
+      reply.raw.on("close", () => release(socket, bytes));
+    }
+    done(null, socket.destroyed && isLarge ? null : payload);
+  });
+}

@@ -1,0 +1,175 @@
+import {
+  chownSync,
+  copyFileSync,
+  readdirSync,
+  readFileSync,
+  statSync,
+  writeFileSync,
+} from "node:fs";
+import { join } from "node:path";
+import { describe, expect, test } from "vitest";
+import { restoreFrom } from "@server/commands/restore";
+import { readSettings } from "@server/settings";
+import { damageTable } from "@testing/damage";
+import { OWNER, PASSWORD } from "@testing/fixtures";
+import { failure, runLounge } from "@testing/vitest/command";
+import {
+  FRIDAY_LIST,
+  openLounge,
+  outcome,
+  ownDatabase,
+  POSTGRES_URL,
+  querySqlite,
+  scratchFolder,
+} from "@testing/vitest/lounge";
+
+test.runIf(POSTGRES_URL)("backup and restore leave PostgreSQL to its own tools", async () => {
+  const database = await ownDatabase();
+  expect(await runLounge(["backup", "file"], database)).toEqual(failure("pg_dump"));
+  expect(await runLounge(["restore", "file"], database)).toEqual(failure("pg_restore"));
+});
+
+describe.skipIf(POSTGRES_URL)("backup and restore", () => {
+  async function withBackup(prepare) {
+    const lounge = await openLounge();
+    const saved = await lounge.admin.book();
+    const { code } = await lounge.admin.ask("POST /members", {
+      email: "mia@example.com",
+      role: "staff",
+    });
+    const team = await prepare?.(lounge.admin);
+    const file = join(scratchFolder(), "friday.db");
+    expect(await runLounge(["backup", file], lounge.database)).toMatchObject({ exitCode: 0 });
+    return { ...lounge, saved, code, team, file };
+  }
+
+  test("bring back the saved state once the server is stopped, and set the other aside", async () => {
+    const { admin, database, saved, file, stop, startAgain } = await withBackup();
+    await admin.book();
+    expect(statSync(file).mode & 0o777).toBe(0o600);
+    expect(await runLounge(["backup", file], database)).toEqual(failure("exists already"));
+    expect(await runLounge(["restore", file], database)).toEqual(failure("A server is running"));
+    await stop();
+    const { output } = await runLounge(["restore", file], database);
+    await startAgain();
+    expect(await admin.ask(FRIDAY_LIST)).toEqual([saved]);
+    const replaced = join(/is in (.+)/.exec(output)[1], "lounge.db");
+    expect(querySqlite(replaced, "select id from reservations")).toHaveLength(2);
+  });
+
+  test("mend a database that no longer opens, and end every sign-in and code", async () => {
+    const { admin, nobody, code, database, saved, file, stop, startAgain } = await withBackup();
+    await stop();
+    writeFileSync(join(database.DATA_DIR, "lounge.db"), "overwritten by accident");
+    await expect(startAgain()).rejects.toThrow(/cannot be opened.*lounge restore /);
+    const { output } = await runLounge(["restore", file], database);
+    expect(output).toMatch(/every sign-in and code has ended.*Check the team/);
+    await startAgain();
+    expect(await outcome(admin.send(FRIDAY_LIST))).toBe("401 unauthenticated");
+    const invited = { email: "mia@example.com", password: PASSWORD, code };
+    expect(await outcome(nobody.send("POST /auth/signin", invited))).toBe("401 wrong_code");
+    expect(await (await nobody.signIn(OWNER)).ask(FRIDAY_LIST)).toEqual([saved]);
+  });
+
+  test.each([
+    ["is no database", (file) => copyFileSync("package.json", file), "not a usable backup"],
+    [
+      "is cut off",
+      (file) => writeFileSync(file, readFileSync(file).subarray(0, -8192)),
+      "not a usable backup",
+    ],
+    [
+      "is another program's",
+      (file) => querySqlite(file, "drop table kysely_migration"),
+      "not a usable backup",
+    ],
+    [
+      "is too new",
+      (file) => querySqlite(file, "insert into kysely_migration values ('9999', '')"),
+      "newer release",
+    ],
+  ])("refuse a file that %s", async (_, spoil, line) => {
+    const { database, saved, file, stop, query } = await withBackup();
+    await stop();
+    spoil(file);
+    expect(await runLounge(["restore", file], database)).toEqual(failure(line));
+    expect(await query("select id from reservations")).toEqual([{ id: saved.id }]);
+  });
+
+  test.each([
+    ["a sound database", () => {}],
+    ["one whose reservations are damaged", (file) => damageTable(file, "reservations")],
+  ])("carry removals, demotions, passwords and sign-outs over from %s", async (_, spoil) => {
+    const { admin, nobody, code, team, database, file, stop, startAgain } = await withBackup(
+      async (owner) => ({
+        removed: await owner.hire("coadmin"),
+        demoted: await owner.hire("admin"),
+        forgetful: await owner.hire("staff"),
+        signedOut: await owner.signIn(OWNER),
+      })
+    );
+    await admin.ask(`DELETE /members/${team.removed.member.id}`);
+    await admin.ask(`PATCH /members/${team.demoted.member.id}`, { role: "staff" });
+    const renewal = await admin.ask(`POST /members/${team.forgetful.member.id}/code`);
+    await nobody.signIn("staff@example.com", { ...renewal, password: "a new password" });
+    await team.signedOut.ask("POST /auth/signout");
+    await nobody.signIn("mia@example.com", { code });
+    await stop();
+    spoil(join(database.DATA_DIR, "lounge.db"));
+
+    const { output } = await runLounge(["restore", file], database);
+    expect(output).toContain("coadmin@example.com stays removed.");
+    expect(output).toContain("admin@example.com stays demoted to staff.");
+    expect(output).toContain("staff@example.com keeps the newer password.");
+    expect(output).toContain("mia@example.com joined after the backup");
+    await startAgain();
+    for (const gone of [team.removed, team.forgetful, team.signedOut]) {
+      expect(await outcome(gone.send(FRIDAY_LIST))).toBe("401 unauthenticated");
+    }
+    expect((await team.demoted.ask("GET /members/me")).role).toBe("staff");
+    expect(await outcome(admin.send(FRIDAY_LIST))).toBe("200");
+    await expect(nobody.signIn("coadmin@example.com")).rejects.toThrow("no_venue");
+    await expect(nobody.signIn("staff@example.com")).rejects.toThrow("wrong_password");
+    await expect(nobody.signIn("mia@example.com", { code })).rejects.toThrow("wrong_code");
+    await nobody.signIn("staff@example.com", { password: "a new password" });
+  });
+
+  test("leave a venue its new admin when the backup's only one has gone", async () => {
+    const { admin, nobody, database, file, stop, startAgain } = await withBackup();
+    const successor = await admin.hire("admin");
+    await successor.ask(`DELETE /members/${admin.member.id}`);
+    await stop();
+    await runLounge(["restore", file], database);
+    await startAgain();
+    expect(await outcome(admin.send(FRIDAY_LIST))).toBe("401 unauthenticated");
+    expect((await nobody.signIn("admin@example.com")).member.role).toBe("admin");
+  });
+
+  test("need a server's folder or a named one", async () => {
+    const { saved, file } = await withBackup();
+    const elsewhere = scratchFolder();
+    const unnamed = { ...readSettings({}), dataDir: join(elsewhere, "data") };
+    await expect(restoreFrom(file, unnamed)).rejects.toThrow("holds no server's data");
+    expect(readdirSync(elsewhere)).toEqual([]);
+    expect(await runLounge(["restore", file], { DATA_DIR: elsewhere })).toMatchObject({
+      exitCode: 0,
+    });
+    expect(querySqlite(join(elsewhere, "lounge.db"), "select id from reservations")).toEqual([
+      { id: saved.id },
+    ]);
+  });
+
+  test.runIf(process.getuid() === 0)("run as root leave all to the folder's owner", async () => {
+    const { file } = await withBackup();
+    const DATA_DIR = scratchFolder();
+    chownSync(DATA_DIR, 4321, 4321);
+    for (const how of ["into an empty folder", "over a database"]) {
+      expect(await runLounge(["restore", file], { DATA_DIR }), how).toMatchObject({ exitCode: 0 });
+    }
+    const owners = readdirSync(DATA_DIR, { recursive: true }).map((name) => {
+      const { uid, gid } = statSync(join(DATA_DIR, name));
+      return `${uid}:${gid}`;
+    });
+    expect(new Set(owners)).toEqual(new Set(["4321:4321"]));
+  });
+});
