@@ -47,17 +47,17 @@ export interface NightTables<P extends Party = Party> extends NightContext {
 }
 
 /** A walk-in holds tables as an arrived guest does. */
-export const meaningOfParty = ({ status = "arrived" }: Pick<Party, "status">): StatusMeaning =>
+export const meaningOfParty = ({ status = "arrived" }: Party): StatusMeaning =>
   meaningOf({ status });
 
-const hasCome = (party: Pick<Party, "status">): boolean => meaningOfParty(party).isPresent;
+const hasCome = (party: Party): boolean => meaningOfParty(party).isPresent;
 
-export function isInRoom(party: Pick<Party, "status" | "leftAt">): boolean {
+export function isInRoom(party: Party): boolean {
   return hasCome(party) && party.leftAt === null;
 }
 
 /** Left can be set on an arrived guest or a walk-in, and on a late guest, to release the table. */
-export function mayLeave(party: Pick<Party, "status" | "startsAt">, now: number): boolean {
+export function mayLeave(party: Party, now: number): boolean {
   return hasCome(party) || (meaningOfParty(party).isAwaited && startOf(party) <= now);
 }
 

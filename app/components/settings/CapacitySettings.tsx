@@ -1,77 +1,76 @@
-import { useRef, useState, type ReactNode, type Ref } from "react";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode, Ref } from "react";
 import type { TextInput } from "react-native";
 import { isWithin, TABLES_PER_TYPE } from "@domain/limits";
-import { CAPACITY_FIELD } from "@domain/occupancy";
+import { CAPACITY_FIELD, totalCapacityOf } from "@domain/occupancy";
+import { hasUsualStays } from "@domain/tables/stays";
 import { countOf } from "@domain/text";
-import { TABLE_TYPES, type TableType } from "@domain/vocabulary";
+import { TABLE_TYPES } from "@domain/vocabulary";
+import { saveVenue } from "@/actions/settings";
+import { Callout } from "@/components/common/Callout";
+import { Box } from "@/components/common/Elements";
 import { FailureNote } from "@/components/common/FailureNote";
+import { LinkLine } from "@/components/common/LinkLine";
 import { Panel } from "@/components/common/Panel";
 import { SavedMark } from "@/components/common/SavedMark";
 import { Stepper } from "@/components/common/Stepper";
-import { useAttempt } from "@/hooks/use-attempt";
+import { UsualStay } from "@/components/tables/UsualStay";
 import { useOffline } from "@/hooks/use-offline";
 import { useTranslator } from "@/hooks/use-translator";
-import { saveVenue, useSession } from "@/stores/session";
+import { useTypedSettings, type TypedSettings } from "@/hooks/use-typed-settings";
+import { useSession } from "@/stores/session";
 
-// Long enough that the team doesn't see the 1 of a 12 being typed.
-const TYPING_PAUSE_MS = 500;
+const isValid = (typed: string): boolean => isWithin(countOf(typed), TABLES_PER_TYPE);
 
-type Unsaved = Partial<Record<TableType, string>>;
-
-const isValid = (typed = ""): boolean => isWithin(countOf(typed), TABLES_PER_TYPE);
+const saveCapacities = (typed: TypedSettings): Promise<void> =>
+  saveVenue(
+    Object.fromEntries(Object.entries(typed).map(([field, text]) => [field, countOf(text)]))
+  );
 
 export function CapacitySettings({ firstField }: { firstField: Ref<TextInput> }): ReactNode {
   const t = useTranslator();
+  const navigation = useNavigation();
   const offline = useOffline();
   const venue = useSession((session) => session.venue);
-  const [unsaved, setUnsaved] = useState<Unsaved>({});
-  const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const { run, isBusy, hasSucceeded, failure } = useAttempt();
-
-  async function save(typed: Unsaved): Promise<void> {
-    const types = TABLE_TYPES.filter((type) => isValid(typed[type]));
-    if (types.length === 0) return;
-    await saveVenue(
-      Object.fromEntries(types.map((type) => [CAPACITY_FIELD[type], countOf(typed[type] ?? "")]))
-    );
-    const isStillUnsaved = ([type, text]: [string, string]): boolean =>
-      !isValid(text) || text !== typed[type as TableType];
-    setUnsaved((latest) => Object.fromEntries(Object.entries(latest).filter(isStillUnsaved)));
-  }
-
-  function change(type: TableType, text: string): void {
-    const typed = { ...unsaved, [type]: text };
-    setUnsaved(typed);
-    clearTimeout(pause.current);
-    pause.current = setTimeout(() => run(() => save(typed)), TYPING_PAUSE_MS);
-  }
-
+  const { unsaved, change, retry, failure, ...saving } = useTypedSettings(isValid, saveCapacities);
+  if (!venue) return null;
+  const hasTables = totalCapacityOf(venue) > 0;
   return (
-    <Panel
-      title={t("capacities")}
-      aside={
-        <SavedMark
-          isBusy={isBusy}
-          hasSucceeded={hasSucceeded && Object.keys(unsaved).length === 0}
-        />
-      }
-    >
+    <Panel title={t("capacities")} aside={<SavedMark {...saving} />}>
       {TABLE_TYPES.map((type, index) => {
-        const value = unsaved[type] ?? String(venue?.[CAPACITY_FIELD[type]]);
+        const field = CAPACITY_FIELD[type];
+        const value = unsaved[field] ?? String(venue[field]);
         return (
-          <Stepper
-            key={type}
-            attach={index === 0 ? firstField : undefined}
-            label={t(`table_${type}`)}
-            bounds={TABLES_PER_TYPE}
-            value={value}
-            onChange={(text) => change(type, text)}
-            problem={isValid(value) ? undefined : t("problem_range", TABLES_PER_TYPE)}
-            disabled={offline}
-          />
+          <Box key={type} className="border-b border-divider pb-1">
+            <Stepper
+              attach={index === 0 ? firstField : undefined}
+              label={t(`table_${type}`)}
+              bounds={TABLES_PER_TYPE}
+              value={value}
+              onChange={(text) => change(field, text)}
+              problem={isValid(value) ? undefined : t("problem_range", TABLES_PER_TYPE)}
+              disabled={offline}
+            />
+            <UsualStay type={type} venue={venue} />
+          </Box>
         );
       })}
-      <FailureNote failure={failure} onRetry={() => run(() => save(unsaved))} />
+      <FailureNote failure={failure} onRetry={retry} />
+      {hasTables && !hasUsualStays(venue) && (
+        <Callout tone="accent" icon="time-outline" text={t("stayUsualHint")} />
+      )}
+      {hasTables && (
+        <LinkLine
+          icon="grid-outline"
+          title={t("tableNamesTitle")}
+          onPress={() => navigation.navigate("Tables")}
+        />
+      )}
+      <LinkLine
+        icon="moon-outline"
+        title={t("hoursTitle")}
+        onPress={() => navigation.navigate("Hours")}
+      />
     </Panel>
   );
 }

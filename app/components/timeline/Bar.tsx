@@ -1,0 +1,62 @@
+import { clsx } from "clsx";
+import { memo, type ReactNode } from "react";
+import { AppIcon } from "@/components/common/AppIcon";
+import { AppText } from "@/components/common/AppText";
+import { BarePress, Box } from "@/components/common/Elements";
+import { BORDERS, WASHES, type Tone } from "@/theme/tones";
+import type { Extent } from "./rows";
+
+interface BarProps extends Extent {
+  id: string;
+  name: string;
+  detail: string;
+  spoken: string;
+  tone: Tone;
+  hasWarning: boolean;
+  /** How much of it is scrolled out of view, which its words keep clear of. */
+  inset: number;
+  onOpen: (id: string) => void;
+}
+
+export const Bar = memo(function Bar({
+  id,
+  name,
+  detail,
+  spoken,
+  tone,
+  hasWarning,
+  inset,
+  onOpen,
+  ...extent
+}: BarProps): ReactNode {
+  return (
+    <BarePress
+      testID="timeline-bar"
+      role="button"
+      aria-label={spoken}
+      onPress={() => onOpen(id)}
+      className="absolute inset-y-0 py-0.5 pr-[1px] active:opacity-60"
+      style={extent}
+    >
+      <Box
+        className={clsx(
+          "flex-1 justify-center overflow-hidden rounded-md border px-1",
+          WASHES[tone],
+          BORDERS[hasWarning ? "over" : tone]
+        )}
+      >
+        <Box style={{ marginLeft: inset }}>
+          <Box className="flex-row items-center gap-0.5">
+            {hasWarning && <AppIcon name="warning" size="tiny" ink="over" />}
+            <AppText size="gridLabel" weight="strong" numberOfLines={1} className="shrink">
+              {name}
+            </AppText>
+          </Box>
+          <AppText size="gridLabel" ink={tone} numberOfLines={1}>
+            {detail}
+          </AppText>
+        </Box>
+      </Box>
+    </BarePress>
+  );
+});

@@ -1,0 +1,136 @@
+import { useLayoutEffect, useRef, useState, type ReactNode } from "react";
+import { ScrollView, useWindowDimensions } from "react-native";
+import { isDuring, QUARTER_MS, startOfQuarter } from "@domain/nights";
+import { allHolds } from "@domain/tables/holds";
+import type { Period } from "@domain/tables/profile";
+import { Box } from "@/components/common/Elements";
+import type { VenueTables } from "@/hooks/use-night-tables";
+import { useOffline } from "@/hooks/use-offline";
+import { usePermission } from "@/hooks/use-permission";
+import { useTranslator } from "@/hooks/use-translator";
+import { WIDE_FROM } from "@/theme/tokens";
+import { quartersIn, ROW_HEIGHT, rowsOf } from "./rows";
+import { HourLabels, NowMark, QuarterLines } from "./Ruling";
+import { RowLabel, RowTrack } from "./TimelineRow";
+
+/** The least width of a quarter hour. On a phone, half an hour is a touch target. */
+const QUARTER_WIDTH = { phone: 22, wide: 18 };
+const SPARE_ROWS = 4;
+const QUARTERS_BEFORE = 2;
+const EVENING = "18:00";
+const LABELS = "w-[72px] shrink-0 border-r border-divider";
+const SCROLLER = { horizontal: true, contentContainerClassName: "grow" };
+
+/** The timeline opens a little before now, or else before the first party or the evening. */
+function openingMoment(tables: VenueTables): number {
+  const { night, now } = tables;
+  const starts = allHolds(tables).map(({ start }) => start);
+  const evening = night.quarters.find(({ time }) => time === EVENING)!.at;
+  const first = starts.length > 0 ? Math.min(...starts) : evening;
+  return startOfQuarter(isDuring(night, now) ? Math.max(now, first) : first);
+}
+
+interface TimelineGridProps {
+  tables: VenueTables;
+  shown: Period;
+  onOpen: (id: string) => void;
+}
+
+export function TimelineGrid({ tables, shown, onOpen }: TimelineGridProps): ReactNode {
+  const t = useTranslator();
+  const { width, height } = useWindowDimensions();
+  const offline = useOffline();
+  const mayBook = usePermission("editReservations") && !offline;
+  const quarterWidth = QUARTER_WIDTH[width >= WIDE_FROM ? "wide" : "phone"];
+  const axis = useRef<ScrollView>(null);
+  const tracks = useRef<ScrollView>(null);
+  const [opening] = useState(() => {
+    const quarters = quartersIn({ from: shown.from, until: openingMoment(tables) });
+    return { x: Math.max(0, quarters - QUARTERS_BEFORE) * quarterWidth, y: 0, animated: false };
+  });
+  const [hiddenQuarters, setHiddenQuarters] = useState(0);
+  const [topRow, setTopRow] = useState(0);
+
+  useLayoutEffect(() => {
+    tracks.current?.scrollTo(opening);
+    axis.current?.scrollTo(opening);
+  }, [opening]);
+
+  function followSideways(x: number): void {
+    axis.current?.scrollTo({ x, animated: false });
+    setHiddenQuarters(Math.max(0, Math.ceil(x / quarterWidth)));
+  }
+
+  const rows = rowsOf(tables);
+  const first = Math.max(0, topRow - SPARE_ROWS);
+  const inView = rows.slice(first, topRow + Math.ceil(height / ROW_HEIGHT) + SPARE_ROWS);
+  const column = { height: rows.length * ROW_HEIGHT, paddingTop: first * ROW_HEIGHT };
+  const minWidth = quartersIn(shown) * quarterWidth;
+  const times = tables.night.quarters
+    .filter(({ at }) => at >= shown.from && at < shown.until)
+    .map(({ time }) => time)
+    .join();
+
+  return (
+    <Box
+      testID="timeline"
+      className="mx-3 mb-2 shrink overflow-hidden rounded-panel border border-divider bg-panel"
+    >
+      <Box aria-hidden className="h-8 flex-row">
+        <Box className={LABELS} />
+        <ScrollView
+          ref={axis}
+          {...SCROLLER}
+          scrollEnabled={false}
+          showsHorizontalScrollIndicator={false}
+        >
+          <Box className="relative grow" style={{ minWidth }}>
+            <HourLabels times={times} />
+          </Box>
+        </ScrollView>
+      </Box>
+      <ScrollView
+        testID="timeline-rows"
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent: { contentOffset } }) =>
+          setTopRow(SPARE_ROWS * Math.round(contentOffset.y / ROW_HEIGHT / SPARE_ROWS))
+        }
+        contentContainerClassName="flex-row"
+      >
+        <Box className={LABELS} style={column}>
+          {inView.map((row) => (
+            <RowLabel key={row.key} tables={tables} row={row} />
+          ))}
+        </Box>
+        <ScrollView
+          ref={tracks}
+          {...SCROLLER}
+          role="group"
+          aria-label={t("timelineScroll")}
+          tabIndex={0}
+          bounces={false}
+          contentOffset={opening}
+          scrollEventThrottle={1}
+          onScroll={({ nativeEvent }) => followSideways(nativeEvent.contentOffset.x)}
+        >
+          <Box className="relative grow" style={{ ...column, minWidth }}>
+            <QuarterLines times={times} />
+            {inView.map((row) => (
+              <RowTrack
+                key={row.key}
+                tables={tables}
+                row={row}
+                shown={shown}
+                leftEdge={shown.from + hiddenQuarters * QUARTER_MS}
+                quarterWidth={quarterWidth}
+                mayBook={mayBook}
+                onOpen={onOpen}
+              />
+            ))}
+            <NowMark now={tables.now} shown={shown} />
+          </Box>
+        </ScrollView>
+      </ScrollView>
+    </Box>
+  );
+}

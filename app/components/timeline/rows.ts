@@ -1,0 +1,71 @@
+import { QUARTER_MS } from "@domain/nights";
+import { holdsByTable } from "@domain/tables/clashes";
+import { tableNumbersOf } from "@domain/tables/floor";
+import type { Hold } from "@domain/tables/holds";
+import { lanesOf } from "@domain/tables/lanes";
+import type { Period } from "@domain/tables/profile";
+import { TABLE_TYPES, type TableType } from "@domain/vocabulary";
+import type { NightParty, VenueTables } from "@/hooks/use-night-tables";
+import { TOUCH_SIZE } from "@/theme/tokens";
+
+/** Every row is as high as the next, so that only those in view need to be drawn. */
+export const ROW_HEIGHT = TOUCH_SIZE + 1;
+
+export interface Row {
+  key: string;
+  type: TableType;
+  /** A type's first row is its heading. Lanes hold those who have no table. */
+  kind: "heading" | "lane" | "table";
+  number?: number;
+  holds: Hold<NightParty>[];
+  /** All the holds of its table or lane, on the one row that offers the gaps between them. */
+  taken?: Hold<NightParty>[];
+}
+
+// Two parties on one table get a row each, so that neither hides the other.
+function rowsOfType(tables: VenueTables, type: TableType): Row[] {
+  const { holds } = tables.byType[type];
+  const byTable = holdsByTable(holds);
+  const lanes = lanesOf(holds.filter(({ party }) => party.tableNumbers.length === 0)).map(
+    (lane, index): Row => ({
+      key: `${type}-lane-${index}`,
+      type,
+      kind: "lane",
+      holds: lane,
+      taken: lane,
+    })
+  );
+  const tableRows = tableNumbersOf(tables.byType[type]).flatMap((number) => {
+    const [first = [], ...others] = lanesOf(byTable.get(number) ?? []);
+    return [first, ...others].map((lane, index, all): Row => ({
+      key: `${type}-${number}-${index}`,
+      type,
+      kind: "table",
+      number,
+      holds: lane,
+      taken: index === 0 ? all.flat() : undefined,
+    }));
+  });
+  if (lanes.length + tableRows.length === 0) return [];
+  return [{ key: type, type, kind: "heading", holds: [] }, ...lanes, ...tableRows];
+}
+
+export function rowsOf(tables: VenueTables): Row[] {
+  return TABLE_TYPES.flatMap((type) => rowsOfType(tables, type));
+}
+
+export const quartersIn = ({ from, until }: Period): number => (until - from) / QUARTER_MS;
+
+export interface Extent {
+  left: `${number}%`;
+  width: `${number}%`;
+}
+
+/** Where a part lies along the shown period, in shares of whatever width the window gives it. */
+export function extentOf(part: Period, shown: Period): Extent {
+  const share = (span: number): `${number}%` => `${(100 * span) / (shown.until - shown.from)}%`;
+  return {
+    left: share(part.from - shown.from),
+    width: share(Math.min(part.until, shown.until) - part.from),
+  };
+}
