@@ -47,3 +47,7 @@ export class Refusal extends Error {
 }
 
 export const notFound = (): Refusal => new Refusal("not_found");
+
+export function refuseIfChanged({ version }: { version: number }, ifVersion?: number): void {
+  if (ifVersion !== undefined && ifVersion !== version) throw new Refusal("changed");
+}

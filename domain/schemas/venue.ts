@@ -1,4 +1,5 @@
 import * as z from "zod";
+import { closesAfterOpening } from "../hours";
 import { KEEP_GUESTS_MONTHS, SPECIAL_NIGHTS, TABLE_NAME_LENGTH, TABLES_PER_TYPE } from "../limits";
 import { tidyLine } from "../text";
 import { TABLE_TYPES } from "../vocabulary";
@@ -18,7 +19,8 @@ const tableNames = z
   .array(textField(tidyLine, TABLE_NAME_LENGTH))
   .max(TABLES_PER_TYPE.max, "too_long");
 
-const hours = z.strictObject({ opens: timeField, closes: timeField });
+const hourFields = z.strictObject({ opens: timeField, closes: timeField });
+const hours = hourFields.refine(closesAfterOpening, "before_from");
 
 const closure = z
   .strictObject({ from: dateField, to: dateField })
@@ -38,7 +40,7 @@ export const venueEditBody = z
     tableNames: z.partialRecord(z.enum(TABLE_TYPES), tableNames),
     hoursByWeekday: z.array(hours.nullable()).length(7).nullable(),
     hoursByDate: z
-      .array(hours.extend({ date: dateField }))
+      .array(hourFields.extend({ date: dateField }).refine(closesAfterOpening, "before_from"))
       .max(SPECIAL_NIGHTS, "too_long")
       .refine((nights) => new Set(nights.map(({ date }) => date)).size === nights.length),
     closures: z.array(closure).max(SPECIAL_NIGHTS, "too_long"),

@@ -1,6 +1,9 @@
 import { LRUCache } from "lru-cache";
-import { DAY_MS, MINUTE_MS } from "@domain/days";
+import { DAY_MS } from "@domain/days";
+import { QUARTER_MS } from "@domain/nights";
 import { isoOf, type ZoneOffset } from "@domain/venue-time";
+
+const WEEK_MS = 7 * DAY_MS;
 
 const offsetLists = new LRUCache<string, ZoneOffset[]>({ max: 1000 });
 
@@ -27,26 +30,35 @@ function minutesAt(format: Intl.DateTimeFormat, instant: number): number {
   return (sign === "-" ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
 }
 
-function scanOffsets(zone: string, start: number, end: number): ZoneOffset[] {
+/** The first quarter hour of the week from `from` at which the offset is no longer `minutes`. */
+function changeAfter(format: Intl.DateTimeFormat, from: number, minutes: number): number {
+  let [before, after] = [from / QUARTER_MS, (from + WEEK_MS) / QUARTER_MS];
+  while (after - before > 1) {
+    const middle = Math.floor((before + after) / 2);
+    if (minutesAt(format, middle * QUARTER_MS) === minutes) before = middle;
+    else after = middle;
+  }
+  return after * QUARTER_MS;
+}
+
+function scanOffsets(zone: string, end: number): ZoneOffset[] {
   const format = formatIn(zone);
-  let minutes = minutesAt(format, start);
-  const offsets = [{ from: isoOf(start), minutes }];
-  for (let day = start; day < end; day += DAY_MS) {
-    if (minutesAt(format, day + DAY_MS) === minutes) continue;
-    let change = day;
-    while (minutesAt(format, change) === minutes) change += 15 * MINUTE_MS;
+  let minutes = minutesAt(format, 0);
+  const offsets = [{ from: isoOf(0), minutes }];
+  for (let week = 0; week < end; week += WEEK_MS) {
+    if (minutesAt(format, week + WEEK_MS) === minutes) continue;
+    const change = changeAfter(format, week, minutes);
     minutes = minutesAt(format, change);
     offsets.push({ from: isoOf(change), minutes });
   }
   return offsets;
 }
 
-/** Oldest first, for the whole years around both instants. The process's own zone plays no part. */
-export function offsetsBetween(zone: string, from: number, to: number): ZoneOffset[] {
-  const start = Date.UTC(new Date(from).getUTCFullYear());
-  const end = Date.UTC(new Date(to).getUTCFullYear() + 1);
-  const key = `${zone} ${start} ${end}`;
-  const offsets = offsetLists.get(key) ?? scanOffsets(zone, start, end);
+/** From 1970, since an import may bring any past, to the end of that instant's year. */
+export function offsetsUntil(zone: string, instant: number): ZoneOffset[] {
+  const end = Date.UTC(new Date(instant).getUTCFullYear() + 1);
+  const key = `${zone} ${end}`;
+  const offsets = offsetLists.get(key) ?? scanOffsets(zone, end);
   offsetLists.set(key, offsets);
   return offsets;
 }

@@ -1,13 +1,18 @@
 import type { MemberRole } from "@domain/vocabulary";
-import type { Db } from "@server/infrastructure/database/tables";
+import { preparedQuery, type Place } from "@server/infrastructure/database/prepared-read";
 
-export async function roleOfSession(db: Db, sessionId: string): Promise<MemberRole | undefined> {
-  const found = await db
+const findRole = preparedQuery<{ sessionId: string }, { role: MemberRole }>(({ db }, argument) =>
+  db
     .selectFrom("sessions")
     .innerJoin("members", "members.id", "sessions.memberId")
     .select("role")
-    .where("sessions.id", "=", sessionId)
+    .where("sessions.id", "=", argument("sessionId"))
     .where("status", "=", "active")
-    .executeTakeFirst();
-  return found?.role;
+);
+
+export async function roleOfSession(
+  place: Place,
+  sessionId: string
+): Promise<MemberRole | undefined> {
+  return (await findRole(place, { sessionId }))[0]?.role;
 }

@@ -1,7 +1,14 @@
 import type { FastifyReply } from "fastify";
 import * as z from "zod";
-import { reservationRecord, reservationWithHistoryRecord } from "@domain/schemas/records";
 import {
+  availabilityRecord,
+  reservationRecord,
+  reservationWithHistoryRecord,
+} from "@domain/schemas/records";
+import {
+  availabilityQuery,
+  leftBody,
+  seriesBody,
   dayRangeQuery,
   newReservationBody,
   reservationEditBody,
@@ -13,9 +20,12 @@ import { listReservations, readReservation } from "@server/services/reservations
 import {
   editReservation,
   deleteReservation,
+  setReservationLeft,
   setReservationStatus,
   createReservation,
 } from "@server/services/reservations/reservations";
+import { createSeries } from "@server/services/reservations/series";
+import { readAvailability } from "@server/services/door/availability";
 
 export function reservationRoutes(api: Api, context: Context): void {
   api.route({
@@ -83,8 +93,48 @@ export function reservationRoutes(api: Api, context: Context): void {
       body: statusBody,
       response: { 200: reservationRecord },
     },
+    handler: ({ caller, params, body }) => setReservationStatus(context, caller, params.id, body),
+  });
+
+  api.route({
+    method: "POST",
+    url: "/reservations/:id/left",
+    config: { permission: "editReservations" },
+    schema: {
+      summary: "Mark a party as left, or take that back",
+      params: idInPath,
+      body: leftBody,
+      response: { 200: reservationRecord },
+    },
     handler: ({ caller, params, body }) =>
-      setReservationStatus(context, caller, params.id, body.status),
+      setReservationLeft(context, caller, params.id, body.left),
+  });
+
+  api.route({
+    method: "POST",
+    url: "/series",
+    config: { permission: "editReservations" },
+    schema: {
+      summary: "Take a weekly round, or extend one; a repeat gives the stored reservations",
+      body: seriesBody,
+      response: { 200: z.array(reservationRecord), 201: z.array(reservationRecord) },
+    },
+    async handler({ caller, body }, reply) {
+      const { reservations, isNew } = await createSeries(context, caller, body);
+      return reply.code(isNew ? 201 : 200).send(reservations);
+    },
+  });
+
+  api.route({
+    method: "GET",
+    url: "/availability",
+    config: { permission: "readReservations" },
+    schema: {
+      summary: "Count the tables that are free for a stay from a time",
+      querystring: availabilityQuery,
+      response: { 200: availabilityRecord },
+    },
+    handler: ({ caller, query }) => readAvailability(context, caller, query),
   });
 
   api.route({

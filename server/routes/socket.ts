@@ -9,7 +9,7 @@ import {
 import type { Context } from "@server/services/context";
 import {
   missedNotifications,
-  settleNotification,
+  settleNotifications,
 } from "@server/services/notifications/notifications";
 import { callerOf, type Caller } from "@server/services/accounts/sessions";
 import type { Settings } from "@server/settings";
@@ -28,14 +28,18 @@ function notifyingOnce(
   caller: Caller
 ): (notification: TeamNotification) => void {
   const underWay = new Set<string>();
+  const acknowledged: string[] = [];
+  async function settle(): Promise<void> {
+    const keys = acknowledged.splice(0);
+    await settleNotifications(context, caller, keys);
+    for (const key of keys) underWay.delete(key);
+  }
   return (notification) => {
     if (underWay.has(notification.key)) return;
     underWay.add(notification.key);
     socket.emit("notification", notification, () => {
-      settleNotification(context, caller, notification.key).then(
-        () => underWay.delete(notification.key),
-        context.report
-      );
+      if (acknowledged.push(notification.key) === 1)
+        setImmediate(() => settle().catch(context.report));
     });
   };
 }
@@ -57,6 +61,7 @@ export function socketRoute(io: SocketServer, context: Context, { rateLimit }: S
       rateLimit > 0 && socketsOfSession(io, caller.sessionId).length >= SOCKETS_PER_SESSION;
     if (isCrowded) return "rate_limited";
     const { sessionId, venueId } = caller;
+    await context.live.follow(venueId);
     socket.data = { sessionId, venueId, notify: notifyingOnce(context, socket, caller) };
     return null;
   }

@@ -18,7 +18,7 @@ export function venueRoutes(api: Api, context: Context): void {
     url: "/venue",
     config: { permission: "editVenue" },
     schema: {
-      summary: "Change the name, time zone or capacities",
+      summary: "Change the venue's settings",
       body: venueEditBody,
       response: { 200: venueRecord },
     },

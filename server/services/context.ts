@@ -1,10 +1,13 @@
+import type { Selectable } from "kysely";
 import { may, type Permission } from "@domain/permissions";
 import type { Venue } from "@domain/schemas/records";
 import type { Clock } from "@server/infrastructure/clock";
+import { preparedQuery } from "@server/infrastructure/database/prepared-read";
 import type { Store } from "@server/infrastructure/database/store";
-import { venueOf, type Db } from "@server/infrastructure/database/tables";
+import { venueOf, type Db, type Tables } from "@server/infrastructure/database/tables";
 import type { FaultReporter } from "@server/infrastructure/faults";
 import type { LiveChannel, NotificationSender } from "@server/infrastructure/realtime/channels";
+import { Outbox } from "@server/infrastructure/realtime/outbox";
 import { roleOfSession } from "@server/queries/roles";
 import { notFound, Refusal } from "@server/refusal";
 
@@ -26,49 +29,50 @@ export interface Actor {
 }
 
 /** One transaction. What is said through `live` and `sender` leaves only after its commit. */
-export interface Work extends Pick<Context, "live" | "sender"> {
+export interface Work extends Pick<Context, "store" | "sender"> {
   db: Db;
   now: number;
+  live: Outbox["live"];
   /** Take it before any other row, or two writes may wait for each other. */
   lockVenue(venueId: string): Promise<Venue>;
 }
 
+const countChange = preparedQuery<{ venueId: string }, Selectable<Tables["venues"]>>(
+  ({ db }, argument) =>
+    db
+      .updateTable("venues")
+      .set((eb) => ({ changes: eb("changes", "+", 1) }))
+      .where("id", "=", argument("venueId"))
+      .returningAll()
+);
+
 export async function transact<Result>(
-  { store, clock, live, sender, report }: Context,
+  context: Context,
   run: (work: Work) => Promise<Result>
 ): Promise<Result> {
+  const { store, clock } = context;
   const { result, outbox } = await store.write(async (db) => {
-    const outbox: (() => void)[] = [];
+    const outbox = new Outbox();
+    async function lock(venueId: string): Promise<Venue | undefined> {
+      const [row] = await countChange({ store, db }, { venueId });
+      if (row) outbox.count(venueId, row.changes);
+      return row && venueOf(row);
+    }
     const result = await run({
+      store,
       db,
       now: clock.now(),
-      lockVenue: (venueId) =>
-        db
-          .updateTable("venues")
-          .set((eb) => ({ changes: eb("changes", "+", 1) }))
-          .where("id", "=", venueId)
-          .returningAll()
-          .executeTakeFirstOrThrow(notFound)
-          .then(venueOf),
-      live: {
-        announce: (venueId, event, ...payload) =>
-          outbox.push(() => live.announce(venueId, event, ...payload)),
-        disconnect: (venueId, sessionIds) =>
-          outbox.push(() => live.disconnect(venueId, sessionIds)),
-      },
-      sender: {
-        send: (sessionIds, notification) =>
-          outbox.push(() => sender.send(sessionIds, notification)),
-      },
+      live: outbox.live,
+      sender: outbox.sender,
+      lockVenue: async (venueId) => (await lock(venueId)) ?? Promise.reject(notFound()),
     });
+    for (const venueId of outbox.uncountedVenues()) await lock(venueId);
     return { result, outbox };
   });
-  for (const send of outbox) {
-    try {
-      send();
-    } catch (error) {
-      report(error);
-    }
+  try {
+    outbox.send(context.live, context.sender);
+  } catch (error) {
+    context.report(error);
   }
   return result;
 }
@@ -89,7 +93,7 @@ export function transactInVenue<Result>(
   run: (work: Work, venue: Venue) => Promise<Result>
 ): Promise<Result> {
   return transactAsServer(context, actor.venueId, async (work, venue) => {
-    const role = await roleOfSession(work.db, actor.sessionId);
+    const role = await roleOfSession(work, actor.sessionId);
     if (!role) throw new Refusal("unauthenticated");
     if (actor.permission && !may(role, actor.permission)) throw new Refusal("forbidden");
     return run(work, venue);

@@ -1,8 +1,17 @@
+import { HOUR_MS, MINUTE_MS } from "@domain/days";
 import type { RecurringJob } from "@server/infrastructure/scheduler";
 import type { Context } from "./context";
-import { sendDueReminders } from "./notifications/reminders";
+import { forgetPastNights } from "./door/waiting";
+import { applyPeriods } from "./guests/retention";
+import { reminderRun } from "./notifications/reminders";
+import { resumeRetimings } from "./venues/zone";
 
 /** What the venues' own work needs done by the clock. */
 export function venueJobs(context: Context): RecurringJob[] {
-  return [{ everyMs: 0, run: () => sendDueReminders(context) }];
+  return [
+    { everyMs: 0, run: reminderRun(context) },
+    { everyMs: MINUTE_MS, run: () => resumeRetimings(context) },
+    { everyMs: MINUTE_MS, run: () => forgetPastNights(context) },
+    { everyMs: HOUR_MS, run: () => applyPeriods(context) },
+  ];
 }

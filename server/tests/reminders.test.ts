@@ -35,7 +35,7 @@ async function bookedAt(time, fields) {
     },
     sleepUntil: (end) => setClock(instantOf(end)),
     edit: (changes) => editReservation(context, actor, id, changes),
-    setStatus: (status) => setReservationStatus(context, actor, id, status),
+    setStatus: (status) => setReservationStatus(context, actor, id, { status }),
     erase: () => deleteReservation(context, actor, id),
     mute: () => editSelf(context, actor, { notifyReminders: false }),
     missed: async () => (await missedNotifications(context, actor)).map(({ kind }) => kind),

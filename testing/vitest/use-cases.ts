@@ -24,7 +24,7 @@ export async function withoutTimers(now) {
   const context = {
     store: await ownStore(),
     clock: { now: () => now },
-    live: { announce() {}, disconnect() {} },
+    live: { publish() {} },
     sender: { send: (_sessionIds, notification) => sent.push({ ...notification, at: now }) },
     report: (error) => faults.push(error),
   };

@@ -13,6 +13,14 @@ const OUTAGE_MESSAGE = /Connection terminated|not queryable|timeout exceeded|Que
 const json: JsonSyntax = {
   boolean: (bit) => sql`${bit} = 1`,
   nested: (text) => sql`${text}::json`,
+  textsIn: (array) => sql`(select unnest(array(select json_array_elements_text(${array}::json))))`,
+  insertAll(table, rows) {
+    const columns = Object.keys(rows[0]!);
+    const names = sql.join(columns.map((name) => sql.id(name)));
+    return sql`insert into ${sql.id(table)} (${names}) select ${names}
+      from json_populate_recordset(null::${sql.id(table)}, ${JSON.stringify(rows)}::json)
+      on conflict do nothing`;
+  },
   arrayOfObjects: (entries) => sql`coalesce(json_agg(json_build_object(${entries})), '[]')::text`,
 };
 
@@ -41,6 +49,7 @@ export function openPostgres(connectionString: string): Store {
   return {
     db,
     json,
+    isShared: true,
     write: (work) => db.transaction().execute(work),
     isOutage: (error) => OUTAGE_CODE.test(codeOfError(error)) || OUTAGE_MESSAGE.test(String(error)),
     close: () => db.destroy(),

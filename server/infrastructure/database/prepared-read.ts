@@ -1,18 +1,45 @@
 import type { Compilable, CompiledQuery } from "kysely";
 import type { Store } from "./store";
+import type { Db } from "./tables";
+
+const ARGUMENT = "argument:";
+
+/** The store, and inside a write that write's own handle. */
+export type Place = { store: Store; db?: Db };
 
 /**
- * For a read that is made so often that writing its SQL again would cost as much as running it.
- * `build` runs once for each store, and each value that it binds is the name of an argument.
+ * For a query that is made so often that writing its SQL again would cost as much as running it.
+ * `build` runs once for each store, and `argument` stands for a value that each call gives.
  */
+export function preparedQuery<Values extends object, Row = unknown>(
+  build: (
+    store: Store,
+    argument: <Name extends keyof Values & string>(name: Name) => Values[Name]
+  ) => Compilable<Row>
+): (place: Place, values: Values) => Promise<Row[]> {
+  const compiled = new WeakMap<Store, { query: CompiledQuery<Row>; names: (string | false)[] }>();
+  function compile(store: Store): { query: CompiledQuery<Row>; names: (string | false)[] } {
+    const query = build(store, (name) => (ARGUMENT + name) as never).compile();
+    const names = query.parameters.map(
+      (value) =>
+        typeof value === "string" && value.startsWith(ARGUMENT) && value.slice(ARGUMENT.length)
+    );
+    compiled.set(store, { query, names });
+    return { query, names };
+  }
+  return async ({ store, db = store.db }, values) => {
+    const { query, names } = compiled.get(store) ?? compile(store);
+    const parameters = names.map((name, place) =>
+      name ? values[name as keyof Values] : query.parameters[place]
+    );
+    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+  };
+}
+
+/** The same for one row, outside a write. */
 export function preparedRead<Name extends string, Row>(
   build: (store: Store, argument: (name: Name) => string) => Compilable<Row>
 ): (store: Store, values: Record<Name, string>) => Promise<Row | undefined> {
-  const compiled = new WeakMap<Store, CompiledQuery<Row>>();
-  return async (store, values) => {
-    const query = compiled.get(store) ?? build(store, (name) => name).compile();
-    compiled.set(store, query);
-    const parameters = query.parameters.map((name) => values[name as Name]);
-    return (await store.db.executeQuery<Row>({ ...query, parameters })).rows[0];
-  };
+  const rowsOf = preparedQuery<Record<Name, string>, Row>(build);
+  return async (store, values) => (await rowsOf({ store }, values))[0];
 }

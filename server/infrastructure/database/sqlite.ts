@@ -12,6 +12,14 @@ const OUTAGE_CODE = /^SQLITE_(BUSY|LOCKED|FULL|IOERR|READONLY|CANTOPEN|NOMEM)/;
 const json: JsonSyntax = {
   boolean: (bit) => sql`iif(${bit}, json('true'), json('false'))`,
   nested: (text) => sql`json(${text})`,
+  textsIn: (array) => sql`(select value from json_each(${array}))`,
+  insertAll(table, rows) {
+    const columns = Object.keys(rows[0]!);
+    const lists = JSON.stringify(rows.map((row) => columns.map((name) => row[name as never])));
+    return sql`insert into ${sql.id(table)} (${sql.join(columns.map((name) => sql.id(name)))})
+      select ${sql.join(columns.map((_, place) => sql`value ->> ${sql.lit(place)}`))}
+      from jsonb_each(${lists}) where true on conflict do nothing`;
+  },
   // As bytes, the reply goes from SQLite to the socket without being decoded.
   arrayOfObjects: (entries) => sql`cast(json_group_array(json_object(${entries})) as blob)`,
 };
@@ -57,6 +65,7 @@ export function openSqlite(file: string): Store {
   return {
     db,
     json,
+    isShared: false,
     write: groupCommits(db, () => connection.inTransaction),
     isOutage: (error) => OUTAGE_CODE.test(codeOfError(error)),
     close: () => db.destroy(),

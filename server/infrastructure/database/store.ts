@@ -7,6 +7,10 @@ export type EncodedJson = string | Buffer;
 export interface JsonSyntax {
   boolean(bit: Expression<unknown>): Expression<unknown>;
   nested(text: Expression<unknown>): Expression<unknown>;
+  /** A subquery over a JSON array of texts, which unlike a list of values is always the same SQL. */
+  textsIn(array: string): Expression<string>;
+  /** Inserts rows that all have the same columns, and passes over one that is there already. */
+  insertAll(table: string, rows: object[]): RawBuilder<unknown>;
   /** An aggregate over ordered rows. `entries` alternates names and values. */
   arrayOfObjects(entries: Expression<unknown>): RawBuilder<EncodedJson>;
 }
@@ -15,6 +19,8 @@ export interface Store {
   /** For reads. Inside `write`, use the handle that it gives. */
   db: Db;
   json: JsonSyntax;
+  /** Whether other server processes may work on the same database. */
+  isShared: boolean;
   /**
    * All of `work` is durable when this resolves, and none of it is kept when it throws. `work` must
    * wait for nothing but its queries, since SQLite's one connection is held meanwhile.

@@ -1,15 +1,23 @@
 import type { Store } from "../database/store";
 import type { FaultReporter } from "../faults";
-import type { LiveChannel, NotificationSender } from "./channels";
-import { socketChannel, socketSender, type SocketServer } from "./sockets";
+import type { Channels, VenueChange } from "./channels";
+import { closeEndedSessions, emitChange, socketSender, type SocketServer } from "./sockets";
 
 export async function openChannels(
   io: SocketServer,
-  _store: Store,
+  store: Store,
   report: FaultReporter,
   databaseUrl?: string
-): Promise<{ live: LiveChannel; sender: NotificationSender; leave(): Promise<void> }> {
-  const live = socketChannel(io);
-  if (!databaseUrl) return { live, sender: socketSender(io), leave: async () => {} };
-  return { live, ...(await (await import("./peers")).joinPeers(io, databaseUrl, report)) };
+): Promise<Channels> {
+  if (databaseUrl) return (await import("./peers")).joinPeers(io, store, databaseUrl, report);
+  function publish(change: VenueChange): void {
+    emitChange(io, change);
+    closeEndedSessions(io, change);
+  }
+  // A process that is alone makes every change itself, in order.
+  return {
+    live: { publish, follow: async () => {} },
+    sender: socketSender(io),
+    leave: async () => {},
+  };
 }

@@ -1,9 +1,23 @@
+import { sql } from "kysely";
 import { createAdapter } from "@socket.io/postgres-adapter";
 import type pg from "pg";
 import { postgresPool } from "../database/postgres";
+import type { Store } from "../database/store";
 import type { FaultReporter } from "../faults";
-import type { NotificationSender } from "./channels";
-import { socketSender, type SocketServer } from "./sockets";
+import { schedule } from "../scheduler";
+import { ChangeOrder } from "./change-order";
+import type { Channels, VenueChange } from "./channels";
+import {
+  closeEndedSessions,
+  dropDevices,
+  emitChange,
+  hasDevices,
+  socketSender,
+  type PeerNews,
+  type SocketServer,
+} from "./sockets";
+
+const CHECK_EVERY_MS = 2000;
 
 // The adapter's own table, for messages too large for NOTIFY. Statements that are sent together are
 // one transaction, so the lock lets processes start at the same moment.
@@ -12,11 +26,6 @@ const CREATE_ATTACHMENTS = `
   create table if not exists socket_io_attachments (
     id bigserial unique, created_at timestamptz default now(), payload bytea
   )`;
-
-export interface Peers {
-  sender: NotificationSender;
-  leave(): Promise<void>;
-}
 
 /**
  * The adapter says nothing of the connection on which it listens, and does not give a lost one
@@ -32,12 +41,35 @@ function watchListener(pool: pg.Pool, onListening: () => void): void {
   });
 }
 
+async function readCounters({ db }: Store, venueIds: string[]): Promise<Map<string, number>> {
+  const venues = await db
+    .selectFrom("venues")
+    .select(["id", "changes"])
+    .where("id", "=", sql<string>`any(${venueIds})`)
+    .execute();
+  return new Map(venues.map(({ id, changes }) => [id, changes]));
+}
+
+/** Gives the message that leaves at the end of this turn of the event loop, to add to. */
+function gatherNews(io: SocketServer): () => PeerNews {
+  let news: PeerNews | undefined;
+  function send(): void {
+    io.serverSideEmit("news", news!);
+    news = undefined;
+  }
+  return () => {
+    if (!news) setImmediate(send);
+    return (news ??= { changes: [], notifications: [] });
+  };
+}
+
 /** Links this process to the others that share the database. */
 export async function joinPeers(
   io: SocketServer,
+  store: Store,
   databaseUrl: string,
   report: FaultReporter
-): Promise<Peers> {
+): Promise<Channels> {
   const pool = postgresPool(databaseUrl);
   const listening = new Promise<void>((resolve) => {
     watchListener(pool, () => {
@@ -50,15 +82,44 @@ export async function joinPeers(
   io.adapter(createAdapter(pool, { errorHandler: report }));
   await listening;
 
+  const order = new ChangeOrder(
+    {
+      tell: (change) => emitChange(io, change),
+      drop: (venueId) => dropDevices(io, venueId),
+      areConnected: (venueId) => hasDevices(io, venueId),
+    },
+    (venueIds) => readCounters(store, venueIds)
+  );
+  const stopChecking = schedule(
+    { everyMs: CHECK_EVERY_MS, run: () => order.check() },
+    performance,
+    report
+  );
   const here = socketSender(io);
-  io.on("notification", here.send);
+  function accept(change: VenueChange): void {
+    order.accept(change);
+    closeEndedSessions(io, change);
+  }
+  io.on("news", ({ changes, notifications }) => {
+    changes.forEach(accept);
+    for (const notification of notifications) here.send(...notification);
+  });
+
+  const outgoing = gatherNews(io);
   return {
-    sender: {
-      send(sessionIds, notification) {
-        here.send(sessionIds, notification);
-        io.serverSideEmit("notification", sessionIds, notification);
+    live: {
+      follow: (venueId) => order.follow(venueId),
+      publish(change) {
+        accept(change);
+        outgoing().changes.push(change);
       },
     },
-    leave: () => pool.end(),
+    sender: {
+      send(...notification) {
+        here.send(...notification);
+        outgoing().notifications.push(notification);
+      },
+    },
+    leave: () => stopChecking().then(() => pool.end()),
   };
 }

@@ -2,7 +2,7 @@ import type { Server as HttpServer } from "node:http";
 import { Server, type Socket } from "socket.io";
 import type { LiveEvents } from "@domain/events";
 import type { TeamNotification } from "@domain/notifications";
-import type { LiveChannel, NotificationSender } from "./channels";
+import type { NotificationSender, VenueChange } from "./channels";
 
 const CONNECTIONS_PER_PROCESS = 20_000;
 const MESSAGE_BYTES = 16 * 1024;
@@ -14,8 +14,13 @@ interface Device {
   notify(notification: TeamNotification): void;
 }
 
+export interface PeerNews {
+  changes: VenueChange[];
+  notifications: Parameters<NotificationSender["send"]>[];
+}
+
 interface PeerEvents {
-  notification: NotificationSender["send"];
+  news(news: PeerNews): void;
 }
 
 type NoEvents = Record<never, never>;
@@ -29,8 +34,9 @@ export function attachSockets(httpServer: HttpServer): SocketServer {
   const io: SocketServer = new Server(httpServer, {
     serveClient: false,
     cors: { origin: "*" },
-    pingInterval: PATIENCE_MS,
-    pingTimeout: PATIENCE_MS,
+    // A device then notices a silent server within nine seconds.
+    pingInterval: 4000,
+    pingTimeout: 5000,
     connectTimeout: PATIENCE_MS,
     maxHttpBufferSize: MESSAGE_BYTES,
     allowRequest: (_request, decide) =>
@@ -44,23 +50,33 @@ export function joinRooms(socket: DeviceSocket): void {
 }
 
 /** Those that this process holds. */
-export function socketsOfSession(io: SocketServer, sessionId: string): DeviceSocket[] {
+function socketsIn(io: SocketServer, room: string): DeviceSocket[] {
   const { adapter, sockets } = io.of("/");
-  return [...(adapter.rooms.get(sessionRoom(sessionId)) ?? [])].flatMap(
-    (id) => sockets.get(id) ?? []
-  );
+  return [...(adapter.rooms.get(room) ?? [])].flatMap((id) => sockets.get(id) ?? []);
 }
 
-export function socketChannel(io: SocketServer): LiveChannel {
-  return {
-    announce(venueId, event, ...payload) {
-      (io as Server).to(venueRoom(venueId)).emit(event, ...payload);
-    },
-    disconnect(_venueId, sessionIds) {
-      // To Socket.IO, no room means every socket.
-      if (sessionIds.length > 0) io.in(sessionIds.map(sessionRoom)).disconnectSockets(true);
-    },
-  };
+export function socketsOfSession(io: SocketServer, sessionId: string): DeviceSocket[] {
+  return socketsIn(io, sessionRoom(sessionId));
+}
+
+export function hasDevices(io: SocketServer, venueId: string): boolean {
+  return io.of("/").adapter.rooms.has(venueRoom(venueId));
+}
+
+export function emitChange(io: SocketServer, { venueId, events }: VenueChange): void {
+  if (!hasDevices(io, venueId)) return;
+  for (const [name, payload] of events)
+    (io as Server).local.to(venueRoom(venueId)).emit(name, payload);
+}
+
+export function closeEndedSessions(io: SocketServer, { endedSessionIds }: VenueChange): void {
+  for (const socket of endedSessionIds.flatMap((id) => socketsOfSession(io, id)))
+    socket.disconnect(true);
+}
+
+/** A dropped device connects again and reads everything anew, if its session still stands. */
+export function dropDevices(io: SocketServer, venueId: string): void {
+  for (const socket of socketsIn(io, venueRoom(venueId))) socket.conn.close();
 }
 
 export function socketSender(io: SocketServer): NotificationSender {

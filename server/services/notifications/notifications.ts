@@ -8,7 +8,8 @@ import {
 import type { Reservation } from "@domain/schemas/records";
 import { isoOf } from "@domain/venue-time";
 import { REMINDER_KINDS, type NotificationKind } from "@domain/vocabulary";
-import { reservationOf } from "@server/infrastructure/database/tables";
+import { preparedQuery } from "@server/infrastructure/database/prepared-read";
+import { reservationOf, type MemberRow } from "@server/infrastructure/database/tables";
 import type { Actor, Context, Work } from "@server/services/context";
 import { teamMember } from "@server/queries/members";
 
@@ -21,44 +22,66 @@ const SUPERSEDES: Partial<Record<NotificationKind, readonly NotificationKind[]>>
   reminder15: REMINDER_KINDS,
 };
 
-/** Stores the notification for each device that wants it, and sends it after the commit. */
+const findDevices = preparedQuery<
+  { venueId: string },
+  Pick<MemberRow, (typeof TOGGLE_OF_NOTIFICATION)[NotificationKind]> & {
+    sessionId: string;
+    memberId: string;
+  }
+>(({ db }, argument) =>
+  db
+    .selectFrom("members")
+    .innerJoin("sessions", "sessions.memberId", "members.id")
+    .select([
+      "sessions.id as sessionId",
+      "memberId",
+      "notifyNew",
+      "notifyCancel",
+      "notifyReminders",
+    ])
+    .where("venueId", "=", argument("venueId"))
+    .where("pushToken", "is not", null)
+);
+
+/** Stores a notification of each reservation for each device that wants it, to send after the commit. */
 export async function notifyTeam(
-  { db, now, sender }: Work,
+  work: Work,
   kind: NotificationKind,
-  reservation: Reservation,
+  reservations: Reservation[],
   author?: Actor
 ): Promise<void> {
+  const { store, db, now, sender } = work;
   const superseded = SUPERSEDES[kind];
   if (superseded) {
     await db
       .deleteFrom("notifications")
-      .where("reservationId", "=", reservation.id)
+      .where(
+        "reservationId",
+        "in",
+        reservations.map(({ id }) => id)
+      )
       .where("kind", "in", superseded)
       .execute();
   }
-  const key = notificationKey(kind, reservation);
-  const devices = db
-    .selectFrom("members")
-    .innerJoin("sessions", "sessions.memberId", "members.id")
-    .select(({ val }) => [
-      "sessions.id",
-      val(key).as("key"),
-      val(kind).as("kind"),
-      val(reservation.id).as("reservationId"),
-      val(isoOf(now)).as("createdAt"),
-    ])
-    .where("venueId", "=", reservation.venueId)
-    .where("members.id", "!=", author?.memberId ?? "")
-    .where(TOGGLE_OF_NOTIFICATION[kind], "=", 1)
-    .where("pushToken", "is not", null);
-  const stored = await db
-    .insertInto("notifications")
-    .columns(["sessionId", "key", "kind", "reservationId", "createdAt"])
-    .expression(devices)
-    .returning("sessionId")
-    .execute();
-  const sessionIds = stored.map(({ sessionId }) => sessionId);
-  if (sessionIds.length > 0) sender.send(sessionIds, { key, kind, reservation });
+  const sessionIds = (await findDevices(work, reservations[0]!))
+    .filter(
+      (device) => device[TOGGLE_OF_NOTIFICATION[kind]] && device.memberId !== author?.memberId
+    )
+    .map(({ sessionId }) => sessionId);
+  if (sessionIds.length === 0) return;
+  const createdAt = isoOf(now);
+  const rows = reservations.flatMap((reservation) => {
+    const key = notificationKey(kind, reservation);
+    sender.send(sessionIds, { key, kind, reservation });
+    return sessionIds.map((sessionId) => ({
+      sessionId,
+      key,
+      kind,
+      reservationId: reservation.id,
+      createdAt,
+    }));
+  });
+  await store.json.insertAll("notifications", rows).execute(db);
 }
 
 export async function missedNotifications(
@@ -85,16 +108,16 @@ export async function missedNotifications(
     );
 }
 
-export async function settleNotification(
+export async function settleNotifications(
   { store }: Context,
   { sessionId }: Actor,
-  key: string
+  keys: string[]
 ): Promise<void> {
   await store.write((db) =>
     db
       .deleteFrom("notifications")
       .where("sessionId", "=", sessionId)
-      .where("key", "=", key)
+      .where("key", "in", keys)
       .execute()
   );
 }

@@ -1,10 +1,11 @@
 import { sql } from "kysely";
+import { LRUCache } from "lru-cache";
 import type { DayRange } from "@domain/days";
 import { reservationRecord, type ReservationWithHistory } from "@domain/schemas/records";
 import { preparedRead } from "@server/infrastructure/database/prepared-read";
-import type { EncodedJson } from "@server/infrastructure/database/store";
-import { columnsOf } from "@server/infrastructure/database/tables";
-import { storedReservation } from "@server/queries/reservations";
+import type { EncodedJson, Store } from "@server/infrastructure/database/store";
+import { columnsOf, editOf } from "@server/infrastructure/database/tables";
+import { laterInSeries, storedReservation } from "@server/queries/reservations";
 import type { Actor, Context } from "@server/services/context";
 
 // The database writes the JSON, which is several times faster than making an object of each row.
@@ -28,12 +29,29 @@ const encodeDays = preparedRead<"venueId" | keyof DayRange, { list: EncodedJson 
   }
 );
 
+const readCounter = preparedRead<"venueId", { changes: number }>(({ db }, argument) =>
+  db.selectFrom("venues").select("changes").where("id", "=", argument("venueId"))
+);
+
+const keptLists = new LRUCache<string, { store: Store; changes?: number; list: EncodedJson }>({
+  maxSize: 8_000_000,
+  maxEntrySize: 1_000_000,
+  sizeCalculation: ({ list }) => list.length + 200,
+});
+
+/** While the venue's change counter stands still, the last answer is still the right one. */
 export async function listReservations(
   { store }: Context,
   { venueId }: Actor,
   { from, to }: DayRange
 ): Promise<EncodedJson> {
-  return (await encodeDays(store, { venueId, from, to }))!.list;
+  const key = venueId + from + to;
+  const changes = (await readCounter(store, { venueId }))?.changes;
+  const kept = keptLists.get(key);
+  if (kept?.store === store && kept.changes === changes) return kept.list;
+  const { list } = (await encodeDays(store, { venueId, from, to }))!;
+  keptLists.set(key, { store, changes, list });
+  return list;
 }
 
 export async function readReservation(
@@ -51,5 +69,24 @@ export async function readReservation(
     .where("version", "<=", reservation.version)
     .orderBy("version")
     .execute();
-  return { ...reservation, history, edits: [], createdByName: "", laterInSeries: 0 };
+  const edits = await db
+    .selectFrom("edits")
+    .innerJoin("members", "members.id", "edits.byMemberId")
+    .select(["from", "to", "byMemberId", "at", "displayName as byName"])
+    .where("reservationId", "=", id)
+    .where("version", "<=", reservation.version)
+    .orderBy("version")
+    .execute();
+  const author = await db
+    .selectFrom("members")
+    .select("displayName")
+    .where("id", "=", reservation.createdBy)
+    .executeTakeFirstOrThrow();
+  return {
+    ...reservation,
+    history,
+    edits: edits.map(editOf),
+    createdByName: author.displayName,
+    laterInSeries: (await laterInSeries(db, reservation)).length,
+  };
 }

@@ -3,10 +3,11 @@ import type { Venue, VenueClock } from "@domain/schemas/records";
 import type { VenueEditBody } from "@domain/schemas/venue";
 import { DEFAULT_VENUE_ZONE, isoOf } from "@domain/venue-time";
 import { rowOf, type MemberRow } from "@server/infrastructure/database/tables";
-import { venueById } from "@server/queries/venues";
+import { venueById, offsetsOfVenue } from "@server/queries/venues";
 import { transactInVenue, type Actor, type Context, type Work } from "@server/services/context";
 import { teamOf } from "@server/queries/members";
-import { acceptedZone, offsetsOfVenue, retimeReservations } from "./zone";
+import { erasePastGuests, keptFrom } from "@server/services/guests/retention";
+import { acceptedZone, beginRetiming, finishRetiming } from "./zone";
 
 export async function addVenue(
   { db, now }: Work,
@@ -54,20 +55,33 @@ export async function readVenueClock(context: Context, actor: Actor): Promise<Ve
   return { now: isoOf(now), offsets: offsetsOfVenue(venue, now) };
 }
 
-export function editVenue(context: Context, actor: Actor, body: VenueEditBody): Promise<Venue> {
-  const { venueId } = actor;
-  return transactInVenue(context, actor, async (work, stored) => {
-    const timezone = body.timezone ? acceptedZone(body.timezone) : stored.timezone;
+export async function editVenue(
+  context: Context,
+  actor: Actor,
+  body: VenueEditBody
+): Promise<Venue> {
+  const { venue, isRezoned } = await transactInVenue(context, actor, async (work, stored) => {
     const changes = {
       ...body,
       tableNames: { ...stored.tableNames, ...body.tableNames },
-      timezone,
+      timezone: body.timezone ? acceptedZone(body.timezone) : stored.timezone,
       version: stored.version + 1,
     };
-    await work.db.updateTable("venues").set(rowOf(changes)).where("id", "=", venueId).execute();
     const venue = { ...stored, ...changes };
-    work.live.announce(venueId, "venue:changed", { id: venueId, venue });
-    if (timezone !== stored.timezone) await retimeReservations(work, venue);
-    return venue;
+    const period = body.keepGuestsMonths !== undefined && {
+      erasedBefore: keptFrom(venue, work.now),
+    };
+    await work.db
+      .updateTable("venues")
+      .set({ ...rowOf(changes), ...period })
+      .where("id", "=", venue.id)
+      .execute();
+    work.live.announce(venue.id, "venue:changed", { id: venue.id, venue });
+    const isRezoned = venue.timezone !== stored.timezone;
+    if (isRezoned) await beginRetiming(work, venue);
+    return { venue, isRezoned };
   });
+  if (isRezoned) await finishRetiming(context, venue.id);
+  if (body.keepGuestsMonths) await erasePastGuests(context, venue.id);
+  return venue;
 }

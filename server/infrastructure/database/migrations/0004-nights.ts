@@ -60,6 +60,13 @@ async function createDoorTables({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn("tableNumbers", "text", required)
     .addColumn("leftAt", "text")
     .addColumn("createdBy", "text", required)
+    .addColumn("waitedAs", "text")
+    .execute();
+  await schema
+    .createIndex("walkInsThatWaited")
+    .on("walkIns")
+    .column("waitedAs")
+    .where("waitedAs", "is not", null)
     .execute();
   await schema.createIndex("walkInsByDay").on("walkIns").columns(["venueId", "date"]).execute();
 
@@ -78,12 +85,9 @@ export const nights: Migration = {
     await createDoorTables(db);
     await db.schema.createTable("deletedIds").addColumn("id", "text", key).execute();
     await db.schema
-      .createTable("bulkJobs")
-      .addColumn("id", "text", key)
-      .addColumn("venueId", "text", ownedBy("venues"))
-      .addColumn("kind", "text", required)
-      .addColumn("progress", "text", required)
-      .addColumn("createdAt", "text", required)
+      .createTable("retimings")
+      .addColumn("venueId", "text", (column) => ownedBy("venues")(column).primaryKey())
+      .addColumn("reached", "text")
       .execute();
   },
 };

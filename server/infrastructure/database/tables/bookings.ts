@@ -1,5 +1,8 @@
+import { nightOf } from "@domain/nights";
+import { wordsOfName } from "@domain/search";
 import type { Generated } from "kysely";
 import {
+  editRecord,
   reservationRecord,
   venueRecord,
   waitingPartyRecord,
@@ -12,7 +15,7 @@ import {
   type WalkIn,
 } from "@domain/schemas/records";
 import type { NotificationKind } from "@domain/vocabulary";
-import { readerOf, type Stored } from "./rows";
+import { readerOf, rowOf, type Stored } from "./rows";
 
 type WithDefault = "tableNames" | "hoursByDate" | "closures";
 
@@ -20,9 +23,20 @@ interface VenueRow
   extends Omit<Stored<Venue>, WithDefault>, Record<WithDefault, Generated<string>> {
   /** Counts the venue's writes, so that a process or a cache can tell that it has missed one. */
   changes: Generated<number>;
+  /** Guests with no reservation from this date on are erased. Null without a period. */
+  erasedBefore: string | null;
 }
 
-export type StoredReservation = Stored<Reservation>;
+export interface StoredReservation extends Stored<Reservation> {
+  night: string;
+  /** The words by which a search finds its name, each after a space. */
+  nameWords: string;
+}
+
+interface WalkInRow extends Stored<WalkIn> {
+  /** For a party from the waitlist, its phone or "". Its name goes with this at the night's end. */
+  waitedAs: string | null;
+}
 
 interface StatusChangeRow extends Omit<StatusChange, "byName"> {
   /** The reservation's version after the change. It orders changes made in one millisecond. */
@@ -49,14 +63,25 @@ export interface BookingTables {
   statusChanges: StatusChangeRow;
   edits: EditRow;
   notifications: NotificationRow;
-  walkIns: Stored<WalkIn>;
+  walkIns: WalkInRow;
   waitingParties: Stored<WaitingParty>;
   /** Of every kind of record, so that a late retry does not create one again. */
   deletedIds: { id: string };
-  bulkJobs: { id: string; venueId: string; kind: string; progress: string; createdAt: string };
+  /** Of erased guests and their reservations, so that a restore can erase them again. */
+  erasedIds: { id: string };
+  /** A change of zone that is under way, and the last reservation that it has reached. */
+  retimings: { venueId: string; reached: string | null };
+  guests: { id: string; venueId: string; phone: string; note: string | null };
+  guestWords: { venueId: string; word: string; guestId: string };
 }
 
 export const venueOf = readerOf(venueRecord);
 export const reservationOf = readerOf(reservationRecord);
+export const editOf = readerOf(editRecord);
 export const walkInOf = readerOf(walkInRecord);
 export const waitingPartyOf = readerOf(waitingPartyRecord);
+
+export function reservationRowOf(reservation: Reservation): StoredReservation {
+  const nameWords = ` ${wordsOfName(reservation.guestName).join(" ")}`;
+  return { ...rowOf(reservation), night: nightOf(reservation), nameWords };
+}

@@ -1,0 +1,123 @@
+import type { Reservation } from "@domain/schemas/records";
+import { meaningOf } from "@domain/statuses";
+import { isoOf } from "@domain/venue-time";
+import type { Db } from "@server/infrastructure/database/tables";
+import { notFound } from "@server/refusal";
+import { ROWS_PER_SLICE } from "@server/services/bulk";
+import { transactInVenue, type Actor, type Context, type Work } from "@server/services/context";
+import { forgetWaitingWith } from "@server/services/door/waiting";
+import { rememberIds } from "@server/services/tombstones";
+import { tidyGuests } from "./links";
+
+type Erased = Pick<Reservation, "id" | "date" | "startsAt" | "status" | "guestId">;
+
+const NOBODY = { guestName: "", phone: "", note: null, guestId: null, nameWords: "" };
+
+function* slicesOf<Item>(items: Item[]): Generator<Item[]> {
+  for (let first = 0; first < items.length; first += ROWS_PER_SLICE) {
+    yield items.slice(first, first + ROWS_PER_SLICE);
+  }
+}
+
+function reservationsWith(db: Db, column: "id" | "guestId", ids: string[]): Promise<Erased[]> {
+  return db
+    .selectFrom("reservations")
+    .select(["id", "date", "startsAt", "status", "guestId"])
+    .where(column, "in", ids)
+    .execute();
+}
+
+/** Coming reservations are deleted, and their ids are the result. Past ones go on counting. */
+async function eraseReservations(db: Db, now: number, reservations: Erased[]): Promise<string[]> {
+  const isComing = (each: Erased): boolean =>
+    each.startsAt > isoOf(now) && !meaningOf(each).isPresent;
+  const comingIds = reservations.filter(isComing).map(({ id }) => id);
+  for (const ids of slicesOf(reservations.map(({ id }) => id))) {
+    await db
+      .updateTable("reservations")
+      .set((eb) => ({ ...NOBODY, updatedAt: isoOf(now), version: eb("version", "+", 1) }))
+      .where("id", "in", ids)
+      .execute();
+    await db.deleteFrom("notifications").where("reservationId", "in", ids).execute();
+    await rememberIds(db, "erasedIds", ids);
+  }
+  for (const ids of slicesOf(comingIds)) {
+    await db.deleteFrom("reservations").where("id", "in", ids).execute();
+    await rememberIds(db, "deletedIds", ids);
+  }
+  await rememberIds(
+    db,
+    "erasedIds",
+    await tidyGuests(
+      db,
+      reservations.map(({ guestId }) => guestId)
+    )
+  );
+  return comingIds;
+}
+
+/** Gives the dates of their reservations, for the caller to announce. */
+export async function eraseGuests(
+  work: Work,
+  venueId: string,
+  guests: { id: string; phone: string }[]
+): Promise<string[]> {
+  const { db, now, live } = work;
+  const reservations = await reservationsWith(
+    db,
+    "guestId",
+    guests.map(({ id }) => id)
+  );
+  for (const id of await eraseReservations(db, now, reservations)) {
+    live.announce(venueId, "reservation:changed", { id, reservation: null });
+  }
+  await forgetWaitingWith(
+    work,
+    venueId,
+    guests.map(({ phone }) => phone)
+  );
+  return reservations.map(({ date }) => date).sort();
+}
+
+export function eraseGuest(context: Context, actor: Actor, id: string): Promise<void> {
+  return transactInVenue(context, actor, async (work, venue) => {
+    const guest = await work.db
+      .selectFrom("guests")
+      .select(["id", "phone"])
+      .where("id", "=", id)
+      .where("venueId", "=", venue.id)
+      .executeTakeFirstOrThrow(notFound);
+    const dates = await eraseGuests(work, venue.id, [guest]);
+    work.live.announce(venue.id, "guest:changed", { id });
+    work.live.announce(venue.id, "days:changed", { from: dates[0]!, to: dates.at(-1)! });
+  });
+}
+
+/** For a restore: erases in `db` what the replaced database had erased, and counts those guests. */
+export async function carryErasures(replaced: Db, db: Db, now: number): Promise<number> {
+  const erasedIds = (await replaced.selectFrom("erasedIds").select("id").execute()).map(
+    ({ id }) => id
+  );
+  const guests = new Set<string>();
+  for (const ids of slicesOf(erasedIds)) {
+    for (const column of ["guestId", "id"] as const) {
+      const found = (await reservationsWith(db, column, ids)).filter(({ guestId }) => guestId);
+      if (found.length === 0) continue;
+      const guestIds = [...new Set(found.map(({ guestId }) => guestId!))];
+      const phones = db
+        .selectFrom("guests")
+        .select(["venueId", "phone"])
+        .where("id", "in", guestIds);
+      await db
+        .deleteFrom("waitingParties")
+        .where(({ refTuple, eb }) =>
+          eb(refTuple("venueId", "phone"), "in", phones.$asTuple("venueId", "phone"))
+        )
+        .execute();
+      await eraseReservations(db, now, found);
+      for (const id of guestIds) guests.add(id);
+    }
+    await rememberIds(db, "erasedIds", ids);
+  }
+  return guests.size;
+}
