@@ -1,3 +1,4 @@
+import "./prepare";
 import "./theme/global.css";
 import { registerRootComponent } from "expo";
 import { LoungeApp } from "./App";

@@ -1,7 +1,8 @@
-import { meaningOf } from "./statuses";
-import type { Reservation } from "./schemas/records";
+import { comingReminders, reminderMoment } from "./reminders";
 import type { Member } from "./schemas/accounts";
-import type { NotificationKind } from "./vocabulary";
+import type { Reservation } from "./schemas/records";
+import { meaningOf } from "./statuses";
+import type { NotificationKind, ReminderKind } from "./vocabulary";
 
 export interface TeamNotification {
   key: string;
@@ -31,4 +32,62 @@ export function isStillTrue({ key, kind, reservation }: TeamNotification, now: n
   if (meaningOf(reservation).isCalledOff) return false;
   if (kind === "new") return true;
   return key === notificationKey(kind, reservation) && now < Date.parse(reservation.startsAt);
+}
+
+/** What a device keeps of a notification. It lies in the system's tray, so it has no number or note. */
+export interface Notice {
+  key: string;
+  kind: NotificationKind;
+  party: Pick<
+    Reservation,
+    | "id"
+    | "guestName"
+    | "date"
+    | "time"
+    | "startsAt"
+    | "partySize"
+    | "tableType"
+    | "status"
+    | "seriesId"
+  >;
+}
+
+export function noticeOf({ key, kind, reservation }: TeamNotification): Notice {
+  const { id, guestName, date, time, startsAt, partySize, tableType, status, seriesId } =
+    reservation;
+  return {
+    key,
+    kind,
+    party: { id, guestName, date, time, startsAt, partySize, tableType, status, seriesId },
+  };
+}
+
+export const isReminder = (kind: NotificationKind): kind is ReminderKind =>
+  kind !== "new" && kind !== "cancelled";
+
+/** A reminder for a party that is already here is shown, but doesn't ring. */
+export const deservesSound = ({ kind, party }: Notice): boolean =>
+  !isReminder(kind) || !meaningOf(party).isPresent;
+
+/** Whether the reservation was since erased, moved, cancelled, restored or seated. */
+export function isOutdated({ kind, party }: Notice, current: Reservation): boolean {
+  if (!current.guestName || current.startsAt !== party.startsAt) return true;
+  if (kind === "cancelled") return !meaningOf(current).isCalledOff;
+  return current.status !== party.status && !meaningOf(current).isAwaited;
+}
+
+/** The reminders that are due after an instant, by their moment, soonest first. */
+export function remindersByMoment(
+  reservations: readonly Reservation[],
+  after: number
+): Map<number, Notice[]> {
+  const moments = new Map<number, Notice[]>();
+  for (const reservation of reservations) {
+    for (const kind of comingReminders(reservation, after)) {
+      const moment = reminderMoment(reservation.startsAt, kind);
+      const notice = noticeOf({ key: notificationKey(kind, reservation), kind, reservation });
+      moments.set(moment, [...(moments.get(moment) ?? []), notice]);
+    }
+  }
+  return new Map([...moments].sort(([a], [b]) => a - b));
 }

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from "react";
+import { saveSelf } from "@/actions/settings";
 import { FailureNote } from "@/components/common/FailureNote";
 import { Panel } from "@/components/common/Panel";
 import { SavedMark } from "@/components/common/SavedMark";
@@ -6,7 +7,7 @@ import { Toggle } from "@/components/common/Toggle";
 import { useAttempt, type Attempt } from "@/hooks/use-attempt";
 import { useOffline } from "@/hooks/use-offline";
 import { useTranslator } from "@/hooks/use-translator";
-import { saveSelf, useSession } from "@/stores/session";
+import { useSession } from "@/stores/session";
 
 const TOGGLES = ["notifyNew", "notifyCancel", "notifyReminders"] as const;
 

@@ -1,39 +1,42 @@
 import * as Notifications from "expo-notifications";
 import { HOUR_MS } from "@domain/days";
 import { readStored, writeStored } from "../storage";
-import type { PushAlarm, PushMessage } from "./types";
-
-export const CHANNEL_ID = "reservations";
+import { schedule } from "./requests";
+import { toldKeys } from "./told-keys";
+import type { PushAlarm } from "./types";
 
 const CLOCK_JITTER_MS = 2000;
+/** An alarm that is pending this long after its time is one that Android may hold for an hour. */
+const OVERDUE_MS = 30_000;
 
-/** When each alarm rings or rang. The system forgets an alarm once it has rung. */
-type RingTimes = Record<string, number>;
+/** When each alarm rings or rang, and what it tells. The system forgets one once it has rung. */
+type Ledger = Record<string, { at: number; tells: string[] }>;
 
 const armed = new Map<string, PushAlarm>();
 
-export function contentOf({
-  key,
-  title,
-  body,
-  reservationId,
-}: PushMessage): Notifications.NotificationContentInput {
-  return { title, body, sound: true, data: { key, title, body, reservationId } };
+async function readLedger(): Promise<Ledger> {
+  const stored = Object.entries((await readStored<Ledger>("alarms")) ?? {});
+  return Object.fromEntries(stored.filter(([, { at }]) => at > Date.now() - HOUR_MS));
 }
 
-async function readRingTimes(): Promise<RingTimes> {
-  const stored = Object.entries((await readStored<RingTimes>("alarms")) ?? {});
-  return Object.fromEntries(stored.filter(([, at]) => at > Date.now() - HOUR_MS));
-}
-
-async function pendingKeys(): Promise<string[]> {
+async function pendingKeys(): Promise<Set<string>> {
   const pending = await Notifications.getAllScheduledNotificationsAsync();
-  return pending.map(({ identifier }) => identifier);
+  return new Set(pending.map(({ identifier }) => identifier));
 }
 
-function isArmed({ key, title, body, at }: PushAlarm): boolean {
-  const known = armed.get(key);
-  return known?.title === title && known.body === body && Math.abs(known.at - at) < CLOCK_JITTER_MS;
+async function disarm(key: string): Promise<void> {
+  await Notifications.cancelScheduledNotificationAsync(key);
+  armed.delete(key);
+}
+
+function isArmed(alarm: PushAlarm): boolean {
+  const known = armed.get(alarm.key);
+  return (
+    known?.title === alarm.title &&
+    known.body === alarm.body &&
+    toldKeys(known).join() === toldKeys(alarm).join() &&
+    Math.abs(known.at - alarm.at) < CLOCK_JITTER_MS
+  );
 }
 
 /** Android drops alarms on a forced stop, and keeps them inexact after exact ones are allowed. */
@@ -41,44 +44,45 @@ export function distrustAlarms(): void {
   armed.clear();
 }
 
-export async function setAlarms(alarms: PushAlarm[]): Promise<void> {
-  const ringTimes = await readRingTimes();
-  const wanted = alarms.filter(({ key, at }) => Math.min(at, ringTimes[key] ?? at) > Date.now());
-  const wantedKeys = new Set(wanted.map(({ key }) => key));
-  try {
-    for (const key of await pendingKeys()) {
-      if (wantedKeys.has(key)) continue;
-      await Notifications.cancelScheduledNotificationAsync(key);
-      armed.delete(key);
-      delete ringTimes[key];
-    }
-    for (const alarm of wanted.filter((each) => !isArmed(each))) {
-      await Notifications.scheduleNotificationAsync({
-        identifier: alarm.key,
-        content: contentOf(alarm),
-        trigger: {
-          type: Notifications.SchedulableTriggerInputTypes.DATE,
-          date: alarm.at,
-          channelId: CHANNEL_ID,
-        },
-      });
-      armed.set(alarm.key, alarm);
-      ringTimes[alarm.key] = alarm.at;
-    }
-  } finally {
-    await writeStored("alarms", ringTimes);
+async function setAlarm(alarm: PushAlarm, ledger: Ledger, isPending: boolean): Promise<void> {
+  const { key, at } = alarm;
+  const lateMs = Date.now() - Math.min(at, ledger[key]?.at ?? at);
+  if (lateMs < 0) {
+    if (isArmed(alarm)) return;
+    await schedule(alarm, at);
+    armed.set(key, alarm);
+    ledger[key] = { at, tells: toldKeys(alarm) };
+  } else if (isPending && (lateMs > OVERDUE_MS || !isArmed(alarm))) {
+    await disarm(key);
+    await schedule(alarm);
+    ledger[key] = { at: Date.now(), tells: toldKeys(alarm) };
   }
 }
 
-export async function takeOverAlarm(key: string): Promise<boolean> {
-  const ringTimes = await readRingTimes();
-  const ringTime = ringTimes[key] ?? Infinity;
-  if (ringTime <= Date.now() + CLOCK_JITTER_MS && !(await pendingKeys()).includes(key))
-    return false;
-  await Notifications.cancelScheduledNotificationAsync(key);
-  armed.delete(key);
-  await writeStored("alarms", { ...ringTimes, [key]: Date.now() });
-  return true;
+export async function setAlarms(alarms: PushAlarm[]): Promise<void> {
+  const ledger = await readLedger();
+  const before = JSON.stringify(ledger);
+  const pending = await pendingKeys();
+  const wanted = new Set(alarms.map(({ key }) => key));
+  try {
+    for (const key of [...pending].filter((each) => !wanted.has(each))) {
+      await disarm(key);
+      delete ledger[key];
+    }
+    for (const alarm of alarms) await setAlarm(alarm, ledger, pending.has(alarm.key));
+  } finally {
+    if (JSON.stringify(ledger) !== before) await writeStored("alarms", ledger);
+  }
+}
+
+export async function takeOverAlarm(key: string): Promise<string[]> {
+  const ledger = await readLedger();
+  const entry = ledger[key];
+  if (entry && entry.at <= Date.now() + CLOCK_JITTER_MS && !(await pendingKeys()).has(key))
+    return entry.tells;
+  await disarm(key);
+  await writeStored("alarms", { ...ledger, [key]: { at: Date.now(), tells: [] } } satisfies Ledger);
+  return [];
 }
 
 export async function clearAlarms(): Promise<void> {

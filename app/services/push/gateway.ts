@@ -1,47 +1,54 @@
 import { openSettings, sendIntent } from "expo-linking";
 import * as Notifications from "expo-notifications";
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 import { oneAtATime } from "@/utils/one-at-a-time";
-import {
-  CHANNEL_ID,
-  clearAlarms,
-  contentOf,
-  distrustAlarms,
-  setAlarms,
-  takeOverAlarm,
-} from "./alarms";
+import { clearAlarms, distrustAlarms, setAlarms, takeOverAlarm } from "./alarms";
 import { installToken } from "./install-token";
-import type { PushGateway, PushMessage } from "./types";
+import { CHANNEL_IDS, messageIn, schedule } from "./requests";
+import type { Channel, PushGateway } from "./types";
 
 const IS_ANDROID = Platform.OS === "android";
 
-export function createPushGateway(channelName: () => string): PushGateway {
+async function createChannels(nameOf: (channel: Channel) => string): Promise<void> {
+  for (const [channel, id] of Object.entries(CHANNEL_IDS)) {
+    await Notifications.setNotificationChannelAsync(id, {
+      name: nameOf(channel as Channel),
+      importance: Notifications.AndroidImportance.HIGH,
+      enableVibrate: true,
+    });
+  }
+}
+
+/** Android 12 lets the user withdraw exact alarms. From 13 on, a build can have them for good. */
+function mayLackExactAlarms(): boolean {
+  if (Platform.OS !== "android" || Platform.Version < 31) return false;
+  return Platform.Version < 33 || process.env.EXPO_PUBLIC_EXACT_ALARMS === "ask";
+}
+
+export function createPushGateway(channelName: (channel: Channel) => string): PushGateway {
   const inOrder = oneAtATime();
   let hasAsked = false;
 
-  // An open app shows nothing without a handler, and Android no banner without sound.
+  // An open app shows nothing without a handler.
   Notifications.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
+    async handleNotification(notification) {
+      const rings = !messageIn(notification).isSilent;
+      return {
+        shouldShowBanner: rings,
+        shouldShowList: true,
+        shouldPlaySound: rings,
+        shouldSetBadge: false,
+      };
+    },
   });
 
   return {
     async register() {
-      const mayAsk = !hasAsked;
-      hasAsked = true;
+      const mayAsk = !hasAsked && AppState.currentState !== "background";
+      hasAsked ||= mayAsk;
       distrustAlarms();
       // Android shows its permission prompt only once a channel exists.
-      if (IS_ANDROID) {
-        await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-          name: channelName(),
-          importance: Notifications.AndroidImportance.HIGH,
-          enableVibrate: true,
-        });
-      }
+      if (IS_ANDROID) await createChannels(channelName);
       const { granted } = await (mayAsk
         ? Notifications.requestPermissionsAsync()
         : Notifications.getPermissionsAsync());
@@ -52,21 +59,22 @@ export function createPushGateway(channelName: () => string): PushGateway {
       const open = (response: Notifications.NotificationResponse | null): void => {
         if (!response) return;
         Notifications.clearLastNotificationResponse();
-        handler(response.notification.request.content.data as unknown as PushMessage);
+        handler(messageIn(response.notification));
       };
       open(Notifications.getLastNotificationResponse());
       const subscription = Notifications.addNotificationResponseReceivedListener(open);
       return () => subscription.remove();
     },
 
-    show: (message) =>
-      inOrder(async () => {
-        await Notifications.scheduleNotificationAsync({
-          identifier: message.key,
-          content: contentOf(message),
-          trigger: IS_ANDROID ? { channelId: CHANNEL_ID } : null,
-        });
-      }),
+    show: (message) => inOrder(() => schedule(message)),
+
+    // Android also lists the shift's notification, and the headings of its own groups.
+    readTray: async () =>
+      (await inOrder(Notifications.getPresentedNotificationsAsync))
+        .map(messageIn)
+        .filter((message) => message?.notices),
+
+    dismiss: (key) => inOrder(() => Notifications.dismissNotificationAsync(key)),
 
     // iOS keeps 64 pending notifications, and Android throws at 500.
     mostAlarms: IS_ANDROID ? 200 : 64,
@@ -81,7 +89,7 @@ export function createPushGateway(channelName: () => string): PushGateway {
 
     openPermissionSettings: () => openSettings().then(() => true),
 
-    ...(IS_ANDROID && {
+    ...(mayLackExactAlarms() && {
       openAlarmSettings: () =>
         sendIntent("android.settings.REQUEST_SCHEDULE_EXACT_ALARM").catch(openSettings),
     }),

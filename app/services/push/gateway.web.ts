@@ -12,11 +12,21 @@ async function activeWorker(): Promise<ServiceWorkerRegistration | undefined> {
 
 export function createPushGateway(): PushGateway {
   const handlers = new Set<(message: PushMessage) => void>();
-  const shownByPage: Notification[] = [];
+  const shownByPage = new Map<string, Notification>();
   let hasAsked = false;
 
   const open = (message: PushMessage): void => handlers.forEach((handler) => handler(message));
   navigator.serviceWorker?.addEventListener("message", ({ data }) => open(data));
+
+  async function showing(): Promise<Notification[]> {
+    const shownByWorker = (await (await activeWorker())?.getNotifications()) ?? [];
+    return [...shownByPage.values(), ...shownByWorker];
+  }
+
+  function close(notification: Notification): void {
+    shownByPage.delete(notification.tag);
+    notification.close();
+  }
 
   return {
     async register() {
@@ -36,6 +46,7 @@ export function createPushGateway(): PushGateway {
       const options = {
         body: message.body,
         tag: message.key,
+        silent: message.isSilent,
         icon: "/icon-192.png",
         data: message,
       };
@@ -46,18 +57,23 @@ export function createPushGateway(): PushGateway {
         window.focus();
         open(message);
       };
-      shownByPage.push(notification);
+      notification.onclose = () => {
+        if (shownByPage.get(message.key) === notification) shownByPage.delete(message.key);
+      };
+      shownByPage.set(message.key, notification);
     },
+
+    readTray: async () =>
+      (await showing()).map(({ data }) => data).filter((message) => message?.notices),
+
+    dismiss: async (key) => (await showing()).filter(({ tag }) => tag === key).forEach(close),
 
     // A browser can't ring while its page is closed, so every reminder comes from the server.
     mostAlarms: 0,
     setAlarms: async () => {},
-    takeOverAlarm: async () => true,
+    takeOverAlarm: async () => [],
 
-    async clear() {
-      const shownByWorker = (await (await activeWorker())?.getNotifications()) ?? [];
-      for (const notification of [...shownByPage.splice(0), ...shownByWorker]) notification.close();
-    },
+    clear: async () => (await showing()).forEach(close),
 
     // Safari and Firefox ask only in answer to a tap, and no page can open the browser's settings.
     openPermissionSettings: async () =>

@@ -1,9 +1,20 @@
+import type { Notice } from "@domain/notifications";
+
+export type Channel = "new" | "cancelled" | "reminders";
+
 export interface PushMessage {
+  /** A message takes the place of the one in the tray that has its key. */
   key: string;
   title: string;
   body: string;
   /** A summary of several has none. */
   reservationId?: string;
+  channel: Channel;
+  isSilent: boolean;
+  /** What it tells, from which it can be written again when a part is no longer true. */
+  notices: Notice[];
+  /** When it came, or the reminders' moment, on the server's clock. */
+  toldAt: number;
 }
 
 export interface PushAlarm extends PushMessage {
@@ -17,12 +28,15 @@ export interface PushGateway {
   /** Hands over each notification that the user opens, the one that launched the app included. */
   onReceive(handler: (message: PushMessage) => void): () => void;
   show(message: PushMessage): Promise<void>;
+  /** The messages that are showing. One that was shown a moment ago may be missing. */
+  readTray(): Promise<PushMessage[]>;
+  dismiss(key: string): Promise<void>;
   /** How many alarms may be pending. */
   readonly mostAlarms: number;
-  /** Makes these the only pending alarms. */
+  /** Makes these the only pending alarms. One that the system has kept waiting rings now. */
   setAlarms(alarms: PushAlarm[]): Promise<void>;
-  /** Takes a reminder over from its alarm. False if the alarm has rung already. */
-  takeOverAlarm(key: string): Promise<boolean>;
+  /** Stops an alarm for good. If it has rung already, gives the `toldKeys` of its message. */
+  takeOverAlarm(key: string): Promise<string[]>;
   /** Drops every alarm, and every notification that is showing. */
   clear(): Promise<void>;
   /** Leads to where permission is given. False if the user has to find that place themselves. */

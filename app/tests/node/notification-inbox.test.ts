@@ -31,8 +31,10 @@ test("what a device missed comes as one summary", async () => {
   for (const guestName of ["Anna", "Bora", "Can"]) await admin.book({ guestName });
   device.reconnectNow();
   await allAcknowledged();
-  expect(shown).toMatchObject([{ title: "3 Meldungen zu Reservierungen" }]);
-  expect(shown[0].body.split("\n")).toHaveLength(3);
+  const tray = await device.gateway.readTray();
+  expect(tray).toMatchObject([{ title: "3 neue Reservierungen" }]);
+  expect(tray[0].body.split("\n")).toHaveLength(3);
+  expect(shown.filter(({ isSilent }) => !isSilent)).toHaveLength(1);
 });
 
 test("a notification that the device failed to show comes again", async () => {

@@ -4,6 +4,7 @@ import type { PushGateway, PushMessage } from "@/services/push/types";
 export class InProcessGateway implements PushGateway {
   readonly token = crypto.randomUUID();
   readonly shown: PushMessage[] = [];
+  readonly tray = new Map<string, PushMessage>();
   readonly mostAlarms = 0;
   private readonly handlers = new Set<(message: PushMessage) => void>();
 
@@ -18,17 +19,27 @@ export class InProcessGateway implements PushGateway {
 
   async show(message) {
     this.shown.push(message);
+    this.tray.set(message.key, message);
     for (const handler of this.handlers) handler(message);
+  }
+
+  async readTray() {
+    return [...this.tray.values()];
+  }
+
+  async dismiss(key) {
+    this.tray.delete(key);
   }
 
   async setAlarms() {}
 
   async takeOverAlarm() {
-    return true;
+    return [];
   }
 
   async clear() {
     this.shown.length = 0;
+    this.tray.clear();
   }
 
   async openPermissionSettings() {

@@ -8,6 +8,17 @@ import { injectData } from "react-native-css-interop/dist/runtime/native/styles"
 
 jest.mock("@/api/socket", () => require("./socket-stand-in"));
 jest.mock("expo-notifications", () => require("./notification-centre"));
+jest.mock("react-native-notify-kit", () => require("./foreground-service"));
+jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
+jest.mock("expo-background-task", () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(async () => {}),
+}));
+jest.mock("expo-keep-awake", () => ({
+  isAvailableAsync: async () => true,
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock")
 );
@@ -40,6 +51,8 @@ jest.mock("expo-localization", () => ({
 for (const picker of ["Date", "Time", "MaterialDate", "MaterialTime"]) {
   NativeModules[`RNC${picker}Picker`] = {};
 }
+
+NativeModules.NotifeeApiModule = {};
 
 // The presets put a fetch that reaches nothing in place of Node's.
 Object.assign(globalThis, runInThisContext("({ fetch, AbortController })"));

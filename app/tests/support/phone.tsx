@@ -1,12 +1,14 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
-import { AppState } from "react-native";
 import { LoungeApp } from "@/App";
 import { usePreferences } from "@/stores/preferences";
 import { useSession } from "@/stores/session";
 import { signIn, signOut } from "@/actions/session";
+import { currentSession } from "@/sync/session";
+import { FAULT_MARK } from "@/utils/faults";
 import { openVenueAt } from "@testing/client";
 import { PASSWORD } from "@testing/fixtures";
+import { resetAppState, setAppState } from "./app-state";
 import { centre, resetCentre } from "./notification-centre";
 import { socket } from "./socket-stand-in";
 
@@ -19,16 +21,13 @@ export const newEmail = () => `${crypto.randomUUID().slice(0, 8)}@example.com`;
 export const openVenue = () => openVenueAt(SERVER, newEmail());
 
 const realFetch = fetch;
-const appStateListeners = new Set();
+const errors = jest.spyOn(console, "error");
 
 beforeEach(async () => {
   // Replies of the real server change the stores whenever they come, and not inside `act`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   jest.clearAllMocks();
-  AppState.addEventListener = (_, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  };
+  resetAppState();
   resetCentre();
   centre.isGranted = true;
   await AsyncStorage.clear();
@@ -38,6 +37,9 @@ afterEach(async () => {
   globalThis.fetch = realFetch;
   await act(signOut);
   usePreferences.setState(usePreferences.getInitialState());
+  expect(errors.mock.calls.flat().filter((line) => String(line).startsWith(FAULT_MARK))).toEqual(
+    []
+  );
 });
 
 export async function launchAs({ member }) {
@@ -48,14 +50,19 @@ export async function launchAs({ member }) {
 
 export const launch = () => render(<LoungeApp />);
 
-/** Starts the app again with nothing but what the device has stored. */
-export async function relaunch(whileClosed) {
+/** Leaves nothing but what the device has stored. */
+export async function killApp() {
   screen.unmount();
+  currentSession()?.dispose();
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   useSession.setState({}, true);
   usePreferences.setState(usePreferences.getInitialState());
   await new Promise((resolve) => setTimeout(resolve));
   await AsyncStorage.multiSet(stored);
+}
+
+export async function relaunch(whileClosed) {
+  await killApp();
   await whileClosed?.();
   launch();
 }
@@ -65,7 +72,7 @@ export function cutNetwork() {
   return () => (globalThis.fetch = realFetch);
 }
 
-export const moveApp = (state) => act(() => appStateListeners.forEach((tell) => tell(state)));
+export const moveApp = (state) => act(() => setAppState(state));
 
 export const hear = (event, ...payload) => act(() => void socket.emit(event, ...payload));
 

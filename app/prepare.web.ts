@@ -1,0 +1,5 @@
+// What the app and its libraries call, and Safari 15 or Chrome 90 lacks.
+import "core-js/modules/es.array.at";
+import "core-js/modules/es.array.find-last";
+import "core-js/modules/es.array.find-last-index";
+import "core-js/modules/es.object.has-own";
