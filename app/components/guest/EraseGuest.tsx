@@ -1,0 +1,57 @@
+import { useState, type ReactNode } from "react";
+import type { Guest } from "@domain/schemas/guests";
+import { eraseGuest } from "@/actions/guests";
+import { AppButton } from "@/components/common/AppButton";
+import { Confirmation } from "@/components/common/Confirmation";
+import { Sheet } from "@/components/common/Sheet";
+import { useAttempt } from "@/hooks/use-attempt";
+import { useOffline } from "@/hooks/use-offline";
+import { useTranslator } from "@/hooks/use-translator";
+
+interface EraseGuestProps {
+  guest: Guest;
+  coming: number;
+  past: number;
+  onErased: () => void;
+}
+
+export function EraseGuest({ guest, coming, past, onErased }: EraseGuestProps): ReactNode {
+  const t = useTranslator();
+  const offline = useOffline();
+  const { run, isBusy, failure } = useAttempt();
+  const [isAsking, setAsking] = useState(false);
+  const close = (): void => setAsking(false);
+  const detail = [
+    t("eraseGuestDetail"),
+    ...(coming > 0 ? [t("eraseGuestComing", { count: coming })] : []),
+    ...(past > 0 ? [t("eraseGuestPast", { count: past })] : []),
+  ].join("\n\n");
+  return (
+    <>
+      <AppButton
+        tone="alert"
+        icon="trash-outline"
+        label={t("eraseGuest")}
+        disabled={offline}
+        onPress={() => setAsking(true)}
+      />
+      {isAsking && (
+        <Sheet
+          title={t("eraseGuestQuestion", { name: guest.guestName })}
+          isLocked={isBusy}
+          onClose={close}
+        >
+          <Confirmation
+            detail={detail}
+            failure={failure}
+            label={t("eraseGuestForGood")}
+            isBusy={isBusy}
+            disabled={offline}
+            onPress={() => run(() => eraseGuest(guest.id).then(onErased))}
+            onCancel={close}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from "react";
+import { marksOf } from "@domain/guest-marks";
+import type { Guest } from "@domain/schemas/guests";
+import { AppIcon } from "@/components/common/AppIcon";
+import { AppText } from "@/components/common/AppText";
+import { Box } from "@/components/common/Elements";
+import { useTranslator } from "@/hooks/use-translator";
+import { guestCountsText } from "@/i18n/guest-text";
+import { MARK_LOOKS } from "./GuestMarks";
+
+/** The counts and the note, each behind the mark that stands for it on a row. */
+export function GuestFacts({ guest, noteLines }: { guest: Guest; noteLines?: 1 }): ReactNode {
+  const t = useTranslator();
+  const marks = marksOf(guest).filter((mark) => mark !== "note");
+  const counts = guestCountsText(t, guest);
+  return (
+    <Box className="gap-1">
+      <Box className="flex-row items-center gap-1.5">
+        {marks.map((mark) => (
+          <AppIcon
+            key={mark}
+            name={MARK_LOOKS[mark].icon}
+            ink={MARK_LOOKS[mark].tone}
+            size="small"
+          />
+        ))}
+        <AppText size="label" ink="quiet" className="flex-1">
+          {marks.includes("regular") ? `${t("guestMark_regular")} · ${counts}` : counts}
+        </AppText>
+      </Box>
+      {guest.note && (
+        <Box className="flex-row gap-1.5">
+          <Box className="pt-0.5">
+            <AppIcon name={MARK_LOOKS.note.icon} ink={MARK_LOOKS.note.tone} size="small" />
+          </Box>
+          <AppText size="label" weight="strong" numberOfLines={noteLines} className="flex-1">
+            {guest.note}
+          </AppText>
+        </Box>
+      )}
+    </Box>
+  );
+}

@@ -1,0 +1,86 @@
+import { shallow } from "zustand/shallow";
+import { covers, runsOf, type DayRange } from "@domain/days";
+import { DAYS_PER_READ } from "@domain/limits";
+import { guestRequests } from "@/api/guests";
+import { readStored, writeStored } from "@/services/storage";
+import { useGuests, type GuestsById } from "@/stores/guests";
+import { useReservations } from "@/stores/reservations";
+import { coalesced } from "@/utils/coalesced";
+import { reportFault } from "@/utils/faults";
+import type { Session } from "./session";
+
+const storedDays = (): [string, readonly { guestId: string | null }[]][] =>
+  Object.entries(useReservations.getState().days);
+
+const guestIdsOn = (isWanted: (date: string) => boolean): Set<string | null> =>
+  new Set(
+    storedDays().flatMap(([date, day]) => (isWanted(date) ? day.map(({ guestId }) => guestId) : []))
+  );
+
+async function keep(byId: GuestsById): Promise<void> {
+  if (shallow(byId, useGuests.getState().byId)) return;
+  useGuests.setState({ byId });
+  await writeStored("guests.marks", byId);
+}
+
+function knownGuests(isKept: (id: string) => boolean): GuestsById {
+  return Object.fromEntries(Object.entries(useGuests.getState().byId).filter(([id]) => isKept(id)));
+}
+
+async function readMarks(range: DayRange): Promise<void> {
+  const guests = await guestRequests.marks(range);
+  const booked = guestIdsOn((date) => covers(range, date));
+  const { byId: before } = useGuests.getState();
+  const byId = knownGuests((id) => !booked.has(id));
+  // A row is drawn again only if its guest is another object.
+  for (const guest of guests)
+    byId[guest.id] = shallow(guest, before[guest.id]) ? (before[guest.id] ?? guest) : guest;
+  await keep(byId);
+}
+
+/** Reads a day's marks after the day itself, and again when one of its bookings or guests changes. */
+export function startGuestMarks(session: Session): () => void {
+  const stale = new Set<string>();
+  let isStopped = false;
+  const restored = readStored<GuestsById>("guests.marks").then((byId) => {
+    if (byId && !isStopped) useGuests.setState({ byId });
+  });
+
+  const refresh = coalesced(async () => {
+    await restored;
+    // A guest with no booking here, as after erasing, leaves the device whatever the network does.
+    const booked = guestIdsOn(() => true);
+    if (!isStopped) await keep(knownGuests((id) => booked.has(id)));
+    while (stale.size > 0 && !isStopped) {
+      const dates = [...stale].sort().slice(0, DAYS_PER_READ);
+      for (const date of dates) stale.delete(date);
+      for (const range of runsOf(dates)) await readMarks(range).catch(reportFault);
+    }
+  });
+
+  function refreshGuest(id: string | null | undefined): void {
+    for (const [date, day] of storedDays())
+      if (id && day.some(({ guestId }) => guestId === id)) stale.add(date);
+    void refresh();
+  }
+
+  const stops = [
+    session.on("guest:changed", ({ id }) => refreshGuest(id)),
+    session.on("reservation:changed", ({ reservation }) => {
+      if (reservation && reservation.date in useReservations.getState().days)
+        stale.add(reservation.date);
+      refreshGuest(reservation?.guestId);
+    }),
+    useReservations.subscribe(({ reads, days }, before) => {
+      if (reads === before.reads) return;
+      for (const [date, progress] of Object.entries(reads))
+        if (progress === "done" && before.reads[date] !== "done" && days[date]) stale.add(date);
+      void refresh();
+    }),
+  ];
+  return () => {
+    isStopped = true;
+    stops.forEach((stop) => stop());
+    useGuests.setState({ byId: {} });
+  };
+}
