@@ -45,7 +45,7 @@ const hasArrived = (party: Party): boolean => meaningOf(party).isPresent;
 const guestsOf = (parties: Party[]): number =>
   parties.reduce((sum, { partySize }) => sum + partySize, 0);
 
-function loadOf(holding: Party[], capacity: number): TableLoad {
+function loadOf(holding: Party[], capacity: number, isLimited: boolean): TableLoad {
   const occupied = holding.length;
   const arrived = holding.filter(hasArrived).length;
   return {
@@ -54,7 +54,7 @@ function loadOf(holding: Party[], capacity: number): TableLoad {
     arrived,
     expected: occupied - arrived,
     free: Math.max(0, capacity - occupied),
-    over: Math.max(0, occupied - capacity),
+    over: isLimited ? Math.max(0, occupied - capacity) : 0,
     percent: percentOf(occupied, capacity),
   };
 }
@@ -65,10 +65,14 @@ export function totalCapacityOf(capacities: Capacities): number {
 
 export function occupancyOf(day: readonly Party[], capacities: Capacities): DayOccupancy {
   const holding = day.filter((party) => meaningOf(party).isCounted);
+  const totalCapacity = totalCapacityOf(capacities);
+  // While no capacity is set at all, nothing is over it.
+  const isLimited = totalCapacity > 0;
   const loadOfType = (type: TableType): TableLoad =>
     loadOf(
       holding.filter(({ tableType }) => tableType === type),
-      capacities[CAPACITY_FIELD[type]]
+      capacities[CAPACITY_FIELD[type]],
+      isLimited
     );
   const byType = {
     normal: loadOfType("normal"),
@@ -76,7 +80,7 @@ export function occupancyOf(day: readonly Party[], capacities: Capacities): DayO
     game: loadOfType("game"),
   };
   return {
-    total: loadOf(holding, totalCapacityOf(capacities)),
+    total: loadOf(holding, totalCapacity, isLimited),
     byType,
     overbookedTypes: TABLE_TYPES.filter((type) => byType[type].over > 0),
     guests: guestsOf(holding),
@@ -95,6 +99,7 @@ export function wouldOverbook(
   occupancy: DayOccupancy,
   stored?: Placement & { status: Status }
 ): boolean {
+  if (occupancy.total.capacity === 0) return false;
   const staysPut = stored?.date === wanted.date && stored.tableType === wanted.tableType;
   if (stored && (staysPut || !meaningOf(stored).isCounted)) return false;
   return occupancy.byType[wanted.tableType].free === 0;

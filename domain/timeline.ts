@@ -1,13 +1,12 @@
-import { MINUTE_MS, shiftDay } from "./days";
-import { meaningOf } from "./statuses";
+import { MINUTE_MS } from "./days";
+import { isAfterMidnight, startOfMinute } from "./nights";
 import type { Reservation } from "./schemas/records";
-import { isoOf, type WallClock } from "./venue-time";
-
-const SHIFT_ENDS_AT = "06:00";
+import { meaningOf } from "./statuses";
+import { isoOf } from "./venue-time";
 
 type Ordered = Pick<Reservation, "id" | "date" | "time" | "createdAt">;
 
-const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
+export const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
 
 export function inListOrder(a: Ordered, b: Ordered): number {
   return (
@@ -18,18 +17,13 @@ export function inListOrder(a: Ordered, b: Ordered): number {
   );
 }
 
-/** Such a time belongs to the shift that began the evening before. */
-export function isAfterMidnight(time: string): boolean {
-  return time < SHIFT_ENDS_AT;
-}
-
-/** Today, and until the night ends the evening before as well. */
-export function isInShift(date: string, now: WallClock): boolean {
-  return date === now.date || (isAfterMidnight(now.time) && date === shiftDay(now.date, -1));
-}
-
 export function afterMidnightOf(nextDay: readonly Reservation[]): Reservation[] {
   return nextDay.filter((entry) => isAfterMidnight(entry.time) && meaningOf(entry).isCounted);
+}
+
+/** Not here yet, and their table has not been released. */
+export function isExpected(reservation: Pick<Reservation, "status" | "leftAt">): boolean {
+  return meaningOf(reservation).isAwaited && reservation.leftAt === null;
 }
 
 /** Whole minutes on the clock face; negative once the start has passed. */
@@ -38,20 +32,19 @@ export function minutesToStart({ startsAt }: Pick<Reservation, "startsAt">, now:
 }
 
 export function minutesOverdue(reservation: Reservation, now: number): number {
-  return reservation.status === "not_arrived" ? Math.max(0, -minutesToStart(reservation, now)) : 0;
+  return isExpected(reservation) ? Math.max(0, -minutesToStart(reservation, now)) : 0;
 }
 
-/** How many of a day's reservations, in list order, stand above the "now" line. */
-export function countStarted(day: readonly Reservation[], now: number): number {
-  const thisMinute = isoOf(now - (now % MINUTE_MS));
-  const firstAhead = day.findIndex(({ startsAt }) => startsAt >= thisMinute);
-  return firstAhead === -1 ? day.length : firstAhead;
+/** How many parties, in list order, started before this minute. */
+export function countStarted(parties: readonly { startsAt: string }[], now: number): number {
+  const thisMinute = isoOf(startOfMinute(now));
+  const firstAhead = parties.findIndex(({ startsAt }) => startsAt >= thisMinute);
+  return firstAhead === -1 ? parties.length : firstAhead;
 }
 
 /** Every party still expected at the earliest time that has not passed. */
 export function nextArrivals(day: readonly Reservation[], now: number): Reservation[] {
-  const expected = day
-    .slice(countStarted(day, now))
-    .filter(({ status }) => status === "not_arrived");
+  const expected = day.slice(countStarted(day, now)).filter(isExpected);
   return expected.filter(({ startsAt }) => startsAt === expected[0]?.startsAt);
 }
+export { isAfterMidnight };

@@ -1,22 +1,21 @@
 import { setStringAsync } from "expo-clipboard";
 import type { Status } from "@domain/vocabulary";
-import { failureText } from "@/i18n/problem-text";
 import { readablePhone } from "@/i18n/phone-text";
 import { openDialer } from "@/services/dialer";
-import { buzz } from "@/services/haptics";
+import { guardAgainstDoubleTap } from "@/services/tap-guard";
 import { currentTranslator } from "@/stores/preferences";
-import { saveStatus } from "./reservations";
 import { offerStatuses } from "@/stores/status-choice";
 import { showToast } from "@/stores/toast";
+import { markLeft, setStatus } from "./parties";
 
 export function chooseStatus(id: string, status: Status): void {
   offerStatuses(null);
-  buzz("Success");
-  saveStatus(id, status).catch((failure: unknown) => {
-    const t = currentTranslator();
-    buzz("Error");
-    showToast({ text: `${t("statusNotSaved")} ${failureText(t, failure)}` });
-  });
+  void setStatus(id, status);
+}
+
+export function freeTable(id: string): void {
+  guardAgainstDoubleTap();
+  void markLeft(id);
 }
 
 export async function callGuest(phone: string): Promise<void> {

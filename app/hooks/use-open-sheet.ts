@@ -1,4 +1,5 @@
-import { useEffectEvent, useId, useLayoutEffect } from "react";
+import { useEffectEvent, useId, useLayoutEffect, useState } from "react";
+import { Keyboard } from "react-native";
 import { takeBack } from "@/services/back-button";
 import { addSheet, useSheets } from "@/stores/sheets";
 import { useDoubleTapGuard } from "./use-double-tap-guard";
@@ -7,6 +8,8 @@ import { useDoubleTapGuard } from "./use-double-tap-guard";
 export function useOpenSheet(title: string, onClose: () => void): boolean {
   const id = useId();
   const close = useEffectEvent(onClose);
+  // A sheet avoids only a keyboard that opens after it, so this comes before its fields are drawn.
+  useState(() => Keyboard.isVisible() && Keyboard.dismiss());
   useDoubleTapGuard(title);
   useLayoutEffect(() => addSheet(id), [id]);
   useLayoutEffect(() => takeBack(() => close()), []);

@@ -1,19 +1,24 @@
 import { useShallow } from "zustand/shallow";
+import { isRunningList } from "@domain/day-list";
 import { shiftDay } from "@domain/days";
+import { isClosedNight } from "@domain/hours";
+import { nightOf } from "@domain/nights";
 import type { Reservation } from "@domain/schemas/records";
 import { afterMidnightOf, nextArrivals } from "@domain/timeline";
 import { useClock } from "@/stores/clock";
 import { useReservations, type ReservationsState } from "@/stores/reservations";
+import { useSession } from "@/stores/session";
 
 // Every mounted row asks on every change of the store, so the answer is kept.
-let latest: { days: object; today: string; now: number; next: Reservation[] } | undefined;
+const answers = new WeakMap<object, { now: number; next: Reservation[] }>();
 
 function nextTonight({ days }: ReservationsState, today: string, now: number): Reservation[] {
-  if (latest?.days !== days || latest.today !== today || latest.now !== now) {
-    const night = [...(days[today] ?? []), ...afterMidnightOf(days[shiftDay(today, 1)] ?? [])];
-    latest = { days, today, now, next: nextArrivals(night, now) };
-  }
-  return latest.next;
+  const known = answers.get(days);
+  if (known?.now === now) return known.next;
+  const night = [...(days[today] ?? []), ...afterMidnightOf(days[shiftDay(today, 1)] ?? [])];
+  const next = nextArrivals(night, now);
+  answers.set(days, { now, next });
+  return next;
 }
 
 function useNext<Part>(pick: (next: Reservation[]) => Part): Part {
@@ -28,4 +33,17 @@ export function useNextArrivals(): Reservation[] {
 
 export function useIsNextArrival(id: string): boolean {
   return useNext((next) => next.some((reservation) => reservation.id === id));
+}
+
+export function useIsRunningList(date: string): boolean {
+  return useClock(({ today, time }) => isRunningList(date, { date: today, time }));
+}
+
+/** The night that a day's screen is about. Until 06:00, today's is that of the evening before. */
+export function useNightOfDay(date: string): string {
+  return useClock(({ today, time }) => (date === today ? nightOf({ date, time }) : date));
+}
+
+export function useIsClosed(night: string): boolean {
+  return useSession(({ venue }) => venue !== undefined && isClosedNight(venue, night));
 }

@@ -1,6 +1,5 @@
-import { useWindowDimensions } from "react-native";
-import { WIDE_FROM } from "@/theme/tokens";
+import { useWindowShape } from "./use-window-shape";
 
 export function useWideWindow(): boolean {
-  return useWindowDimensions().width >= WIDE_FROM;
+  return useWindowShape() === "wide";
 }

@@ -2,11 +2,13 @@ import dayjs from "dayjs";
 import de from "dayjs/locale/de";
 import tr from "dayjs/locale/tr";
 import utc from "dayjs/plugin/utc.js";
+import { shiftDay } from "@domain/days";
 import type { Translator } from "./translator";
 
 dayjs.extend(utc);
 
-const LOCALES = { de, tr };
+// dayjs has "Pts" and "Cts", which Turkish calendars don't use.
+const LOCALES = { de, tr: { ...tr, weekdaysShort: "Paz Pzt Sal Çar Per Cum Cmt".split(" ") } };
 
 const PATTERNS = {
   weekday: { de: "dddd", tr: "dddd" },
@@ -22,3 +24,11 @@ export function dateText(t: Translator, date: string, style: keyof typeof PATTER
 }
 
 export const dayOfMonth = (date: string): number => Number(date.slice(8));
+
+/** "Night from Friday to Saturday", for the night of Friday's date. */
+export function nightText(t: Translator, night: string): string {
+  return t("nightBetween", {
+    evening: dateText(t, night, "weekday"),
+    morning: dateText(t, shiftDay(night, 1), "weekday"),
+  });
+}

@@ -1,4 +1,5 @@
 import type { DayOccupancy, TableLoad } from "@domain/occupancy";
+import type { TypeAvailability } from "@domain/tables/free";
 import { TABLE_TYPES } from "@domain/vocabulary";
 import type { Translator } from "./translator";
 
@@ -12,11 +13,17 @@ export function tablesText({ occupied, capacity }: TableLoad): string {
   return `${occupied} / ${capacity}`;
 }
 
-/** "3 free", "full" or "1 over". */
-export function roomText(t: Translator, { over, free, capacity }: TableLoad): string {
+/** "Full" or "1 over". What is left of the day's count is never called free: only the clock knows. */
+export function roomText(t: Translator, { over, free, capacity }: TableLoad): string | null {
   if (over > 0) return t("tablesOver", { count: over });
-  if (free > 0) return t("tablesFree", { count: free });
+  if (free > 0) return null;
   return t(capacity > 0 ? "tablesFull" : "tablesNone");
+}
+
+/** "3 free", or "from 23:00" when none is. */
+export function freeText(t: Translator, { free, nextFree }: TypeAvailability): string {
+  if (free > 0) return t("tablesFree", { count: free });
+  return nextFree ? t("freeFrom", { time: nextFree.time }) : t("freeNever");
 }
 
 export function overbookedText(t: Translator, { overbookedTypes, byType }: DayOccupancy): string {
@@ -28,7 +35,8 @@ export function overbookedText(t: Translator, { overbookedTypes, byType }: DayOc
 /** The whole card as a screen reader says it. */
 export function occupancySentence(t: Translator, occupancy: DayOccupancy): string {
   const { total, byType, guests, guestsArrived } = occupancy;
-  const spoken = (load: TableLoad): string => `${t("spokenTables", load)}, ${roomText(t, load)}`;
+  const spoken = (load: TableLoad): string =>
+    [t("spokenTables", load), roomText(t, load)].filter(Boolean).join(", ");
   const clauses = [
     total.percent === null ? t("noCapacities") : `${t("occupancy")} ${percentText(t, total)}`,
     spoken(total),

@@ -1,12 +1,16 @@
-import type { Reservation } from "@domain/schemas/records";
+import { isReservation, type ListedParty } from "@domain/day-list";
+import { meaningOf } from "@domain/statuses";
+import type { Status } from "@domain/vocabulary";
 import { readablePhone } from "./phone-text";
+import { partyNameText } from "./table-text";
 import type { Translator } from "./translator";
 
-const MINUTES_ALONE_UP_TO = 99;
+const MINUTES_ALONE_UP_TO = 90;
 
-function spanText(t: Translator, minutes: number): string {
+/** Minutes, and past an hour and a half, hours to the nearest half. */
+export function spanText(t: Translator, minutes: number): string {
   if (minutes <= MINUTES_ALONE_UP_TO) return t("minutes", { minutes });
-  return t("hours", { hours: Math.round(minutes / 60) });
+  return t("hours", { hours: String(Math.round(minutes / 30) / 2).replace(".", ",") });
 }
 
 export function startsInText(t: Translator, minutes: number): string {
@@ -14,21 +18,27 @@ export function startsInText(t: Translator, minutes: number): string {
 }
 
 export function overdueText(t: Translator, minutes: number): string {
-  return t("overdueBy", { span: t("minutes", { minutes }) });
+  return t("overdueBy", { span: spanText(t, minutes) });
 }
 
-/** The whole row as a screen reader says it. */
-export function rowSentence(t: Translator, reservation: Reservation, timing?: string): string {
-  const { time, guestName, partySize, tableType, status, phone, note } = reservation;
+/** "Not here yet" fits only a night that can still bring them. */
+export function statusText(t: Translator, status: Status, isNightOver?: boolean): string {
+  return t(isNightOver && meaningOf({ status }).isAwaited ? "neverCame" : `status_${status}`);
+}
+
+/** The whole row as a screen reader says it. `remarks` are what its state adds. */
+export function rowSentence(
+  t: Translator,
+  party: ListedParty,
+  remarks: (string | null | undefined)[]
+): string {
   const parts = [
-    time,
-    guestName,
-    t("people", { count: partySize }),
-    t(`table_${tableType}`),
-    t(`status_${status}`),
-    timing,
-    readablePhone(phone),
-    note && t("hasNote"),
+    party.time,
+    partyNameText(t, party),
+    t("people", { count: party.partySize }),
+    t(`table_${party.tableType}`),
+    ...remarks,
+    ...(isReservation(party) ? [readablePhone(party.phone), party.note && t("hasNote")] : []),
   ];
   return parts.filter(Boolean).join(", ");
 }

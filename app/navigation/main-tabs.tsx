@@ -10,20 +10,29 @@ import { AppText } from "@/components/common/AppText";
 import { useShades } from "@/hooks/use-scheme";
 import { useSlow } from "@/hooks/use-slow";
 import { useTranslator } from "@/hooks/use-translator";
-import { useWideWindow } from "@/hooks/use-wide-window";
+import { useWindowShape } from "@/hooks/use-window-shape";
 import { DashboardScreen } from "@/screens/DashboardScreen";
 import { laterScreen } from "./later-screen";
-import type { TabRoutes } from "./routes";
+import { navigationRoot, type TabRoutes } from "./routes";
 
 // Off by default on the web, where a closed tab would stay painted, and in reach of the Tab key.
 if (Platform.OS === "web") enableScreens();
 
-const Tab = createBottomTabNavigator<TabRoutes>();
+const Tab = createBottomTabNavigator<TabRoutes & { Find: undefined }>();
 const Calendar = laterScreen("CalendarScreen");
 const Settings = laterScreen("SettingsScreen");
 
 // The app's frame has already stepped back from the system's bars.
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+
+// Search is a screen over the tabs. Its button stands among them, under the thumb on every tab.
+const NeverShown = (): null => null;
+const OPENS_SEARCH = {
+  tabPress(press: { preventDefault: () => void }): void {
+    press.preventDefault();
+    navigationRoot.navigate("Search");
+  },
+};
 
 function tab(title: string, icon: IconName): BottomTabNavigationOptions {
   return {
@@ -51,17 +60,19 @@ export function MainTabs(): ReactNode {
   const shades = useShades();
   // Tonight's list has the wifi to itself at first. Then the month is read and drawn out of sight.
   const isSettled = useSlow(true);
-  const layout: BottomTabNavigationOptions = useWideWindow()
-    ? {
-        tabBarPosition: "left",
-        tabBarStyle: { minWidth: 180 },
-        tabBarActiveBackgroundColor: shades["accent-wash"],
-      }
-    : {
-        tabBarLabelPosition: "below-icon",
-        tabBarHideOnKeyboard: true,
-        tabBarStyle: { height: 58, backgroundColor: shades.floor },
-      };
+  const shape = useWindowShape();
+  const layout: BottomTabNavigationOptions =
+    shape === "wide"
+      ? {
+          tabBarPosition: "left",
+          tabBarStyle: { minWidth: 180 },
+          tabBarActiveBackgroundColor: shades["accent-wash"],
+        }
+      : {
+          tabBarLabelPosition: shape === "low" ? "beside-icon" : "below-icon",
+          tabBarHideOnKeyboard: true,
+          tabBarStyle: { height: shape === "low" ? 46 : 58, backgroundColor: shades.floor },
+        };
   return (
     <Tab.Navigator safeAreaInsets={NO_INSETS} screenOptions={{ headerShown: false, ...layout }}>
       <Tab.Screen
@@ -73,6 +84,12 @@ export function MainTabs(): ReactNode {
         name="Calendar"
         component={Calendar}
         options={{ ...tab(t("calendar"), "calendar-outline"), lazy: !isSettled }}
+      />
+      <Tab.Screen
+        name="Find"
+        component={NeverShown}
+        options={{ ...tab(t("searchTab"), "search"), tabBarButtonTestID: "open-search" }}
+        listeners={OPENS_SEARCH}
       />
       <Tab.Screen
         name="Settings"

@@ -18,3 +18,4 @@ export { ImportScreen } from "@/screens/ImportScreen";
 export { ExportScreen } from "@/screens/ExportScreen";
 export { ReviewScreen } from "@/screens/ReviewScreen";
 export { JoinScreen } from "@/screens/JoinScreen";
+export * from "@/components/shell/later-parts";

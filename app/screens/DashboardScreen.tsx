@@ -1,28 +1,58 @@
-import { useRef, type ReactNode } from "react";
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { weekOf, withNeighbours } from "@domain/days";
-import { Box } from "@/components/common/Elements";
 import { DashboardBar } from "@/components/dashboard/DashboardBar";
-import { DayBoard } from "@/components/dashboard/DayBoard";
+import { ListBoard } from "@/components/dashboard/ListBoard";
+import { TablesBoard } from "@/components/dashboard/TablesBoard";
+import type { DayView } from "@/components/dashboard/ViewSwitch";
 import { WeekStrip } from "@/components/dashboard/WeekStrip";
 import { useChosenDay } from "@/hooks/use-chosen-day";
 import { useWatchedDays } from "@/hooks/use-day";
 import type { DayListHandle } from "@/hooks/use-list-scroll";
+import { useIsRunningList } from "@/hooks/use-tonight";
+import type { TabRoutes } from "@/navigation/routes";
+import { guardAgainstDoubleTap } from "@/services/tap-guard";
 
-export function DashboardScreen(): ReactNode {
-  const { date, onChoose, followToday } = useChosenDay();
+const DAY_VIEWS: DayView[] = ["list", "timeline"];
+const TONIGHT_VIEWS: DayView[] = [...DAY_VIEWS, "floor"];
+
+const isDate = (text: string): boolean => new Date(text).toJSON()?.slice(0, 10) === text;
+
+export function DashboardScreen({
+  route,
+  navigation,
+}: Pick<BottomTabScreenProps<TabRoutes, "Dashboard">, "route" | "navigation">): ReactNode {
+  const { date, visit, onChoose, followToday } = useChosenDay();
   const list = useRef<DayListHandle>(null);
+  const [chosenView, setView] = useState<DayView>("list");
+  const views = useIsRunningList(date) ? TONIGHT_VIEWS : DAY_VIEWS;
+  const view = views.includes(chosenView) ? chosenView : "list";
   useWatchedDays(withNeighbours(weekOf(date)));
+
+  const askedDate = route.params?.date;
+  useEffect(() => {
+    if (askedDate === undefined) return;
+    if (isDate(askedDate)) onChoose(askedDate);
+    navigation.setParams({ date: undefined });
+  }, [askedDate, onChoose, navigation]);
 
   function returnToNow(): void {
     followToday();
     list.current?.showNow();
   }
 
-  return (
-    <Box className="w-full max-w-page flex-1 self-center">
+  function onChooseView(next: DayView): void {
+    guardAgainstDoubleTap();
+    setView(next);
+  }
+
+  const head = (
+    <>
       <DashboardBar date={date} onChoose={onChoose} onToday={returnToNow} />
-      <WeekStrip date={date} onChoose={onChoose} />
-      <DayBoard date={date} onChoose={onChoose} list={list} />
-    </Box>
+      {view !== "floor" && <WeekStrip date={date} onChoose={onChoose} />}
+    </>
   );
+  const board = { head, date, view, views, onChooseView };
+  if (view !== "list") return <TablesBoard {...board} />;
+  return <ListBoard {...board} visit={visit} list={list} />;
 }

@@ -4,11 +4,28 @@ export interface ToastContent {
   text: string;
   /** Calm unless given: "over" warns, and "alert" reports a failure. */
   tone?: "over" | "alert";
+  /** The id of the record that it is about. */
+  subject?: string;
   action?: { label: string; run: () => void };
 }
 
-export const useToast = create<{ toast: ToastContent | null }>(() => ({ toast: null }));
+interface ToastState {
+  toast: ToastContent | null;
+  waiting: ToastContent[];
+}
 
-export const dismissToast = (): void => useToast.setState({ toast: null });
+export const useToast = create<ToastState>(() => ({ toast: null, waiting: [] }));
 
-export const showToast = (toast: ToastContent): void => useToast.setState({ toast });
+export function dismissToast(): void {
+  useToast.setState(({ waiting: [toast = null, ...waiting] }) => ({ toast, waiting }));
+}
+
+/** Bad news is never displaced unread, except by later news of the same record. */
+export function showToast(next: ToastContent): void {
+  useToast.setState(({ toast, waiting }) => {
+    const isStillNews = ({ tone, subject, text }: ToastContent): boolean =>
+      tone !== undefined && (subject ? subject !== next.subject : text !== next.text);
+    const [first = next, ...others] = [...[toast ?? [], waiting].flat().filter(isStillNews), next];
+    return { toast: first, waiting: others };
+  });
+}

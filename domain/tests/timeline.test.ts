@@ -3,10 +3,10 @@ import {
   afterMidnightOf,
   countStarted,
   inListOrder,
-  isInShift,
   minutesOverdue,
   nextArrivals,
 } from "../timeline";
+import { isRunningList } from "../day-list";
 import { fridayAt } from "@testing/fixtures";
 import { reservationAt } from "@testing/vitest/records";
 
@@ -57,6 +57,6 @@ test("the night runs to 05:45, without the cancelled", () => {
 });
 
 test("Friday's shift lasts until Saturday 06:00", () => {
-  expect(isInShift("2027-01-15", { date: "2027-01-16", time: "05:59" })).toBe(true);
-  expect(isInShift("2027-01-15", { date: "2027-01-16", time: "06:00" })).toBe(false);
+  expect(isRunningList("2027-01-15", { date: "2027-01-16", time: "05:59" })).toBe(true);
+  expect(isRunningList("2027-01-15", { date: "2027-01-16", time: "06:00" })).toBe(false);
 });

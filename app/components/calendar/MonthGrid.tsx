@@ -7,12 +7,14 @@ import { AppIcon } from "@/components/common/AppIcon";
 import { AppText } from "@/components/common/AppText";
 import type { DayChoice } from "@/hooks/use-chosen-day";
 import { useOffline } from "@/hooks/use-offline";
+import { useIsClosed } from "@/hooks/use-tonight";
 import { useTranslator } from "@/hooks/use-translator";
 import { dateText } from "@/i18n/date-text";
 import { useReservations } from "@/stores/reservations";
 
 function MonthDay({ date, isChosen, onChoose }: ChoosableDay): ReactNode {
   const t = useTranslator();
+  const isClosed = useIsClosed(date);
   const offline = useOffline();
   const isBooked = useReservations(
     ({ days }) => days[date]?.some((each) => meaningOf(each).isCounted) === true
@@ -25,6 +27,7 @@ function MonthDay({ date, isChosen, onChoose }: ChoosableDay): ReactNode {
       testID={`calendar-${date}`}
       date={date}
       isChosen={isChosen}
+      isClosed={isClosed}
       onChoose={onChoose}
       remarks={[isBooked && t("hasReservations"), isUnknown && t("dayNotCached")]}
     >

@@ -3,6 +3,8 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslator } from "@/hooks/use-translator";
 import { dateText, dayOfMonth } from "@/i18n/date-text";
 import { useClock } from "@/stores/clock";
+import { AppIcon } from "./AppIcon";
+import { Box } from "./Elements";
 import { Tappable } from "./Tappable";
 import { AppText } from "./AppText";
 
@@ -15,6 +17,7 @@ export interface ChoosableDay {
 interface DayButtonProps extends ChoosableDay, PropsWithChildren {
   testID: string;
   withWeekday?: boolean;
+  isClosed?: boolean;
   /** What a screen reader says in place of the children. */
   remarks: (string | false | undefined)[];
 }
@@ -25,6 +28,7 @@ export function DayButton({
   onChoose,
   testID,
   withWeekday,
+  isClosed,
   remarks,
   children,
 }: DayButtonProps): ReactNode {
@@ -33,7 +37,12 @@ export function DayButton({
   return (
     <Tappable
       testID={testID}
-      aria-label={[isToday && t("today"), dateText(t, date, "full"), ...remarks]
+      aria-label={[
+        isToday && t("today"),
+        dateText(t, date, "full"),
+        isClosed && t("closedDay"),
+        ...remarks,
+      ]
         .filter(Boolean)
         .join(", ")}
       aria-selected={isChosen}
@@ -52,15 +61,21 @@ export function DayButton({
         figure
         size="gridFigure"
         weight="heavy"
-        ink={isToday ? "onFill" : "plain"}
+        ink={isToday ? "onFill" : isClosed ? "quiet" : "plain"}
         className={clsx(
           "mb-1 min-w-8 overflow-hidden rounded-full text-center",
-          isToday && "bg-accent"
+          isToday && "bg-accent",
+          isClosed && "line-through"
         )}
       >
         {dayOfMonth(date)}
       </AppText>
       {children}
+      {isClosed && (
+        <Box testID="closed-mark" className="absolute -left-0.5 top-0">
+          <AppIcon name="lock-closed-outline" size="tiny" />
+        </Box>
+      )}
     </Tappable>
   );
 }

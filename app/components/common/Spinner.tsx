@@ -5,11 +5,16 @@ import { useSlow } from "@/hooks/use-slow";
 import { useTranslator } from "@/hooks/use-translator";
 import type { Shade } from "@/theme/tokens";
 
+interface SpinnerProps {
+  shade?: Shade;
+  /** For a wait that is known to be slow already. */
+  isDue?: boolean;
+}
+
 /** Appears only once the wait is slow. */
-export function Spinner({ shade = "accent-ink" }: { shade?: Shade }): ReactNode {
+export function Spinner({ shade = "accent-ink", isDue }: SpinnerProps): ReactNode {
   const t = useTranslator();
   const color = useShades()[shade];
-  return (
-    useSlow(true) && <ActivityIndicator testID="spinner" aria-label={t("loading")} color={color} />
-  );
+  if (!useSlow(!isDue) && !isDue) return null;
+  return <ActivityIndicator testID="spinner" aria-label={t("loading")} color={color} />;
 }

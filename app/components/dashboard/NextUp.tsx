@@ -1,24 +1,37 @@
 import type { ReactNode } from "react";
-import { Box } from "@/components/common/Elements";
+import { AppIcon } from "@/components/common/AppIcon";
 import { AppText } from "@/components/common/AppText";
-import { FirstParty } from "@/components/day-list/FirstParty";
-import { ListLink } from "@/components/day-list/ListLink";
+import { ClockTime } from "@/components/common/ClockTime";
+import { Box } from "@/components/common/Elements";
+import { Tappable } from "@/components/common/Tappable";
 import { useNextArrivals } from "@/hooks/use-tonight";
 import { useTranslator } from "@/hooks/use-translator";
-import { useClock } from "@/stores/clock";
+import { partyNameText } from "@/i18n/table-text";
 
 /** Names who comes next, even when their row is far down today's list. */
-export function NextUp({ date, onPress }: { date: string; onPress: () => void }): ReactNode {
+export function NextUp({ onPress }: { onPress: () => void }): ReactNode {
   const t = useTranslator();
-  const isToday = useClock(({ today }) => today === date);
-  const parties = useNextArrivals();
-  if (!isToday || parties.length === 0) return <Box className="h-2" />;
+  const [first, ...others] = useNextArrivals();
+  if (!first) return null;
   return (
-    <ListLink testID="next-up" icon="arrow-down" onPress={onPress}>
-      <AppText size="label" weight="strong" ink="accent">
-        {t("nextUp")}
-      </AppText>
-      <FirstParty of={parties} />
-    </ListLink>
+    <Tappable testID="next-up" onPress={onPress} className="justify-center pl-1 pr-1">
+      <Box className="flex-row items-center gap-0.5">
+        <AppIcon name="arrow-down" size="tiny" ink="accent" />
+        <AppText size="caption" weight="strong" ink="accent" className="shrink">
+          {t("nextUp")}
+        </AppText>
+      </Box>
+      <Box className="flex-row items-center gap-1">
+        <ClockTime time={first.time} size="label" weight="heavy" />
+        <AppText size="label" weight="strong" numberOfLines={1} className="shrink">
+          {partyNameText(t, first)}
+        </AppText>
+        {others.length > 0 && (
+          <AppText figure size="label" weight="strong" ink="quiet">
+            +{others.length}
+          </AppText>
+        )}
+      </Box>
+    </Tappable>
   );
 }

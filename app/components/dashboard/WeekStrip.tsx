@@ -6,11 +6,13 @@ import { AppIcon } from "@/components/common/AppIcon";
 import type { DayChoice } from "@/hooks/use-chosen-day";
 import { Meter } from "@/components/occupancy/Meter";
 import { useOccupancy } from "@/hooks/use-day";
+import { useIsClosed } from "@/hooks/use-tonight";
 import { useTranslator } from "@/hooks/use-translator";
 import { overbookedText } from "@/i18n/occupancy-text";
 
 function StripDay({ date, isChosen, onChoose }: ChoosableDay): ReactNode {
   const t = useTranslator();
+  const isClosed = useIsClosed(date);
   const occupancy = useOccupancy(date);
   const remarks = occupancy
     ? [t("spokenTables", occupancy.total), overbookedText(t, occupancy)]
@@ -21,6 +23,7 @@ function StripDay({ date, isChosen, onChoose }: ChoosableDay): ReactNode {
       testID={`day-${date}`}
       date={date}
       isChosen={isChosen}
+      isClosed={isClosed}
       onChoose={onChoose}
       remarks={remarks}
     >
@@ -39,7 +42,7 @@ function StripDay({ date, isChosen, onChoose }: ChoosableDay): ReactNode {
 
 export function WeekStrip({ date, onChoose }: DayChoice): ReactNode {
   return (
-    <Box className="flex-row px-1.5 pb-2 pt-1 min-[340px]:px-3">
+    <Box className="flex-row px-1.5 pb-1.5 min-[340px]:px-2">
       {datesIn(weekOf(date)).map((day) => (
         <StripDay key={day} date={day} isChosen={day === date} onChoose={onChoose} />
       ))}

@@ -1,21 +1,40 @@
 import { clsx } from "clsx";
-import { useDeferredValue, useRef, useState, type ReactNode, type Ref } from "react";
-import { FlatList, View, type ListRenderItemInfo } from "react-native";
-import type { DayChoice } from "@/hooks/use-chosen-day";
-import { NOW_ENTRY, useListEntries } from "@/hooks/use-list-entries";
+import { createContext, use, useRef, useState, type ReactNode, type Ref } from "react";
+import { FlatList, View, type CellRendererProps, type LayoutChangeEvent } from "react-native";
+import type { ListEntry, ListFilter } from "@domain/day-list";
+import { Box } from "@/components/common/Elements";
+import { useListEntries, useRowsInViewFirst } from "@/hooks/use-list-entries";
 import { useListScroll, type DayListHandle } from "@/hooks/use-list-scroll";
+import { useSteadyRows } from "@/hooks/use-steady-rows";
+import { useVisitState } from "@/hooks/use-visit-state";
+import { ListRuler } from "@/utils/list-ruler";
 import { EmptyDay } from "./EmptyDay";
-import { ListRuler } from "./ListRuler";
-import { AfterMidnightLink, EveningBeforeLink } from "./MidnightLinks";
-import { NowLine } from "./NowLine";
-import { LiveRow } from "./ReservationRow";
-import { RowKeys } from "./RowKeys";
+import { ListLine } from "./ListLine";
 
-const FIRST_SCREENFUL = 5;
+const FIRST_SCREENFUL = 6;
 
-interface DayListProps extends DayChoice {
-  header: ReactNode;
+const Ruler = createContext<ListRuler | null>(null);
+
+function Cell({ cellKey, children }: CellRendererProps<ListEntry>): ReactNode {
+  const ruler = use(Ruler);
+  return (
+    <View
+      testID="list-cell"
+      onLayout={({ nativeEvent }) => ruler?.measure(cellKey, nativeEvent.layout.height)}
+    >
+      {children}
+    </View>
+  );
+}
+
+interface DayListProps {
+  date: string;
+  visit: number;
+  header?: ReactNode;
+  footer?: ReactNode;
   emptyHint?: string;
+  filter?: ListFilter;
+  onShowAll?: () => void;
   /** Draws the header alone. */
   isOutOfSight?: boolean;
   onScroll?: (offset: number) => void;
@@ -24,66 +43,70 @@ interface DayListProps extends DayChoice {
 
 export function DayList({
   date,
-  onChoose,
+  visit,
   header,
+  footer,
   emptyHint,
+  filter,
+  onShowAll,
   isOutOfSight,
   onScroll,
   ref,
 }: DayListProps): ReactNode {
-  const limit = useDeferredValue(date) === date ? Infinity : FIRST_SCREENFUL;
-  const entries = useListEntries(date, isOutOfSight ? 0 : limit);
-  const list = useRef<FlatList<string>>(null);
-  const noteOffset = useListScroll(list, date, ref);
+  const list = useRef<FlatList<ListEntry>>(null);
   const [ruler] = useState(() => new ListRuler());
-  const [rowKeys] = useState(() => new RowKeys());
-  const keyOf = (entry: string): string =>
-    entry === NOW_ENTRY ? entry : rowKeys.keyOf(date, entry);
-  // Heights go by key, since a refilled row reports no layout unless its height changes.
-  const keys = entries.map(keyOf);
+  const [rowsInView, setRowsInView] = useState(FIRST_SCREENFUL);
+  const [isUnfolded, setUnfolded] = useVisitState(visit, false);
+  const all = useListEntries({ date, filter, isUnfolded }, isOutOfSight);
+  const entries = useRowsInViewFirst(all, `${visit} ${isOutOfSight}`, rowsInView);
+  const keys = ruler.keysOf(entries);
+  useListScroll({ list, ruler, entries, visit, handle: ref });
+  const steady = useSteadyRows(list, entries);
 
-  const renderEntry = ({ item, index }: ListRenderItemInfo<string>): React.JSX.Element => (
-    <View
-      onLayout={({ nativeEvent }) => ruler.measure(keyOf(item), nativeEvent.layout.height)}
-      className={clsx(
-        "overflow-hidden border-x border-b border-divider bg-panel",
-        index >= FIRST_SCREENFUL &&
-          "web:[contain-intrinsic-height:auto_76px] web:[content-visibility:auto]",
-        index === 0 && "rounded-t-panel border-t",
-        index === entries.length - 1 && "rounded-b-panel"
-      )}
-    >
-      {item === NOW_ENTRY ? <NowLine /> : <LiveRow id={item} />}
-    </View>
-  );
+  const measure = (part: "header" | "view") => (event: LayoutChangeEvent) => {
+    ruler.measureFrame(part, event.nativeEvent.layout.height);
+    setRowsInView(ruler.rowsInFirstView());
+  };
+  const toggleFold = (): void => setUnfolded(!isUnfolded);
 
   return (
-    <FlatList
-      ref={list}
-      testID="day-list"
-      data={entries}
-      keyExtractor={keyOf}
-      renderItem={renderEntry}
-      getItemLayout={(_, index) => ruler.layoutOf(keys, index)}
-      initialNumToRender={FIRST_SCREENFUL}
-      maxToRenderPerBatch={5}
-      windowSize={5}
-      onScroll={({ nativeEvent: { contentOffset } }) => {
-        noteOffset(contentOffset.y);
-        onScroll?.(contentOffset.y);
-      }}
-      scrollEventThrottle={32}
-      contentContainerClassName="px-3 pb-3"
-      ListHeaderComponent={
-        <View onLayout={({ nativeEvent }) => ruler.measureHeader(nativeEvent.layout.height)}>
-          {header}
-          {!isOutOfSight && <EveningBeforeLink date={date} onChoose={onChoose} />}
-        </View>
-      }
-      ListEmptyComponent={isOutOfSight ? null : <EmptyDay date={date} hint={emptyHint} />}
-      ListFooterComponent={
-        isOutOfSight ? null : <AfterMidnightLink date={date} onChoose={onChoose} />
-      }
-    />
+    <Ruler value={ruler}>
+      <FlatList
+        ref={list}
+        testID="day-list"
+        data={entries}
+        keyExtractor={(entry) => keys.get(entry) ?? entry}
+        getItemLayout={(_, index) => ruler.layoutOf(index)}
+        CellRendererComponent={Cell}
+        renderItem={({ item, index }) => (
+          <Box
+            className={clsx(
+              "overflow-hidden border-x border-b border-divider bg-panel",
+              index >= FIRST_SCREENFUL &&
+                "web:[contain-intrinsic-height:auto_82px] web:[content-visibility:auto]",
+              index === 0 && "rounded-t-panel border-t",
+              index === entries.length - 1 && "rounded-b-panel"
+            )}
+          >
+            <ListLine entry={item} {...{ isUnfolded, toggleFold, onShowAll }} />
+          </Box>
+        )}
+        initialNumToRender={Math.max(FIRST_SCREENFUL, rowsInView)}
+        maxToRenderPerBatch={5}
+        windowSize={5}
+        onLayout={measure("view")}
+        onScroll={({ nativeEvent: { contentOffset } }) => {
+          ruler.scrolledTo(contentOffset.y);
+          onScroll?.(contentOffset.y);
+        }}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={32}
+        contentContainerClassName="px-3 pb-3"
+        ListHeaderComponent={<View onLayout={measure("header")}>{header}</View>}
+        ListEmptyComponent={isOutOfSight ? null : <EmptyDay date={date} hint={emptyHint} />}
+        ListFooterComponent={<>{footer}</>}
+        {...steady}
+      />
+    </Ruler>
   );
 }

@@ -1,20 +1,29 @@
-import type { PropsWithChildren, ReactNode } from "react";
-import { Box } from "@/components/common/Elements";
+import type { ReactNode } from "react";
 import { AppIcon, type IconName } from "@/components/common/AppIcon";
+import { AppText } from "@/components/common/AppText";
 import { Tappable } from "@/components/common/Tappable";
 
-interface ListLinkProps extends PropsWithChildren {
+interface ListLinkProps {
   testID: string;
   icon: IconName;
+  label: string;
+  isExpanded?: boolean;
   onPress: () => void;
 }
 
-/** A line above or below a day's rows that leads to another part of the night. */
-export function ListLink({ testID, icon, onPress, children }: ListLinkProps): ReactNode {
+/** A line among or under a day's rows that leads to more. */
+export function ListLink({ testID, icon, label, isExpanded, onPress }: ListLinkProps): ReactNode {
   return (
-    <Tappable testID={testID} onPress={onPress} className="flex-row items-center gap-1.5 px-2.5">
+    <Tappable
+      testID={testID}
+      aria-expanded={isExpanded}
+      onPress={onPress}
+      className="flex-row items-center gap-1.5 px-2.5"
+    >
       <AppIcon name={icon} ink="accent" />
-      <Box className="flex-1 flex-row flex-wrap items-center gap-x-1.5">{children}</Box>
+      <AppText size="label" weight="strong" ink="accent" className="flex-1">
+        {label}
+      </AppText>
     </Tappable>
   );
 }

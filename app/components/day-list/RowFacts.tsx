@@ -1,26 +1,46 @@
 import type { ReactNode } from "react";
-import type { Reservation } from "@domain/schemas/records";
-import { Box } from "@/components/common/Elements";
+import { isReservation, type ListedParty } from "@domain/day-list";
 import { AppIcon } from "@/components/common/AppIcon";
 import { AppText } from "@/components/common/AppText";
-import { readablePhone } from "@/i18n/phone-text";
+import { Box } from "@/components/common/Elements";
 import { TABLE_ICONS } from "@/theme/symbols";
 
-export function RowFacts({ reservation }: { reservation: Reservation }): ReactNode {
-  const { tableType, partySize, note, phone } = reservation;
+interface RowFactsProps {
+  party: ListedParty;
+  tables: string | null;
+  warning?: string;
+}
+
+export function RowFacts({ party, tables, warning }: RowFactsProps): ReactNode {
   return (
-    <Box aria-hidden className="shrink grow basis-[6.75rem] gap-0.5">
-      <Box className="flex-row items-center gap-1">
-        <AppIcon name="people-outline" size="small" />
-        <AppText figure size="label" weight="strong" className="mr-1.5">
-          {partySize}
-        </AppText>
-        <AppIcon name={TABLE_ICONS[tableType]} />
-        {note !== null && <AppIcon name="document-text-outline" ink="accent" />}
-      </Box>
-      <AppText size="caption" ink="quiet">
-        {readablePhone(phone)}
+    <Box aria-hidden className="flex-row flex-wrap items-center gap-x-1">
+      <AppIcon name="people-outline" size="small" />
+      <AppText figure size="label" weight="strong" className="mr-1.5">
+        {party.partySize}
       </AppText>
+      <AppIcon name={TABLE_ICONS[party.tableType]} />
+      {tables !== null && (
+        <AppText
+          testID="row-table"
+          size="label"
+          weight="strong"
+          ink={warning ? "over" : "plain"}
+          className="mr-1.5 shrink"
+        >
+          {tables}
+        </AppText>
+      )}
+      {isReservation(party) && party.note !== null && (
+        <AppIcon name="document-text-outline" ink="accent" />
+      )}
+      {warning !== undefined && (
+        <Box testID="row-warning" className="w-full flex-row items-center gap-1 pb-1">
+          <AppIcon name="warning" size="small" ink="over" />
+          <AppText size="caption" weight="strong" ink="over" numberOfLines={2} className="flex-1">
+            {warning}
+          </AppText>
+        </Box>
+      )}
     </Box>
   );
 }

@@ -1,26 +1,54 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
+import type { Reservation } from "@domain/schemas/records";
 import type { Status } from "@domain/vocabulary";
 import { AppText } from "@/components/common/AppText";
+import { Box } from "@/components/common/Elements";
+import { Spinner } from "@/components/common/Spinner";
+import { useIsSaving } from "@/hooks/use-day";
+import { useTiming } from "@/hooks/use-timing";
 import { useTranslator } from "@/hooks/use-translator";
+import { statusText } from "@/i18n/row-text";
 import { STATUS_TONES } from "@/theme/symbols";
-import { WASHES } from "@/theme/tones";
+import { FILLS, WASHES } from "@/theme/tones";
+
+interface StatusChipProps {
+  status: Status;
+  /** Solid, since a guest who isn't due yet is red too. */
+  isLate?: boolean;
+  isNightOver?: boolean;
+  isSaving?: boolean;
+}
 
 /** As wide as the longest label, so that a change of status moves nothing around it. */
-export function StatusChip({ status }: { status: Status }): ReactNode {
+export function StatusChip({ status, isLate, isNightOver, isSaving }: StatusChipProps): ReactNode {
   const t = useTranslator();
   const tone = STATUS_TONES[status];
-  return (
+  const label = (
     <AppText
       size="caption"
       weight="strong"
-      ink={tone}
+      ink={isLate ? "onFill" : tone}
       className={clsx(
-        "min-w-[6rem] overflow-hidden rounded-full px-2 py-1.5 text-center",
-        WASHES[tone]
+        "min-w-[6.25rem] overflow-hidden rounded-full px-1.5 py-1.5 text-center",
+        (isLate ? FILLS : WASHES)[tone]
       )}
     >
-      {t(`status_${status}`)}
+      {statusText(t, status, isNightOver)}
     </AppText>
   );
+  if (!isSaving) return label;
+  return (
+    <Box className="flex-row items-center gap-1">
+      <Spinner isDue />
+      {label}
+    </Box>
+  );
+}
+
+/** The chip as the reservation's row has it. */
+export function ReservationChip({ reservation }: { reservation: Reservation }): ReactNode {
+  const { isLate, isNightOver } = useTiming(reservation);
+  const isSaving = useIsSaving(reservation.id);
+  return <StatusChip status={reservation.status} {...{ isLate, isNightOver, isSaving }} />;
 }

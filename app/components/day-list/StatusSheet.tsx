@@ -1,34 +1,47 @@
 import { clsx } from "clsx";
-import { useEffect, type ReactNode } from "react";
-import { STATUSES } from "@domain/vocabulary";
+import { useEffect, useState, type ReactNode } from "react";
+import type { Reservation } from "@domain/schemas/records";
+import { meaningOf } from "@domain/statuses";
+import { STATUSES, type Status } from "@domain/vocabulary";
+import { chooseStatus } from "@/actions/rows";
+import { AppIcon } from "@/components/common/AppIcon";
+import { AppText } from "@/components/common/AppText";
 import { ClockTime } from "@/components/common/ClockTime";
 import { Box } from "@/components/common/Elements";
-import { AppIcon } from "@/components/common/AppIcon";
 import { Sheet } from "@/components/common/Sheet";
 import { Tappable } from "@/components/common/Tappable";
-import { AppText } from "@/components/common/AppText";
+import { laterPart } from "@/components/shell/later-part";
 import { useReservation } from "@/hooks/use-day";
 import { useOffline } from "@/hooks/use-offline";
 import { usePermission } from "@/hooks/use-permission";
+import { useTiming } from "@/hooks/use-timing";
 import { useTranslator } from "@/hooks/use-translator";
-import { chooseStatus } from "@/actions/rows";
+import { statusText } from "@/i18n/row-text";
+import { partyNameText } from "@/i18n/table-text";
 import { offerStatuses, useStatusChoice } from "@/stores/status-choice";
 import { STATUS_TONES } from "@/theme/symbols";
 import { WASHES } from "@/theme/tones";
 
+const RoundStatus = laterPart("RoundStatus");
+
 const close = (): void => offerStatuses(null);
 
-export function StatusSheet(): ReactNode {
+function StatusChoice({ reservation }: { reservation: Reservation }): ReactNode {
   const t = useTranslator();
   const offline = useOffline();
-  const reservation = useReservation(useStatusChoice(({ id }) => id ?? ""));
-  const isOpen = usePermission("editReservations") && reservation !== undefined;
-  useEffect(() => {
-    if (!isOpen) close();
-  }, [isOpen]);
-  if (!isOpen) return null;
+  const { isNightOver } = useTiming(reservation);
+  const [forRound, setForRound] = useState<Status | null>(null);
+  const name = partyNameText(t, reservation);
+
+  function choose(status: Status): void {
+    const isCallingOff = meaningOf({ status }).isCalledOff && status !== reservation.status;
+    if (isCallingOff && reservation.seriesId !== null) setForRound(status);
+    else chooseStatus(reservation.id, status);
+  }
+
+  if (forRound) return <RoundStatus reservation={reservation} status={forRound} onClose={close} />;
   return (
-    <Sheet title={reservation.guestName} onClose={close}>
+    <Sheet title={name} onClose={close}>
       <Box className="-mt-2 flex-row flex-wrap gap-x-2">
         <ClockTime time={reservation.time} weight="heavy" />
         <AppText ink="quiet">
@@ -47,14 +60,14 @@ export function StatusSheet(): ReactNode {
             role="radio"
             aria-checked={status === reservation.status}
             disabled={offline}
-            onPress={() => chooseStatus(reservation.id, status)}
+            onPress={() => choose(status)}
             className={clsx(
               "flex-row items-center rounded-field p-4",
               WASHES[STATUS_TONES[status]]
             )}
           >
             <AppText size="heading" weight="strong" ink={STATUS_TONES[status]} className="flex-1">
-              {t(`status_${status}`)}
+              {statusText(t, status, isNightOver)}
             </AppText>
             {status === reservation.status && (
               <AppIcon name="checkmark" ink={STATUS_TONES[status]} />
@@ -64,4 +77,14 @@ export function StatusSheet(): ReactNode {
       </Box>
     </Sheet>
   );
+}
+
+export function StatusSheet(): ReactNode {
+  const id = useStatusChoice((choice) => choice.id);
+  const reservation = useReservation(id ?? "");
+  const isOpen = usePermission("editReservations") && reservation !== undefined;
+  useEffect(() => {
+    if (id !== null && !isOpen) close();
+  }, [id, isOpen]);
+  return isOpen && <StatusChoice key={id} reservation={reservation} />;
 }

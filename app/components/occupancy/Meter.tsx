@@ -14,7 +14,7 @@ const SIZES = {
 export function Meter({ load, size }: { load: TableLoad; size: keyof typeof SIZES }): ReactNode {
   const { capacity, occupied, over } = load;
   const percentOf = (tables: number): number => (100 * tables) / Math.max(capacity, occupied, 1);
-  const arrived = Math.min(load.arrived, capacity);
+  const arrived = Math.min(load.arrived, occupied - over);
   const stripes = Math.ceil((SIZES[size].stripes * percentOf(over)) / 100);
   return (
     <Box

@@ -22,12 +22,12 @@ function LegendEntry({ tone, text }: { tone: Tone; text: string }): ReactNode {
 export function TotalMeter({ load }: { load: TableLoad }): ReactNode {
   const t = useTranslator();
   return (
-    <Box className="gap-1 border-b border-divider pb-1.5">
+    <Box className="gap-0.5">
       <Meter load={load} size="total" />
       <Box className="flex-row flex-wrap items-center gap-x-2.5">
         <LegendEntry tone="good" text={t("tablesArrived", { count: load.arrived })} />
         <LegendEntry tone="accent" text={t("tablesExpected", { count: load.expected })} />
-        <Box className="grow items-end">{load.capacity > 0 && <RoomLeft load={load} />}</Box>
+        <Box className="grow items-end">{load.over > 0 && <RoomLeft load={load} />}</Box>
       </Box>
     </Box>
   );

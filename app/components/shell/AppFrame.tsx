@@ -9,6 +9,7 @@ import { dressWindow } from "@/services/app-window";
 import { routeBackToSheets } from "@/services/back-button";
 import { usePreferences } from "@/stores/preferences";
 import { SHADES } from "@/theme/tokens";
+import { reportFault } from "@/utils/faults";
 import { OfflineStrip } from "./OfflineStrip";
 import { ScreenToast } from "./ScreenToast";
 import { TapGuard } from "./TapGuard";
@@ -21,7 +22,7 @@ export function AppFrame({ children }: PropsWithChildren): ReactNode {
 
   useLayoutEffect(() => {
     dressWindow({ language, choice: theme, scheme });
-    setBackgroundColorAsync(SHADES[scheme].floor).catch(() => {});
+    setBackgroundColorAsync(SHADES[scheme].floor).catch(reportFault);
   }, [language, theme, scheme]);
 
   useEffect(routeBackToSheets, []);

@@ -1,7 +1,13 @@
 import type { ReactNode } from "react";
 import { StatusSheet } from "@/components/day-list/StatusSheet";
+import { WalkInSheet } from "@/components/walk-in/WalkInSheet";
 
 /** The sheets that any screen can open. */
 export function GlobalSheets(): ReactNode {
-  return <StatusSheet />;
+  return (
+    <>
+      <StatusSheet />
+      <WalkInSheet />
+    </>
+  );
 }

@@ -19,8 +19,9 @@ export function ToastBar({ className }: { className: string }): ReactNode {
   if (!toast) return null;
   const { text, action, tone = "accent" } = toast;
   function act(): void {
-    close();
+    guardAgainstDoubleTap();
     action?.run();
+    if (useToast.getState().toast === toast) dismissToast();
   }
   return (
     <Box className={clsx("w-full max-w-form self-center px-3", className)}>

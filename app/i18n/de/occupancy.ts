@@ -21,4 +21,10 @@ export const occupancy = {
   asOf: "Stand",
   dayFailed: "Dieser Tag konnte nicht geladen werden",
   dayNotCached: "Dieser Tag ist auf dem Gerät nicht gespeichert",
+  freeFrom: "ab %{time}",
+  freeNever: "keiner frei",
+  freeWalkInHint: "Laufkundschaft eintragen",
+  peakLine: "% zählt Tagesbuchungen · max. %{held} von %{capacity} um %{time}",
+  noCapacitiesNext:
+    "Gib daneben an, wie lange Gäste meist bleiben: Dann siehst du, wann Tische frei werden.",
 } as const;

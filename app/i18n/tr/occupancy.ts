@@ -22,6 +22,12 @@ export const occupancy: TranslationOf<typeof german> = {
   setCapacities: "Kapasiteleri belirle",
   showCard: "Doluluğu göster",
   asOf: "Son güncelleme",
-  dayFailed: "Bu gün yüklenemedi",
-  dayNotCached: "Bu gün cihazda kayıtlı değil",
+  dayFailed: "Bu tarih yüklenemedi",
+  dayNotCached: "Bu tarih cihazda kayıtlı değil",
+  freeFrom: "en erken %{time}",
+  freeNever: "boş yok",
+  freeWalkInHint: "Rezervasyonsuz misafir ekle",
+  peakLine: "% günün kayıtlarını sayar · en çok %{held}/%{capacity}, saat %{time}",
+  noCapacitiesNext:
+    "Yanına misafirlerin genelde ne kadar kaldığını da gir: masaların ne zaman boşalacağını görürsün.",
 };

@@ -1,0 +1,84 @@
+import type { ReactNode } from "react";
+import { partsOf, type ListEntry } from "@domain/day-list";
+import { NIGHT_STARTS_AT } from "@domain/nights";
+import { AppIcon, type IconName } from "@/components/common/AppIcon";
+import { AppText } from "@/components/common/AppText";
+import { Box } from "@/components/common/Elements";
+import { useReservation, useWalkIn } from "@/hooks/use-day";
+import { useTranslator } from "@/hooks/use-translator";
+import { dateText, nightText } from "@/i18n/date-text";
+import { ListLink } from "./ListLink";
+import { NowLine } from "./NowLine";
+import { ReservationRow } from "./ReservationRow";
+import { WalkInRow } from "./WalkInRow";
+
+// Each row reads its own record, so that a change to it renders that row and not the list.
+function LiveReservation({ id }: { id: string }): ReactNode {
+  const reservation = useReservation(id);
+  return reservation && <ReservationRow reservation={reservation} />;
+}
+
+function LiveWalkIn({ id }: { id: string }): ReactNode {
+  const walkIn = useWalkIn(id);
+  return walkIn && <WalkInRow walkIn={walkIn} />;
+}
+
+function Divider(props: { testID: string; icon: IconName; text: string }): ReactNode {
+  return (
+    <Box testID={props.testID} className="flex-row items-center gap-1.5 bg-well px-2.5 py-1">
+      <AppIcon name={props.icon} size="small" />
+      <AppText size="caption" weight="strong" ink="quiet" className="shrink">
+        {props.text}
+      </AppText>
+    </Box>
+  );
+}
+
+interface ListLineProps {
+  entry: ListEntry;
+  isUnfolded: boolean;
+  toggleFold: () => void;
+  onShowAll?: () => void;
+}
+
+export function ListLine({ entry, isUnfolded, toggleFold, onShowAll }: ListLineProps): ReactNode {
+  const t = useTranslator();
+  const [kind, value] = partsOf(entry);
+  switch (kind) {
+    case "reservation":
+      return <LiveReservation id={value} />;
+    case "walkIn":
+      return <LiveWalkIn id={value} />;
+    case "now":
+      return <NowLine />;
+    case "night":
+      return <Divider testID="evening-before" icon="moon-outline" text={nightText(t, value)} />;
+    case "midnight": {
+      const text = t("afterMidnight", { day: dateText(t, value, "weekday") });
+      return <Divider testID="after-midnight" icon="moon-outline" text={text} />;
+    }
+    case "morning": {
+      const text = t("fromMorning", { day: dateText(t, value, "weekday"), time: NIGHT_STARTS_AT });
+      return <Divider testID="new-morning" icon="sunny-outline" text={text} />;
+    }
+    case "folded":
+      return (
+        <ListLink
+          testID="folded-rows"
+          icon={isUnfolded ? "chevron-up" : "chevron-down"}
+          label={t("foldedRows", { count: value })}
+          isExpanded={isUnfolded}
+          onPress={toggleFold}
+        />
+      );
+    case "filtered":
+      return (
+        <ListLink
+          testID="filtered-rows"
+          icon="filter-outline"
+          label={t("filteredRows", { count: value })}
+          onPress={() => onShowAll?.()}
+        />
+      );
+  }
+}
