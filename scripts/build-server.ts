@@ -6,7 +6,8 @@ const OUTPUT = "dist/server";
 export async function buildServer(): Promise<void> {
   await rm(OUTPUT, { recursive: true, force: true });
   await build({
-    entryPoints: ["server/lounge.ts"],
+    entryPoints: ["server/lounge.ts", "server/infrastructure/files/read-import.ts"],
+    entryNames: "[name]",
     outdir: OUTPUT,
     bundle: true,
     // A server on SQLite then never loads the PostgreSQL driver.

@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from "@domain/days";
 import type { RecurringJob } from "@server/infrastructure/scheduler";
 import type { Context } from "./context";
+import { settleImports } from "./data/undo";
 import { forgetPastNights } from "./door/waiting";
 import { applyPeriods } from "./guests/retention";
 import { reminderRun } from "./notifications/reminders";
@@ -9,6 +10,7 @@ import { resumeRetimings } from "./venues/zone";
 /** What the venues' own work needs done by the clock. */
 export function venueJobs(context: Context): RecurringJob[] {
   return [
+    { everyMs: 0, run: () => settleImports(context) },
     { everyMs: 0, run: reminderRun(context) },
     { everyMs: MINUTE_MS, run: () => resumeRetimings(context) },
     { everyMs: MINUTE_MS, run: () => forgetPastNights(context) },

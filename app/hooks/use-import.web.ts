@@ -1,0 +1,71 @@
+import { useEffect, useRef, useState } from "react";
+import type { Import } from "@domain/schemas/data";
+import { importFile, IMPORTS_READ, previewImport } from "@/actions/data-files.web";
+import type { FileVerdict, ImportAnswers } from "@/actions/data-files.web";
+import { randomId } from "@/services/random-id";
+import { useServerRead, type ServerRead } from "./use-server-read";
+
+const PROGRESS_EVERY_MS = 700;
+
+export const isUnderWay = ({ state }: Import): boolean =>
+  state === "adding" || state === "failing" || state === "undoing";
+
+interface ImportState {
+  file?: File;
+  answers: ImportAnswers;
+  verdict?: FileVerdict;
+  busyWith?: "reading" | "importing";
+  failure?: unknown;
+  /** Set once the import is sent. Its record tells the outcome even if the reply is lost. */
+  sentId?: string;
+}
+
+export interface ImportFlow extends ImportState {
+  imports: ServerRead<Import[]>;
+  sent?: Import;
+  /** Reads a file, or the same one with other answers. */
+  read: (file: File, answers: ImportAnswers) => Promise<void>;
+  send: () => Promise<void>;
+}
+
+export function useImport(): ImportFlow {
+  const [state, setState] = useState<ImportState>({ answers: {} });
+  const latest = useRef(0);
+  const imports = useServerRead(IMPORTS_READ);
+  const { reload, isReading } = imports;
+  const isFollowed = state.busyWith === "importing" || imports.value?.some(isUnderWay) === true;
+
+  useEffect(() => {
+    if (!isFollowed || isReading) return undefined;
+    const timer = setTimeout(reload, PROGRESS_EVERY_MS);
+    return () => clearTimeout(timer);
+  }, [isFollowed, isReading, reload]);
+
+  async function settle(task: Promise<Partial<ImportState>>): Promise<void> {
+    const number = ++latest.current;
+    const outcome = await task.catch((failure: unknown) => ({ failure, verdict: undefined }));
+    if (number !== latest.current) return;
+    setState((before) => ({ ...before, ...outcome, busyWith: undefined }));
+  }
+
+  function read(file: File, answers: ImportAnswers): Promise<void> {
+    const verdict = file === state.file ? state.verdict : undefined;
+    setState({ file, answers, verdict, busyWith: "reading" });
+    return settle(previewImport(file, answers).then((next) => ({ verdict: next })));
+  }
+
+  async function send(): Promise<void> {
+    if (!state.file || state.busyWith) return;
+    const sentId = randomId();
+    setState({ ...state, sentId, failure: undefined, busyWith: "importing" });
+    await settle(
+      importFile(state.file, state.answers, sentId).then(
+        () => ({}),
+        (failure: unknown) => ({ failure })
+      )
+    );
+  }
+
+  const sent = imports.value?.find(({ id }) => id === state.sentId);
+  return { ...state, imports, sent, read, send };
+}

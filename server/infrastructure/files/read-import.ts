@@ -1,0 +1,36 @@
+// The entry of a child process that reads one file and ends. See `readInChild`.
+import type { Sheet } from "@domain/files/layout";
+import { FileQuestions } from "@domain/files/questions";
+import { readSheets } from "@domain/files/read-rows";
+import { FileRefused } from "@domain/files/vocabulary";
+import type { ReadAnswer, ReadOrder } from "./read-in-child";
+
+const ROWS_PER_SLICE = 2000;
+
+async function sheetsOf({ bytes, options }: ReadOrder): Promise<Sheet[]> {
+  const start = Buffer.from(bytes.subarray(0, 4)).toString("latin1");
+  if (start === "%PDF") throw new FileRefused("pdf");
+  if (start === "\xd0\xcf\x11\xe0") throw new FileRefused("old_excel");
+  if (start === "PK\x03\x04") return (await import("./read-xlsx")).readXlsx(bytes);
+  return [{ name: "", rows: (await import("./read-csv")).readCsv(bytes, options.charset) }];
+}
+
+async function answerTo(order: ReadOrder): Promise<ReadAnswer> {
+  try {
+    const reading = readSheets(await sheetsOf(order), order.options, order.calendar);
+    const { rows, problems, rejected, ...rest } = reading;
+    return {
+      ...rest,
+      slices: Array.from({ length: Math.ceil(rows.length / ROWS_PER_SLICE) }, (_, slice) =>
+        JSON.stringify(rows.slice(slice * ROWS_PER_SLICE, (slice + 1) * ROWS_PER_SLICE))
+      ),
+      findings: JSON.stringify({ problems, rejected: order.options.dryRun ? rejected : undefined }),
+    };
+  } catch (error) {
+    if (error instanceof FileRefused) return { fault: error.fault };
+    if (error instanceof FileQuestions) return { questions: error.questions, layout: error.layout };
+    throw error;
+  }
+}
+
+process.once("message", async (order: ReadOrder) => process.send!(await answerTo(order)));

@@ -1,0 +1,51 @@
+import { fork } from "node:child_process";
+import { extname } from "node:path";
+import type { Reading, VenueCalendar } from "@domain/files/read-rows";
+import type { FileFault } from "@domain/files/vocabulary";
+import type { FileLayout, ImportOptions, ImportQuestion } from "@domain/schemas/data";
+
+const HEAP_MEGABYTES = 192;
+const PATIENCE_MS = 60_000;
+
+export interface ReadOrder {
+  bytes: Uint8Array<ArrayBuffer>;
+  options: ImportOptions;
+  calendar: VenueCalendar;
+}
+
+/** The large parts are JSON, since unpacking them as objects would stop the server meanwhile. */
+export interface EncodedReading extends Pick<Reading, "layout" | "unknownTypes"> {
+  /** Each is a `ReadRow[]`. */
+  slices: string[];
+  /** The reply's `problems` and `rejected`, as one object. */
+  findings: string;
+}
+
+export type ReadAnswer =
+  EncodedReading | { fault: FileFault } | { questions: ImportQuestion[]; layout?: FileLayout };
+
+const extension = extname(import.meta.url);
+const loader = extension === ".ts" ? ["--import", "tsx"] : [];
+
+/**
+ * A process, not a thread: a file that exhausts a thread's heap can take the server with it, and
+ * only a process gives all of its memory back.
+ */
+export function readInChild(order: ReadOrder): Promise<ReadAnswer> {
+  const child = fork(new URL(`./read-import${extension}`, import.meta.url), {
+    execArgv: [...loader, `--max-old-space-size=${HEAP_MEGABYTES}`, "--max-semi-space-size=4"],
+    serialization: "advanced",
+    // What a crash prints could quote the file.
+    stdio: ["ignore", "ignore", "ignore", "ipc"],
+    timeout: PATIENCE_MS,
+  });
+  return new Promise<ReadAnswer>((resolve, reject) => {
+    child.once("message", (answer) => resolve(answer as ReadAnswer));
+    child.on("error", reject);
+    child.once("close", (status, signal) => {
+      if (signal) resolve({ fault: "too_large_unpacked" });
+      else reject(new Error(`The process that reads imports ended with status ${status}`));
+    });
+    child.send(order);
+  }).finally(() => child.kill());
+}
