@@ -77,13 +77,13 @@ export class FaultyProxy {
     };
   }
 
-  cutSockets(): void {
+  cutConnections(): void {
     for (const socket of this.sockets) socket.destroy();
+    this.server.closeAllConnections();
   }
 
   async close(): Promise<void> {
-    this.cutSockets();
-    this.server.closeAllConnections();
+    this.cutConnections();
     await once(this.server.close(), "close");
   }
 

@@ -39,7 +39,7 @@ function findParty(id: string): FoundParty | undefined {
 async function writeStatus(
   id: string,
   wanted: Pick<Reservation, "status"> & Pick<Seating, "tableNumbers">,
-  isUndo: boolean
+  { isUndo, later }: { isUndo?: boolean; later?: boolean } = {}
 ): Promise<void> {
   const records = currentSession()?.reservations;
   const before = records?.shown(id);
@@ -51,7 +51,7 @@ async function writeStatus(
     : undefined;
   const updatedAt = isoOf(serverNow());
   const undo = async (): Promise<void> => {
-    await writeStatus(id, valuesBefore(before, wanted), true);
+    await writeStatus(id, valuesBefore(before, wanted), { isUndo: true, later });
     // The change of status had cleared it.
     if (before.leftAt && records.shown(id)?.status === before.status)
       await writeLeft(id, true, true);
@@ -67,9 +67,11 @@ async function writeStatus(
         ...wanted,
         ...(record.status !== wanted.status && { leftAt: null, updatedAt }),
       },
-    request: () => reservationRequests.setStatus(id, wanted),
+    request: () => reservationRequests.setStatus(id, { ...wanted, later }),
     name: partyNameText(t, before),
-    what: [t(`status_${wanted.status}`), tables].filter(Boolean).join(", "),
+    what: [t(`status_${wanted.status}`), tables, later && t("write_laterToo")]
+      .filter(Boolean)
+      .join(", "),
     notSaved: t("write_statusNotSaved"),
     undo: isUndo ? undefined : undo,
   });
@@ -77,7 +79,12 @@ async function writeStatus(
 
 /** With `tableNumbers` it seats the party in the same write. */
 export function setStatus(id: string, status: Status, tableNumbers?: number[]): Promise<void> {
-  return writeStatus(id, given({ status, tableNumbers }), false);
+  return writeStatus(id, given({ status, tableNumbers }));
+}
+
+/** For this reservation and the later ones of its weekly round. */
+export function setStatusOnward(id: string, status: Status): Promise<void> {
+  return writeStatus(id, { status }, { later: true });
 }
 
 async function writeLeft(id: string, left: boolean, isUndo: boolean): Promise<void> {

@@ -3,7 +3,7 @@ import { failureText } from "@/i18n/problem-text";
 import { afterFrame } from "@/services/after-frame";
 import { buzz } from "@/services/haptics";
 import { currentTranslator } from "@/stores/preferences";
-import { dismissToast, showToast, useToast, type ToastContent } from "@/stores/toast";
+import { showToast, type ToastContent } from "@/stores/toast";
 import type { PendingChange } from "@/sync/overlay";
 import type { Versioned } from "@/sync/replica";
 import { currentSession } from "@/sync/session";
@@ -41,9 +41,14 @@ export function valuesBefore<Fields extends object>(record: object, changes: Fie
   return Object.fromEntries(entries) as Fields;
 }
 
-/** Leaves out what is undefined, which a request would leave out too. */
+/** As the server will store them: what is undefined is left out, and table numbers are in order. */
 export function given<Fields extends object>(fields: Fields): Fields {
-  const entries = Object.entries(fields).filter(([, value]) => value !== undefined);
+  const entries = Object.entries(fields)
+    .filter(([, value]) => value !== undefined)
+    .map(([name, value]) => [
+      name,
+      name === "tableNumbers" ? [...value].sort((a, b) => a - b) : value,
+    ]);
   return Object.fromEntries(entries) as Fields;
 }
 
@@ -52,23 +57,28 @@ function toastAction(label: string, task: () => unknown): ToastContent["action"]
   return {
     label,
     run() {
-      if (hasRun) return;
+      if (!hasRun) task();
       hasRun = true;
-      dismissToast();
-      task();
     },
   };
+}
+
+/** Later news of a record takes the place of earlier news. */
+function say(id: string, toast: ToastContent): void {
+  const about = { ...toast, subject: id };
+  showToast(about);
 }
 
 function saySaved<Item extends Versioned>(change: QuickChange<Item>, text: string): void {
   const t = currentTranslator();
   const { records, id, name, warning, undo, isDone } = change;
+  const saved = records.shown(id);
   // Undoing would otherwise take a colleague's later change with it.
   const undoIfUnchanged = (): unknown =>
-    isDone(records.shown(id))
+    records.shown(id) === saved || isDone(records.shown(id))
       ? undo?.()
-      : showToast({ text: t("write_changedSince", { name }), tone: "over" });
-  showToast({
+      : say(id, { text: t("write_changedSince", { name }), tone: "over" });
+  say(id, {
     text: warning ? `${text}\n${warning}` : text,
     tone: warning ? "over" : undefined,
     action: undo && toastAction(t("write_undo"), undoIfUnchanged),
@@ -77,10 +87,10 @@ function saySaved<Item extends Versioned>(change: QuickChange<Item>, text: strin
 
 function sayNotSaved<Item extends Versioned>(change: QuickChange<Item>, failure?: unknown): void {
   const t = currentTranslator();
-  const { name, what, notSaved = t("write_notSaved", { what }) } = change;
+  const { id, name, what, notSaved = t("write_notSaved", { what }) } = change;
   const mayPass = !failure || ["unreachable", "unavailable"].includes(failureCodeOf(failure));
   buzz("Error");
-  showToast({
+  say(id, {
     text: [`${name}:`, notSaved, failure && failureText(t, failure)].filter(Boolean).join(" "),
     tone: "alert",
     action: mayPass ? toastAction(t("retry"), () => quickWrite(change)) : undefined,
@@ -93,15 +103,7 @@ export async function quickWrite<Item extends Versioned>(change: QuickChange<Ite
   if (!session) return;
   const t = currentTranslator();
   const { records, id, name, what } = change;
-  let interim: ToastContent | null = null;
-  // What turned out is never queued behind what was said about it before.
-  const takeBackInterim = (): void => {
-    if (interim && useToast.getState().toast === interim) dismissToast();
-  };
-  const sayIsSaved = (): void => {
-    takeBackInterim();
-    saySaved(change, t("write_isSaved", { name, what }));
-  };
+  const sayIsSaved = (): void => saySaved(change, t("write_isSaved", { name, what }));
 
   const lifts = [records.lay(id, change.pending), change.alsoPending?.()];
   buzz("Success");
@@ -118,12 +120,6 @@ export async function quickWrite<Item extends Versioned>(change: QuickChange<Ite
   reportFault(failure);
   if (!(failure instanceof UnsureWrite)) return sayNotSaved(change, failure);
   buzz("Error");
-  interim = { text: t("write_unsure", { name, what }), tone: "over" };
-  showToast(interim);
-  void failure.isSaved.then((isSaved) => {
-    if (isSaved) return sayIsSaved();
-    takeBackInterim();
-    sayNotSaved(change);
-    interim = useToast.getState().toast;
-  });
+  say(id, { text: t("write_unsure", { name, what }), tone: "over" });
+  void failure.isSaved.then((isSaved) => (isSaved ? sayIsSaved() : sayNotSaved(change)));
 }

@@ -6,7 +6,7 @@ import { readStored, removeStored, storageSettled, writeStored } from "@/service
 import { GUEST_DATA } from "@/services/storage-keys";
 import { onForeground, onNetworkChange } from "@/services/wake-ups";
 import { useSession } from "@/stores/session";
-import { dismissToast } from "@/stores/toast";
+import { useToast } from "@/stores/toast";
 import { ClockKeeper, restoreClock } from "@/sync/clock";
 import { readCache, type CachedRecords } from "@/sync/day-cache";
 import { forgetDeviceDuties, startDeviceDuties } from "@/sync/notifications/duties";
@@ -33,7 +33,7 @@ async function wipeDevice(): Promise<void> {
 
 function leaveSession(wasEnded: boolean): void {
   currentSession()?.dispose();
-  dismissToast();
+  useToast.setState(useToast.getInitialState());
   useSession.setState({ wasEnded }, true);
 }
 

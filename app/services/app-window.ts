@@ -1,6 +1,7 @@
 import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { colorScheme } from "nativewind";
 import type { Scheme } from "@/theme/tokens";
+import { reportFault } from "@/utils/faults";
 
 export interface WindowLook {
   language: string;
@@ -9,7 +10,7 @@ export interface WindowLook {
 }
 
 export function holdSplash(): void {
-  preventAutoHideAsync().catch(() => {});
+  preventAutoHideAsync().catch(reportFault);
 }
 
 export function finishLaunch(): void {

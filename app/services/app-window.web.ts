@@ -1,5 +1,6 @@
 import { colorScheme } from "nativewind";
 import { SHADES } from "@/theme/tokens";
+import { asExpected, reportFault } from "@/utils/faults";
 import type { WindowLook } from "./app-window";
 
 export function holdSplash(): void {}
@@ -20,9 +21,12 @@ async function installForOfflineUse(workers: ServiceWorkerContainer): Promise<vo
     if (isControlled) reloadWhenUnseen();
     isControlled = true;
   });
-  const registration = await workers.register("/sw.js");
-  const lookForRelease = registration.update.bind(registration);
-  document.addEventListener("visibilitychange", () => lookForRelease().catch(() => {}));
+  // Both need the network.
+  await workers.register("/sw.js").catch(asExpected);
+  const registration = await workers.ready;
+  document.addEventListener("visibilitychange", () =>
+    registration.update().catch(asExpected).catch(reportFault)
+  );
 }
 
 // Tonight's list has the wifi to itself at first.
@@ -32,7 +36,7 @@ export function finishLaunch(): void {
   setTimeout(() => {
     // Pages on plain HTTP have no service workers.
     if (!__DEV__ && navigator.serviceWorker)
-      installForOfflineUse(navigator.serviceWorker).catch(() => {});
+      installForOfflineUse(navigator.serviceWorker).catch(reportFault);
   }, HEAD_START_MS);
 }
 

@@ -43,19 +43,13 @@ export const RESERVATIONS: RecordKind<Reservation> = {
   shownAs: ({ days, byId }) => ({ days, reservationsById: byId }),
 };
 
-// TEMPORARY until the server has these routes.
-const orNone = (failure: unknown): never[] => {
-  if (failureCodeOf(failure) !== "not_found") throw failure;
-  return [];
-};
-
 export const WALK_INS: RecordKind<WalkIn> = {
   dayOf: ({ date }) => date,
   inOrder: byInstant(({ startsAt }) => startsAt),
   async list(days) {
     // A walk-in starts when it is entered, so none lies ahead. The server may be past midnight first.
     const isAhead = days[0]! > shiftDay(useClock.getState().today, 1);
-    return isAhead ? [] : walkInRequests.list(rangeOf(days)).catch(orNone);
+    return isAhead ? [] : walkInRequests.list(rangeOf(days));
   },
   lookUp: (records, _id, day) => records.read([shiftDay(day, -1), day, shiftDay(day, 1)]),
   shownAs: ({ days, byId }) => ({ walkInDays: days, walkInsById: byId }),
@@ -68,8 +62,7 @@ export const WAITING: RecordKind<WaitingParty> = {
   dayOf: () => TONIGHT,
   inOrder: byInstant(({ joinedAt }) => joinedAt),
   // The expected time changes with every booking and minute, so the device works it out itself.
-  list: async () =>
-    (await waitingRequests.list().catch(orNone)).map(({ expected, ...party }) => party),
+  list: async () => (await waitingRequests.list()).map(({ expected, ...party }) => party),
   lookUp: (records) => records.read([TONIGHT]),
   shownAs: ({ days }) => ({ waiting: days[TONIGHT] }),
 };

@@ -1,6 +1,11 @@
 /** What a sound app meets in normal use: silence, a refusal, or a device that says no. */
 export class ExpectedFailure extends Error {}
 
+/** For a call of the browser's that fails in normal use, with an error that looks like any bug's. */
+export function asExpected(): never {
+  throw new ExpectedFailure();
+}
+
 /** Starts each logged fault. The tests fail on a line that has it. */
 export const FAULT_MARK = "Unexpected fault:";
 

@@ -1,10 +1,12 @@
 import { test as base, expect } from "@playwright/test";
-import { FAULT_MARK } from "../../app/utils/faults";
 import { openVenueAt } from "@testing/client";
 import { OWNER } from "@testing/fixtures";
 import { FaultyProxy } from "@testing/proxy";
 import { PHONE, signInAs } from "@testing/screens";
 import { FRIDAY_EVENING, TestServer } from "@testing/server";
+
+// Playwright can't import the app's FAULT_MARK, since it loads that folder as CommonJS.
+const LOGGED_FAULT = /Unexpected fault:|Content Security Policy/;
 
 export const test = base.extend({
   // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
@@ -39,10 +41,7 @@ export const test = base.extend({
       const page = await context.newPage();
       page.on("pageerror", (error) => faults.push(error.stack));
       context.on("console", (line) => {
-        const isFault = ["Content Security Policy", FAULT_MARK].some((mark) =>
-          line.text().includes(mark)
-        );
-        if (isFault) faults.push(line.text());
+        if (LOGGED_FAULT.test(line.text())) faults.push(line.text());
       });
       page.on("request", (request) => {
         if (request.url().startsWith("http") && !request.url().startsWith(via.url))

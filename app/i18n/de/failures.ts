@@ -38,6 +38,7 @@ export const failures = {
   write_left: "Tisch frei",
   write_notLeft: "Tisch wieder belegt",
   write_extended: "Bleibt länger",
+  write_laterToo: "auch die späteren Termine",
   write_noTable: "Ohne Tisch",
   write_seated: "Platziert",
   write_waiting: "Auf der Warteliste",

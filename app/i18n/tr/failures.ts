@@ -41,6 +41,7 @@ export const failures: TranslationOf<typeof german> = {
   write_left: "Masa boşaldı",
   write_notLeft: "Masa yeniden dolu",
   write_extended: "Süre uzatıldı",
+  write_laterToo: "sonraki tarihler de",
   write_noTable: "Masa atanmadı",
   write_seated: "Oturtuldu",
   write_waiting: "Bekleme listesinde",

@@ -1,5 +1,5 @@
 import { io } from "socket.io-client";
-import { onTestFinished, vi } from "vitest";
+import { expect, onTestFinished, vi } from "vitest";
 import { PASSWORD } from "@testing/fixtures";
 import { InProcessGateway } from "./in-process-gateway";
 
@@ -21,16 +21,11 @@ function androidStorage(values) {
   };
 }
 
-/**
- * The app's real stores, client and socket, with no screen. Each call loads its own copy of them,
- * so calls must not overlap. `deliver` may hold back an event, which is lost with its connection.
- */
-export async function headlessDevice({ stored = new Map(), deliver = (hand) => hand() } = {}) {
-  const device = { stored, gateway: new InProcessGateway() };
+function mockDevice(device, deliver) {
   const unheard = () => () => {};
   vi.resetModules();
   vi.doMock("@react-native-async-storage/async-storage", () => ({
-    default: androidStorage(stored),
+    default: androidStorage(device.stored),
   }));
   vi.doMock("expo-localization", () => ({ getLocales: () => [] }));
   vi.doMock("expo-crypto", () => ({ getRandomValues: (bytes) => crypto.getRandomValues(bytes) }));
@@ -43,6 +38,13 @@ export async function headlessDevice({ stored = new Map(), deliver = (hand) => h
     onNetworkChange: unheard,
   }));
   vi.doMock("@/services/push/gateway", () => ({ createPushGateway: () => device.gateway }));
+  vi.doMock("@/utils/faults", async (original) => {
+    const faults = await original();
+    const reportFault = (thrown) => {
+      if (!(thrown instanceof faults.ExpectedFailure)) device.faults.push(thrown);
+    };
+    return { ...faults, reportFault };
+  });
   vi.doMock("socket.io-client", () => ({
     io(...settings) {
       const socket = (device.socket = io(...settings));
@@ -56,30 +58,68 @@ export async function headlessDevice({ stored = new Map(), deliver = (hand) => h
       return socket;
     },
   }));
+}
+
+/**
+ * The app's real stores, client and socket, with no screen. Each call loads its own copy of them,
+ * so calls must not overlap. `deliver` may hold back an event, which is lost with its connection.
+ * The test fails if `faults` holds anything at its end.
+ */
+export async function headlessDevice({ stored = new Map(), deliver = (hand) => hand() } = {}) {
+  const device = { stored, gateway: new InProcessGateway(), faults: [], toasts: [] };
+  mockDevice(device, deliver);
   Object.assign(
     device,
     await import("@/actions/session"),
+    await import("@/actions/preferences"),
     await import("@/actions/reservations"),
     await import("@/actions/parties"),
     await import("@/actions/walk-ins"),
     await import("@/actions/waiting"),
-    await import("@/stores/reservations"),
-    await import("@/stores/session"),
     await import("@/actions/settings"),
+    await import("@/stores/reservations"),
+    await import("@/stores/preferences"),
     await import("@/stores/connection"),
+    await import("@/stores/clock"),
     await import("@/stores/toast"),
-    await import("@/sync/session")
+    await import("@/sync/session"),
+    { useSession: (await import("@/stores/session")).useSession }
   );
-  onTestFinished(() => device.signOut());
+  // As a host who reads each toast at once.
+  device.useToast.subscribe(({ toast }) => {
+    if (!toast) return;
+    device.toasts.push(toast);
+    device.dismissToast();
+  });
+  device.shown = () => device.useReservations.getState();
+  /** Gives what is on the disk at this instant. Nothing that the app does afterwards reaches that. */
+  device.kill = () => {
+    const disk = new Map(stored);
+    device.currentSession()?.dispose();
+    return disk;
+  };
+  onTestFinished(() => {
+    device.kill();
+    expect(device.faults).toEqual([]);
+  });
   return device;
 }
 
 export const caughtUp = (device) =>
   new Promise((resolve) => device.currentSession().on("caughtUp", resolve));
 
-export async function signedInDevice({ url, member }, options) {
+export async function signedInDevice({ url, member }, { via = { url }, ...options } = {}) {
   const device = await headlessDevice(options);
-  await device.signIn(url, { email: member.email, password: PASSWORD });
+  await device.signIn(via.url, { email: member.email, password: PASSWORD });
   await caughtUp(device);
   return device;
 }
+
+export async function launchedDevice(stored, options) {
+  const device = await headlessDevice({ ...options, stored });
+  await device.restorePreferences();
+  await device.resumeSession();
+  return device;
+}
+
+export const storedText = ({ stored }) => [...stored.values()].join();

@@ -1,0 +1,65 @@
+import { afterEach, expect, onTestFinished, test, vi } from "vitest";
+import { DAY_MS } from "@domain/days";
+import { Client } from "@testing/client";
+import { FRIDAY, fridayAt } from "@testing/fixtures";
+import { until } from "@testing/processes";
+import { openLounge, outcome } from "@testing/vitest/lounge";
+import { ExpectedFailure, FAULT_MARK, reportFault } from "@/utils/faults";
+import {
+  headlessDevice,
+  launchedDevice,
+  signedInDevice,
+  storedText,
+} from "../support/headless-device";
+
+afterEach(() => vi.restoreAllMocks());
+
+test("a sign-out made offline wipes the device, and ends the sign-in at the next contact", async () => {
+  const lounge = await openLounge();
+  await lounge.admin.book();
+  const device = await signedInDevice(lounge.admin);
+  const { token } = device.useSession.getState();
+  const { writeStored } = await import("@/services/storage");
+  await writeStored("guests.draft", "Ayşe");
+  await lounge.stop();
+  await device.signOut();
+  expect(await writeStored("guests.draft", "Ayşe")).toBe(false);
+  expect(storedText(device)).not.toMatch(/Ayşe|owner@/);
+
+  const disk = device.kill();
+  await lounge.startAgain();
+  const reading = () => outcome(new Client(lounge.admin.url, token).send("GET /venue"));
+  expect(await reading()).toBe("200");
+  const next = await headlessDevice({ stored: disk });
+  onTestFinished(next.watchSignIns());
+  await until(() => !storedText(next).includes(token));
+  expect(await reading()).toBe("401 unauthenticated");
+});
+
+test("a device clock that is set back moves neither now nor today, running or closed", async () => {
+  const lounge = await openLounge({ now: fridayAt("20:00") });
+  const device = await signedInDevice(lounge.admin);
+  await lounge.stop();
+  const disk = new Map(device.stored);
+  const { skewMs } = device.useClock.getState();
+  const realNow = Date.now;
+  vi.spyOn(Date, "now").mockImplementation(() => realNow() - 2 * DAY_MS);
+
+  expect(device.serverNow()).toBeGreaterThanOrEqual(fridayAt("20:00"));
+  await expect
+    .poll(() => device.useClock.getState().skewMs - skewMs, { timeout: 20_000 })
+    .toBeGreaterThan(DAY_MS);
+  for (const { useClock } of [device, await launchedDevice(disk)])
+    expect(useClock.getState()).toMatchObject({ today: FRIDAY, time: "20:00" });
+});
+
+test("a fault is logged with its place and without its message, and an expected failure not at all", () => {
+  const log = vi.spyOn(console, "error").mockImplementation(() => {});
+  reportFault(new ExpectedFailure("unreachable"));
+  reportFault(new TypeError("Ayşe Öz\n    at 0171 3920012"));
+  reportFault("Ayşe Öz");
+  const [[first], [second], ...others] = log.mock.calls;
+  expect(first).toMatch(new RegExp(`^${FAULT_MARK} TypeError\\n.*session.test.ts`));
+  expect([second, others]).toEqual([`${FAULT_MARK} string`, []]);
+  expect(first).not.toMatch(/Ayşe|3920012/);
+});
