@@ -19,8 +19,8 @@ export const test = base.extend({
 
   owner: ({ server }, provide) => openVenueAt(server.url).then(provide),
 
-  /** A poor network, for a device that is opened with `{ via: proxy }`. */
-  proxy: async ({ server }, provide) => {
+  /** A poor network, for a device that is opened with `{ via: network }`. */
+  network: async ({ server }, provide) => {
     const proxy = await FaultyProxy.before(server.url);
     await provide(proxy);
     await proxy.close();
