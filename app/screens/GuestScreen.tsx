@@ -42,7 +42,7 @@ function GuestPage({ guest, onErased }: GuestPageProps): ReactNode {
         )}
       </FoundReservations>
       {mayErase && (
-        <EraseGuest guest={guest} coming={coming.length} past={past.length} onErased={onErased} />
+        <EraseGuest guest={guest} onErased={onErased} />
       )}
     </>
   );

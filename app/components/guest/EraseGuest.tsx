@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
-import type { Guest } from "@domain/schemas/guests";
+import { isDeletedByErasing } from "@domain/erasing";
+import type { GuestWithReservations } from "@domain/schemas/guests";
 import { eraseGuest } from "@/actions/guests";
 import { AppButton } from "@/components/common/AppButton";
 import { Confirmation } from "@/components/common/Confirmation";
@@ -7,20 +8,22 @@ import { Sheet } from "@/components/common/Sheet";
 import { useAttempt } from "@/hooks/use-attempt";
 import { useOffline } from "@/hooks/use-offline";
 import { useTranslator } from "@/hooks/use-translator";
+import { useClock } from "@/stores/clock";
 
 interface EraseGuestProps {
-  guest: Guest;
-  coming: number;
-  past: number;
+  guest: GuestWithReservations;
   onErased: () => void;
 }
 
-export function EraseGuest({ guest, coming, past, onErased }: EraseGuestProps): ReactNode {
+export function EraseGuest({ guest, onErased }: EraseGuestProps): ReactNode {
   const t = useTranslator();
   const offline = useOffline();
   const { run, isBusy, failure } = useAttempt();
   const [isAsking, setAsking] = useState(false);
   const close = (): void => setAsking(false);
+  const now = useClock(({ minute }) => minute);
+  const coming = guest.reservations.filter((each) => isDeletedByErasing(each, now)).length;
+  const past = guest.reservations.length - coming;
   const detail = [
     t("eraseGuestDetail"),
     ...(coming > 0 ? [t("eraseGuestComing", { count: coming })] : []),
