@@ -17,9 +17,18 @@ async function expectAccessible(page) {
 
 const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
 
-test("a caller's booking is found, moved and cancelled, and found offline too", async ({ device, owner, server }) => {
+test("a caller's booking is found, moved and cancelled, and found offline too", async ({
+  device,
+  owner,
+  server,
+}) => {
   const party = await owner.book({ ...YILMAZ, date: "2027-03-06" });
-  await owner.book({ guestName: "Jörg Müller", phone: "0151 5550000", date: SATURDAY, time: "21:00" });
+  await owner.book({
+    guestName: "Jörg Müller",
+    phone: "0151 5550000",
+    date: SATURDAY,
+    time: "21:00",
+  });
   const page = await device();
   const addresses = [];
   page.on("request", (request) => addresses.push(request.url()));
@@ -48,7 +57,10 @@ test("a caller's booking is found, moved and cancelled, and found offline too", 
   await expect(shown(page, "reservation-row")).toHaveText([/21:00.*Jörg Müller/s]);
 });
 
-test("an erased guest leaves every device and its tray, and the counts stay", async ({ device, owner }) => {
+test("an erased guest leaves every device and its tray, and the counts stay", async ({
+  device,
+  owner,
+}) => {
   const { guestId } = await owner.book({ ...YILMAZ, time: "18:00", status: "arrived" });
   const { member } = await owner.hire("staff");
   const colleague = await device({ as: member.email, ...NOTIFIED });
@@ -79,7 +91,11 @@ test("an erased guest leaves every device and its tray, and the counts stay", as
   await expect(page.getByText("Nichts gefunden für „yil“")).toBeVisible();
 });
 
-test("a period shows how many guests it erases, and then erases them", async ({ device, owner, server }) => {
+test("a period shows how many guests it erases, and then erases them", async ({
+  device,
+  owner,
+  server,
+}) => {
   server.setClock("2026-10-20T12:00Z");
   await owner.book({ ...YILMAZ, date: "2026-10-20" });
   server.setClock(fridayAt("19:20") + 14 * 86_400_000);
@@ -92,7 +108,9 @@ test("a period shows how many guests it erases, and then erases them", async ({ 
   await page.getByRole("radio", { name: "3 Monate", exact: true }).click();
   await expect(page.getByText("Damit wird jetzt 1 Gast endgültig gelöscht.")).toBeVisible();
   await button(page, "Speichern und löschen").click();
-  await expect(page.getByRole("button", { name: /Gästedaten aufbewahren/ })).toContainText("3 Monate");
+  await expect(page.getByRole("button", { name: /Gästedaten aufbewahren/ })).toContainText(
+    "3 Monate"
+  );
   await expect.poll(() => owner.list("2026-10-20")).toMatchObject([{ guestName: "" }]);
   expect(await owner.list("2027-02-01")).toMatchObject([{ guestName: "Jörg Müller" }]);
 });

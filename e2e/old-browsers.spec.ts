@@ -14,7 +14,10 @@ function removeNewerBuiltIns() {
     [Map, "groupBy"],
     [Array, "fromAsync"],
     [Promise, "withResolvers try"],
-    [Set.prototype, "union intersection difference symmetricDifference isSubsetOf isSupersetOf isDisjointFrom"],
+    [
+      Set.prototype,
+      "union intersection difference symmetricDifference isSubsetOf isSupersetOf isDisjointFrom",
+    ],
     [Iterator.prototype, "map filter take drop flatMap reduce toArray forEach some every find"],
     [AbortSignal, "abort any timeout"],
     [AbortSignal.prototype, "reason throwIfAborted"],
@@ -23,12 +26,18 @@ function removeNewerBuiltIns() {
     [Crypto.prototype, "randomUUID"],
     [Navigator.prototype, "locks wakeLock"],
     [HTMLInputElement.prototype, "showPicker"],
-    [window, "structuredClone requestIdleCallback BroadcastChannel Iterator reportError scheduler Notification"],
+    [
+      window,
+      "structuredClone requestIdleCallback BroadcastChannel Iterator reportError scheduler Notification",
+    ],
   ];
   for (const [owner, names] of newer) for (const name of names.split(" ")) delete owner[name];
 }
 
-test("a night's work runs without the built-ins that old browsers lack", async ({ device, owner }) => {
+test("a night's work runs without the built-ins that old browsers lack", async ({
+  device,
+  owner,
+}) => {
   await owner.book({ guestName: "Jörg Müller", phone: "0151 5550000", time: "22:00" });
   const page = await device({ prepare: (blank) => blank.addInitScript(removeNewerBuiltIns) });
   expect(await page.evaluate(() => typeof [].toSorted)).toBe("undefined");
@@ -56,7 +65,9 @@ test("a night's work runs without the built-ins that old browsers lack", async (
 
 // One such pattern stops a whole file from loading, and no polyfill helps.
 test("the bundles have no lookbehind and no static block", () => {
-  const scripts = readdirSync("dist/web", { recursive: true }).filter((file) => file.endsWith(".js"));
+  const scripts = readdirSync("dist/web", { recursive: true }).filter((file) =>
+    file.endsWith(".js")
+  );
   expect(scripts.length).toBeGreaterThan(2);
   for (const file of scripts) {
     const code = readFileSync(join("dist/web", file), "utf8");

@@ -2,8 +2,7 @@ import { isAfterMidnight, nightOf } from "@domain/nights";
 import { isReminder, type Notice } from "@domain/notifications";
 import { meaningOf } from "@domain/statuses";
 import type { PushMessage } from "@/services/push/types";
-import { dateText } from "./date-text";
-import { nightText } from "./night-text";
+import { dateText, nightText } from "./date-text";
 import type { Translator } from "./translator";
 
 /** More than any tray shows. */

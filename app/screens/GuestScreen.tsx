@@ -41,9 +41,7 @@ function GuestPage({ guest, onErased }: GuestPageProps): ReactNode {
           />
         )}
       </FoundReservations>
-      {mayErase && (
-        <EraseGuest guest={guest} onErased={onErased} />
-      )}
+      {mayErase && <EraseGuest guest={guest} onErased={onErased} />}
     </>
   );
 }

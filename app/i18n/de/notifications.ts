@@ -8,7 +8,6 @@ export const notifications = {
   notifiedParties: "%{count} Reservierungen",
   notifiedNew: "%{count} neue Reservierungen",
   notifiedRound: "wöchentlich ab %{when}",
-  nightBetween: "Nacht von %{evening} auf %{morning}",
   channel_new: "Neue Reservierungen",
   channel_cancelled: "Stornierungen",
   channel_reminders: "Erinnerungen",

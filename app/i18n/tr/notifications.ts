@@ -11,7 +11,6 @@ export const notifications: TranslationOf<typeof german> = {
   notifiedParties: "%{count} rezervasyon",
   notifiedNew: "%{count} yeni rezervasyon",
   notifiedRound: "her hafta, ilki %{when}",
-  nightBetween: "%{evening}–%{morning} gecesi",
   channel_new: "Yeni rezervasyonlar",
   channel_cancelled: "İptaller",
   channel_reminders: "Hatırlatmalar",

@@ -23,7 +23,8 @@ const openGuest = (id) => act(() => navigationRoot.navigate("Guest", { id }));
 /** Last night, which ended at 06:00 today, has three visits and two no-shows of hers. */
 async function venueWithRegular() {
   const owner = await openVenue();
-  for (const time of ["00:15", "00:30", "00:45"]) await owner.book({ ...YILMAZ, time, status: "arrived" });
+  for (const time of ["00:15", "00:30", "00:45"])
+    await owner.book({ ...YILMAZ, time, status: "arrived" });
   for (const time of ["01:00", "01:15"]) await owner.book({ ...YILMAZ, time });
   await owner.book({ ...YILMAZ, date: "2027-05-01", time: "18:00", partySize: 6 });
   const next = await owner.book({ ...YILMAZ, date: SATURDAY, time: "21:00", partySize: 6 });
@@ -40,7 +41,9 @@ const PAST = ["01:15", "01:00", "00:45", "00:30", "00:15"];
 const expectFound = (...times) =>
   waitFor(() =>
     expect(
-      screen.getAllByTestId("reservation-row").map((row) => row.findByProps({ testID: "reservation-time" }).props.time)
+      screen
+        .getAllByTestId("reservation-row")
+        .map((row) => row.findByProps({ testID: "reservation-time" }).props.time)
     ).toEqual(times)
   );
 
@@ -76,7 +79,11 @@ test("offline, the marks stay and search looks through the stored days", async (
   await search("0012");
   await expectFound("21:00", ...PAST);
   expect(screen.getByText(/Gesucht wird nur in den Tagen/)).toBeVisible();
-  expect([...new Set(marks())]).toEqual(["guest-mark-note", "guest-mark-regular", "guest-mark-noShows"]);
+  expect([...new Set(marks())]).toEqual([
+    "guest-mark-note",
+    "guest-mark-regular",
+    "guest-mark-noShows",
+  ]);
 });
 
 test("a guest's page keeps a typed note through a colleague's change, and books again", async () => {
@@ -110,7 +117,9 @@ test("staff read a guest's page, and can change nothing", async () => {
   await launchAs(await owner.hire("staff", newEmail()));
   openGuest(guestId);
   expect(await screen.findByText("Nussallergie")).toBeVisible();
-  expect(screen.queryByRole("button", { name: /Erneut reservieren|Gast löschen|ändern/ })).toBeNull();
+  expect(
+    screen.queryByRole("button", { name: /Erneut reservieren|Gast löschen|ändern/ })
+  ).toBeNull();
   expect(screen.queryByDisplayValue("Nussallergie")).toBeNull();
 });
 
@@ -121,7 +130,9 @@ test("erasing says what goes, and takes the guest off the device", async () => {
   await waitFor(async () => expect(await storedText()).toMatch(/Nussallergie/));
   openGuest(guestId);
   await tap("Gast löschen");
-  expect(await screen.findByText(/2 kommende Reservierungen werden gelöscht\.\s+5 frühere/)).toBeVisible();
+  expect(
+    await screen.findByText(/2 kommende Reservierungen werden gelöscht\.\s+5 frühere/)
+  ).toBeVisible();
   await tap("Endgültig löschen");
   await screen.findByText("Der Gast wurde gelöscht.");
   expect(navigationRoot.getCurrentRoute().name).toBe("Dashboard");
