@@ -1,7 +1,7 @@
 import { describe, expect, onTestFinished, test } from "vitest";
 import { MINUTE_MS } from "@domain/days";
 import { isoOf } from "@domain/venue-time";
-import { Client } from "@testing/client";
+import { SignedInClient } from "@testing/client";
 import { guest, OWNER, realTomorrow } from "@testing/fixtures";
 import { emptyDatabase, queryPostgres, throwawayPostgres } from "@testing/postgres";
 import { until } from "@testing/processes";
@@ -13,8 +13,10 @@ async function twoProcesses(role, serverUrl = POSTGRES_URL) {
   const DATABASE_URL = await emptyDatabase(serverUrl);
   const servers = await Promise.all([serveLounge({ DATABASE_URL }), serveLounge({ DATABASE_URL })]);
   const admin = await servers[0].nobody.signUp(OWNER);
-  const { token, member } = await allowNotifications(await admin.hire(role));
-  const colleague = Object.assign(new Client(servers[1].url, token), { member });
+  const colleague = new SignedInClient(
+    servers[1].url,
+    await allowNotifications(await admin.hire(role))
+  );
   return { servers, admin, colleague, query: (query) => queryPostgres(DATABASE_URL, query) };
 }
 
@@ -38,6 +40,22 @@ describe.runIf(POSTGRES_URL)("two processes on one PostgreSQL", () => {
     await until(() => device.socket.disconnected);
     expect(await outcome(colleague.send("GET /venue"))).toBe("401 unauthenticated");
     expect(await Promise.all(servers.map((server) => server.stop()))).toEqual([0, 0]);
+  });
+
+  test("drop the devices that have missed a change, and shut out a removed member", async () => {
+    const { admin, colleague, query } = await twoProcesses("staff");
+    const options = { reconnection: true, reconnectionDelay: 50 };
+    const [device, removed] = [await listen(admin, options), await listen(colleague, options)];
+    const firstConnection = device.socket.id;
+    const refusal = new Promise((resolve) => removed.socket.on("connect_error", resolve));
+    // What a third process leaves behind when it dies between its commit and its event.
+    await query(`update venues set changes = changes + 1;
+      update members set status = 'removed' where id = '${colleague.member.id}'`);
+    expect((await refusal).message).toBe("unauthenticated");
+    await until(() => device.socket.connected && device.socket.id !== firstConnection);
+    const { id } = await admin.book(tomorrow);
+    expect(await device.hears("reservation:changed")).toMatchObject([{ id }]);
+    expect(removed.heard("reservation:changed")).toEqual([]);
   });
 
   test("send each reminder once", async () => {
@@ -91,8 +109,14 @@ describe.runIf(POSTGRES_URL)("two processes on one PostgreSQL", () => {
       const missed = await admin.book(tomorrow);
       await until(() => device.socket.connected && device.socket.id !== firstConnection);
       expect((await device.hears("notification"))[0].reservation).toEqual(missed);
-      const next = await admin.book(tomorrow);
-      await until(() => device.heard("reservation:changed").some(({ id }) => id === next.id));
+      // While its process is not listening yet, a device is dropped in place of each event.
+      await until(async () => {
+        const connection = await until(() => device.socket.id);
+        const next = await admin.book(tomorrow);
+        const isHeard = () => device.heard("reservation:changed").some(({ id }) => id === next.id);
+        await until(() => isHeard() || device.socket.id !== connection);
+        return isHeard();
+      });
       expect(await Promise.all(servers.map((server) => server.stop()))).toEqual([0, 0]);
     }
   );
