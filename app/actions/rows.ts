@@ -6,11 +6,11 @@ import { guardAgainstDoubleTap } from "@/services/tap-guard";
 import { currentTranslator } from "@/stores/preferences";
 import { offerStatuses } from "@/stores/status-choice";
 import { showToast } from "@/stores/toast";
-import { markLeft, setStatus } from "./parties";
+import { markLeft, setStatus, setStatusOnward } from "./parties";
 
-export function chooseStatus(id: string, status: Status): void {
+export function chooseStatus(id: string, status: Status, withLater = false): void {
   offerStatuses(null);
-  void setStatus(id, status);
+  void (withLater ? setStatusOnward : setStatus)(id, status);
 }
 
 export function freeTable(id: string): void {

@@ -25,6 +25,8 @@ const Settings = laterScreen("SettingsScreen");
 // The app's frame has already stepped back from the system's bars.
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
+const LONG_LABEL = { flex: 1.25 };
+
 // Search is a screen over the tabs. Its button stands among them, under the thumb on every tab.
 const NeverShown = (): null => null;
 const OPENS_SEARCH = {
@@ -94,7 +96,10 @@ export function MainTabs(): ReactNode {
       <Tab.Screen
         name="Settings"
         component={Settings}
-        options={tab(t("settings"), "settings-outline")}
+        options={{
+          ...tab(t("settings"), "settings-outline"),
+          tabBarItemStyle: shape === "narrow" && LONG_LABEL,
+        }}
       />
     </Tab.Navigator>
   );

@@ -10,13 +10,13 @@ interface ChipProps {
   isOn: boolean;
   onPress: () => void;
   icon?: IconName;
-  /** Draws the icon alone while it is off, and leaves the label to screen readers. */
-  isBrief?: boolean;
+  /** Draws the icon alone, and leaves the label to screen readers. */
+  iconOnly?: boolean;
   testID?: string;
 }
 
 /** A small choice that stays on, in a target as large as any other. */
-export function Chip({ label, isOn, onPress, icon, isBrief, testID }: ChipProps): ReactNode {
+export function Chip({ label, isOn, onPress, icon, iconOnly, testID }: ChipProps): ReactNode {
   const ink = isOn ? "accent" : "quiet";
   return (
     <Tappable
@@ -33,7 +33,7 @@ export function Chip({ label, isOn, onPress, icon, isBrief, testID }: ChipProps)
         )}
       >
         {icon && <AppIcon name={icon} ink={ink} />}
-        {(isOn || !isBrief) && (
+        {!iconOnly && (
           <AppText size="label" weight="strong" ink={ink} className="shrink">
             {label}
           </AppText>

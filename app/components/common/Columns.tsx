@@ -21,7 +21,7 @@ export function Columns({ head, side, children }: ColumnsProps): ReactNode {
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             className={
-              isLow ? "w-[324px] shrink-0 grow-0" : "w-[24rem] max-w-[45%] shrink-0 grow-0"
+              isLow ? "w-[336px] shrink-0 grow-0" : "w-[24rem] max-w-[45%] shrink-0 grow-0"
             }
           >
             {isLow && head}

@@ -3,8 +3,6 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslator } from "@/hooks/use-translator";
 import { dateText, dayOfMonth } from "@/i18n/date-text";
 import { useClock } from "@/stores/clock";
-import { AppIcon } from "./AppIcon";
-import { Box } from "./Elements";
 import { Tappable } from "./Tappable";
 import { AppText } from "./AppText";
 
@@ -46,6 +44,7 @@ export function DayButton({
         .filter(Boolean)
         .join(", ")}
       aria-selected={isChosen}
+      isEager
       onPress={() => onChoose(date)}
       className={clsx(
         "relative flex-1 items-center rounded-field border-2 pb-1 pt-0.5",
@@ -58,6 +57,7 @@ export function DayButton({
         </AppText>
       )}
       <AppText
+        testID={isClosed ? "closed-mark" : undefined}
         figure
         size="gridFigure"
         weight="heavy"
@@ -71,11 +71,6 @@ export function DayButton({
         {dayOfMonth(date)}
       </AppText>
       {children}
-      {isClosed && (
-        <Box testID="closed-mark" className="absolute -left-0.5 top-0">
-          <AppIcon name="lock-closed-outline" size="tiny" />
-        </Box>
-      )}
     </Tappable>
   );
 }

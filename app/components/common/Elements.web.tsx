@@ -1,6 +1,7 @@
 // A screen has hundreds of these, and react-native-web's own take twice as long to draw and paint.
 import { clsx } from "clsx";
 import type { ButtonHTMLAttributes, MouseEvent } from "react";
+import { onLift } from "@/utils/on-lift";
 import type { Elements } from "./element-types";
 
 const LINE_LIMITS = { 1: "web:max-w-full web:truncate", 2: "web:line-clamp-2" };
@@ -36,6 +37,7 @@ export const BarePress: Elements["BarePress"] = ({
   className,
   testID,
   onPress,
+  isEager,
   accessible = true,
   accessibilityHint,
   accessibilityValue,
@@ -56,6 +58,7 @@ export const BarePress: Elements["BarePress"] = ({
       // ARIA calls a chosen button "pressed", and phones call it "selected".
       {...{ [rest.role === "tab" ? "aria-selected" : "aria-pressed"]: isSelected }}
       onClick={press}
+      {...(isEager && !rest.disabled && onLift(onPress))}
       {...attributes(rest)}
     />
   );

@@ -25,7 +25,7 @@ export function TopBar({ title, subtitle, onBack, children }: TopBarProps): Reac
           />
         </Box>
       )}
-      <Box className="min-h-touch shrink grow basis-[6.5rem] justify-center">
+      <Box className="min-h-touch shrink grow basis-[6rem] justify-center">
         <AppText
           role="heading"
           aria-level={1}

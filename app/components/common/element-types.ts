@@ -33,6 +33,8 @@ export interface BareTextProps extends ElementProps {
 
 export interface BarePressProps extends BoxProps {
   onPress: () => void;
+  /** Acts as the finger lifts, as a phone does, and not at the browser's click after it. */
+  isEager?: boolean;
   disabled?: boolean;
   accessibilityHint?: string;
   accessibilityValue?: { text: string };

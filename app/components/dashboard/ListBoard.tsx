@@ -7,6 +7,7 @@ import { NightSheetLink } from "@/components/day-list/NightSheetLink";
 import { QueueLine } from "@/components/floor/QueueLine";
 import { CapacityCard } from "@/components/occupancy/CapacityCard";
 import { OccupancyLine } from "@/components/occupancy/OccupancyLine";
+import { ShiftOffer } from "@/components/shift/ShiftOffer";
 import type { DayListHandle } from "@/hooks/use-list-scroll";
 import { usePermission } from "@/hooks/use-permission";
 import { useIsRunningList } from "@/hooks/use-tonight";
@@ -42,6 +43,7 @@ export function ListBoard({ head, date, visit, list, ...choice }: ListBoardProps
   const overview = (
     <Box className="gap-1">
       <CapacityCard date={date} />
+      <ShiftOffer />
       {isRunning && <QueueLine onPress={() => choice.onChooseView("floor")} />}
     </Box>
   );

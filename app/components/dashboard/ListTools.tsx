@@ -40,7 +40,7 @@ function FilterChips({ filter, onFilter }: FilterChoice): ReactNode {
           <Chip
             key={type}
             testID={`filter-${type}`}
-            isBrief
+            iconOnly
             icon={TABLE_ICONS[type]}
             label={t(`type_${type}`)}
             isOn={isOn}

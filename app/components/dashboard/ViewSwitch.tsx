@@ -28,6 +28,7 @@ export function ViewSwitch({ view, views, onChooseView }: ViewChoice): ReactNode
             key={option}
             testID={`open-${option}`}
             role="tab"
+            isEager
             aria-selected={option === view}
             onPress={() => onChooseView(option)}
             className="justify-center"

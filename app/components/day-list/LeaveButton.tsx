@@ -20,6 +20,7 @@ export function LeaveButton({ party }: { party: ListedParty }): ReactNode {
     <Tappable
       testID="table-free"
       aria-label={`${label}: ${partyNameText(t, party)}`}
+      isEager
       disabled={offline}
       onPress={() => freeTable(party.id)}
       className={clsx("justify-center", offline && "opacity-40")}

@@ -8,6 +8,7 @@ import { AppIcon } from "@/components/common/AppIcon";
 import { AppText } from "@/components/common/AppText";
 import { Box } from "@/components/common/Elements";
 import { Tappable } from "@/components/common/Tappable";
+import { useGuestMarksText } from "@/components/guest/GuestMarks";
 import { useIsSaving } from "@/hooks/use-day";
 import { useOffline } from "@/hooks/use-offline";
 import { usePermission } from "@/hooks/use-permission";
@@ -46,6 +47,7 @@ export function ReservationRow({ reservation, withDate }: ReservationRowProps): 
   const mayEdit = usePermission("editReservations");
   const offline = useOffline();
   const isSaving = useIsSaving(id);
+  const marks = useGuestMarksText(reservation.guestId);
   const timing = useTiming(reservation);
   const { isLate, isNightOver } = timing;
   const name = partyNameText(t, reservation);
@@ -56,7 +58,7 @@ export function ReservationRow({ reservation, withDate }: ReservationRowProps): 
       testID="reservation-row"
       party={reservation}
       timing={timing}
-      status={label}
+      status={marks ? `${label}, ${marks}` : label}
       day={withDate ? dayText(t, reservation) : undefined}
       onOpen={() => navigation.navigate("Detail", { id })}
     >

@@ -3,6 +3,7 @@ import { isReservation, type ListedParty } from "@domain/day-list";
 import { AppIcon } from "@/components/common/AppIcon";
 import { AppText } from "@/components/common/AppText";
 import { Box } from "@/components/common/Elements";
+import { GuestMarks } from "@/components/guest/GuestMarks";
 import { TABLE_ICONS } from "@/theme/symbols";
 
 interface RowFactsProps {
@@ -33,6 +34,7 @@ export function RowFacts({ party, tables, warning }: RowFactsProps): ReactNode {
       {isReservation(party) && party.note !== null && (
         <AppIcon name="document-text-outline" ink="accent" />
       )}
+      {isReservation(party) && <GuestMarks guestId={party.guestId} />}
       {warning !== undefined && (
         <Box testID="row-warning" className="w-full flex-row items-center gap-1 pb-1">
           <AppIcon name="warning" size="small" ink="over" />

@@ -10,7 +10,7 @@ import { ClockTime } from "@/components/common/ClockTime";
 import { Box } from "@/components/common/Elements";
 import { Sheet } from "@/components/common/Sheet";
 import { Tappable } from "@/components/common/Tappable";
-import { laterPart } from "@/components/shell/later-part";
+import { RoundScope } from "@/components/reservation/RoundScope";
 import { useReservation } from "@/hooks/use-day";
 import { useOffline } from "@/hooks/use-offline";
 import { usePermission } from "@/hooks/use-permission";
@@ -21,8 +21,6 @@ import { partyNameText } from "@/i18n/table-text";
 import { offerStatuses, useStatusChoice } from "@/stores/status-choice";
 import { STATUS_TONES } from "@/theme/symbols";
 import { WASHES } from "@/theme/tones";
-
-const RoundStatus = laterPart("RoundStatus");
 
 const close = (): void => offerStatuses(null);
 
@@ -39,7 +37,16 @@ function StatusChoice({ reservation }: { reservation: Reservation }): ReactNode 
     else chooseStatus(reservation.id, status);
   }
 
-  if (forRound) return <RoundStatus reservation={reservation} status={forRound} onClose={close} />;
+  if (forRound) {
+    return (
+      <Sheet title={t("cancelRound", { name })} onClose={close}>
+        <RoundScope
+          disabled={offline}
+          onChoose={(later) => chooseStatus(reservation.id, forRound, later)}
+        />
+      </Sheet>
+    );
+  }
   return (
     <Sheet title={name} onClose={close}>
       <Box className="-mt-2 flex-row flex-wrap gap-x-2">
@@ -58,6 +65,7 @@ function StatusChoice({ reservation }: { reservation: Reservation }): ReactNode 
             key={status}
             testID={`status-${status}`}
             role="radio"
+            isEager
             aria-checked={status === reservation.status}
             disabled={offline}
             onPress={() => choose(status)}

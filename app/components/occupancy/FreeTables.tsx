@@ -54,7 +54,7 @@ function FreeAnswer({ type, text, isFree, onPress }: FreeAnswerProps): ReactNode
       onPress={() => onPress(type)}
       className={clsx(SHAPE, offline ? "border border-divider" : WASHES[tone])}
     >
-      {!offline && <AppIcon name={isFree ? "walk-outline" : "hourglass-outline"} ink={tone} />}
+      {isFree && !offline && <AppIcon name="walk-outline" ink={tone} />}
       {answer}
     </Tappable>
   );

@@ -3,4 +3,3 @@ export { Floor } from "@/components/floor/Floor";
 export { WaitSheet } from "@/components/floor/WaitSheet";
 export { Timeline } from "@/components/timeline/Timeline";
 export { WalkInDetails } from "@/components/walk-in/WalkInDetails";
-export { RoundStatus } from "@/components/day-list/RoundStatus";

@@ -19,6 +19,7 @@ export function PartySizes({ onChoose }: { onChoose: (size: number) => void }): 
           key={size}
           testID={`walk-in-size-${size}`}
           aria-label={t("people", { count: size })}
+          isEager
           disabled={offline}
           onPress={() => onChoose(size)}
           className="grow basis-[17%] items-center justify-center rounded-field border border-divider bg-well py-3"

@@ -158,8 +158,8 @@ export function WalkInDetails({ walkIn, onClose }: WalkInDetailsProps): ReactNod
                 void markLeft(id, leftAt === null);
               }}
             />
-            <AppButton weight="filled" label={t("done")} onPress={close} />
           </ButtonGroup>
+          <AppButton weight="filled" label={t("done")} onPress={close} />
         </>
       )}
     </Sheet>

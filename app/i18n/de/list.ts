@@ -31,7 +31,6 @@ export const list = {
   dialerUnknown: "Kein Anruf gestartet?\n%{phone}",
   callGuest: "%{name} anrufen",
   status: "Status",
-  roundCancelled: "%{name}: dieser und die späteren Termine sind storniert",
   cancelRound: "%{name} stornieren",
   changeStatus: "%{status}, Status von %{name} ändern",
 

@@ -34,7 +34,6 @@ export const list: TranslationOf<typeof german> = {
   dialerUnknown: "Arama başlamadı mı?\n%{phone}",
   callGuest: "Telefon et: %{name}",
   status: "Durum",
-  roundCancelled: "%{name}: bu ve sonraki tarihler iptal edildi",
   cancelRound: "İptal et: %{name}",
   changeStatus: "%{status}, durumu değiştir: %{name}",
 
@@ -62,7 +61,7 @@ export const list: TranslationOf<typeof german> = {
   closedDay: "kapalı",
 
   walkInQuestion: "Kaç kişi?",
-  walkInTitle: "Rezervasyonsuz · %{type}",
+  walkInTitle: "Kapıdan gelen · %{type}",
   walkInNoneFree: "Bu gece bu türde yeterince uzun süre boş masa yok.",
   walkInFreeFrom: "Bu türde yeterince uzun süre boş ilk masa: %{time}.",
   walkInName: "İsim (isteğe bağlı)",

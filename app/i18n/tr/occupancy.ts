@@ -27,7 +27,7 @@ export const occupancy: TranslationOf<typeof german> = {
   freeFrom: "en erken %{time}",
   freeNever: "boş yok",
   freeWalkInHint: "Rezervasyonsuz misafir ekle",
-  peakLine: "% günün kayıtlarını sayar · en çok %{held}/%{capacity}, saat %{time}",
+  peakLine: "% günlük kayıtları sayar · en çok %{held}/%{capacity} (%{time})",
   noCapacitiesNext:
     "Yanına misafirlerin genelde ne kadar kaldığını da gir: masaların ne zaman boşalacağını görürsün.",
 };
