@@ -54,6 +54,11 @@ test("an admin renames a member, issues a code for a forgotten password, and rem
   await field(admin, "Name").fill("Mia K.");
   await button(admin, "Speichern").click();
   await admin.getByText("Mia K.").click();
+  await admin.getByRole("switch", { name: "Stornierungen" }).click();
+  await admin.getByRole("dialog").getByText("Gespeichert").waitFor();
+  expect(await owner.ask("GET /members")).toContainEqual(
+    expect.objectContaining({ displayName: "Mia K.", notifyNew: true, notifyCancel: false })
+  );
   await button(admin, "Neuen Code erstellen").click();
 
   const phone = await device({ as: null });
@@ -77,8 +82,14 @@ test("a new time zone moves the venue's now and leaves the booked times", async 
   const page = await device();
   await openTab(page, "Einstellungen");
   await page.getByText("Europe/Berlin").click();
+  await field(page, "Stadt suchen").fill("Kiew");
+  await expect(page.getByRole("button", { name: "Europe/Kyiv" })).toContainText("20:20");
   await field(page, "Stadt suchen").fill("İstanbul");
-  await button(page, "Europe/Istanbul").click();
+  await page.getByRole("button", { name: "Europe/Istanbul" }).click();
+  await page.getByRole("button", { name: "Name der Lounge" }).click();
+  await field(page, "Name der Lounge").fill("Boğaz Lounge");
+  await button(page, "Speichern").click();
+  await expect(page).toHaveTitle("Boğaz Lounge");
   await openTab(page, "Übersicht");
   await expect(page.getByTestId("now-line")).toContainText("21:20");
   await expect(page.getByTestId("reservation-time")).toHaveText("20:00");

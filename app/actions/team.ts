@@ -1,10 +1,10 @@
 import { memberRequests } from "@/api/members";
-import { noteTeamChange } from "@/stores/connection";
+import { refreshReads } from "@/sync/server-reads";
 
 function changingTeam<Args extends unknown[], Reply>(
   request: (...args: Args) => Promise<Reply>
 ): (...args: Args) => Promise<Reply> {
-  return (...args) => request(...args).finally(noteTeamChange);
+  return (...args) => request(...args).finally(() => void refreshReads(["team"]));
 }
 
 /** The team is never kept on the device: only an admin may see it, and only while they are one. */

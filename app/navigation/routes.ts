@@ -8,7 +8,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 export type TabRoutes = {
   Dashboard: { date?: string } | undefined;
   Calendar: undefined;
-  Settings: { focus?: "capacities" } | undefined;
+  Settings: { focus?: "capacities" | "install" } | undefined;
 };
 
 /** These stand in the page's address, so a guest is named by the id of a reservation, `like`. */
@@ -22,7 +22,7 @@ export interface NewReservationParams {
 
 export type StackRoutes = {
   SignIn: undefined;
-  SignUp: undefined;
+  SignUp: { address: string } | undefined;
   Tabs: NavigatorScreenParams<TabRoutes>;
   Detail: { id: string };
   NewReservation: NewReservationParams | undefined;
@@ -74,7 +74,11 @@ export const SIGNED_IN_PAGES: LinkingOptions<StackRoutes> = {
   },
 };
 
+// Sign-in takes any other address and keeps it, so that its page opens afterwards.
 export const SIGNED_OUT_PAGES: LinkingOptions<StackRoutes> = {
   prefixes: [],
-  config: { initialRouteName: "SignIn", screens: { SignIn: "", SignUp: "sign-up", Join: "join" } },
+  config: {
+    initialRouteName: "SignIn",
+    screens: { SignIn: { path: "", alias: ["*"] }, SignUp: "sign-up", Join: "join" },
+  },
 };

@@ -43,10 +43,37 @@
         white-space: pre-wrap;
         overflow-wrap: break-word;
       }
+      #not-loaded {
+        margin: auto;
+        padding: 1.5rem;
+        max-width: 32rem;
+        font:
+          1rem/1.5 system-ui,
+          sans-serif;
+      }
+      .loads #not-loaded {
+        display: none;
+      }
     </style>
   </head>
   <body>
     <noscript>Bitte JavaScript einschalten. Lütfen JavaScript'i aç.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <!-- Under a proxy's sub-path no script is found. Anywhere else, the first one hides this. -->
+      <div id="not-loaded">
+        <p>
+          Die App konnte nicht geladen werden. Sie braucht einen eigenen Hostnamen wie
+          lounge.example.com und läuft nicht unter einem Pfad wie example.com/lounge.
+        </p>
+        <p lang="tr">
+          Uygulama yüklenemedi. lounge.example.com gibi kendine ait bir alan adı gerekir;
+          example.com/lounge gibi bir alt yolda çalışmaz.
+        </p>
+        <p lang="en">
+          The app could not be loaded. It needs its own host name, such as lounge.example.com, and
+          does not run under a path such as example.com/lounge.
+        </p>
+      </div>
+    </div>
   </body>
 </html>

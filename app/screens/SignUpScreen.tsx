@@ -2,23 +2,23 @@ import { getCalendars } from "expo-localization";
 import type { ReactNode } from "react";
 import { FormProvider } from "react-hook-form";
 import { signUpBody } from "@domain/schemas/accounts";
+import { signUp } from "@/actions/session";
 import { AccountFields } from "@/components/auth/AccountFields";
+import { PasswordForm } from "@/components/auth/PasswordForm";
 import { WelcomeMark } from "@/components/auth/WelcomeMark";
-import { AppButton } from "@/components/common/AppButton";
-import { FailureNote } from "@/components/common/FailureNote";
 import { FormTextField } from "@/components/common/FormTextField";
 import { Panel } from "@/components/common/Panel";
 import { ScrollingPage } from "@/components/common/ScrollingPage";
 import { useAccountForm } from "@/hooks/use-account-form";
 import { useTranslator } from "@/hooks/use-translator";
 import type { StackProps } from "@/navigation/routes";
-import { signUp } from "@/actions/session";
+import { CAN_CHOOSE_SERVER } from "@/services/server-default";
 
-export function SignUpScreen({ navigation }: StackProps<"SignUp">): ReactNode {
+export function SignUpScreen({ navigation, route }: StackProps<"SignUp">): ReactNode {
   const t = useTranslator();
-  const { form, submit, isBusy, failure } = useAccountForm(
+  const { form, ...progress } = useAccountForm(
     signUpBody,
-    { venueName: "" },
+    { venueName: "", ...(CAN_CHOOSE_SERVER && route.params) },
     (address, body) =>
       signUp(address, { ...body, timezone: getCalendars()[0]?.timeZone ?? undefined })
   );
@@ -27,22 +27,17 @@ export function SignUpScreen({ navigation }: StackProps<"SignUp">): ReactNode {
       <ScrollingPage title={t("signUp")} onBack={navigation.goBack}>
         <WelcomeMark text={t("signUpLead")} />
         <Panel>
-          <FormTextField
-            testID="auth-venue"
-            name="venueName"
-            next="email"
-            label={t("venueName")}
-            autoCapitalize="words"
-          />
-          <AccountFields isNewPassword onSubmit={submit} />
-          <FailureNote failure={failure} />
-          <AppButton
-            testID="auth-submit"
-            weight="filled"
-            label={t("signUp")}
-            isBusy={isBusy}
-            onPress={submit}
-          />
+          <PasswordForm {...progress} label={t("signUp")}>
+            <FormTextField
+              testID="auth-venue"
+              name="venueName"
+              next="email"
+              label={t("venueName")}
+              autoCapitalize="words"
+              autoComplete="organization"
+            />
+            <AccountFields isNewPassword submit={progress.submit} />
+          </PasswordForm>
         </Panel>
       </ScrollingPage>
     </FormProvider>

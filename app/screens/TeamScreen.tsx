@@ -9,17 +9,13 @@ import { MemberSheet } from "@/components/team/MemberSheet";
 import { useServerRead } from "@/hooks/use-server-read";
 import { useTranslator } from "@/hooks/use-translator";
 import type { StackProps } from "@/navigation/routes";
-import { useConnection } from "@/stores/connection";
 import { useSession } from "@/stores/session";
 import { team } from "@/actions/team";
 
 export function TeamScreen({ navigation }: StackProps<"Team">): ReactNode {
   const t = useTranslator();
   const ownId = useSession(({ member }) => member?.id);
-  const members = useServerRead(
-    team.list,
-    useConnection(({ teamChanges }) => teamChanges)
-  );
+  const members = useServerRead({ key: ["team"], read: team.list });
   const [opened, open] = useState<Member | null>(null);
 
   const detailOf = ({ role, status, email }: Member): string =>

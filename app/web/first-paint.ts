@@ -1,6 +1,8 @@
 // Runs before the app's bundle has loaded, so that a dark room never sees a white page.
 import { STORAGE_PREFIX } from "../services/storage-keys";
 
+document.documentElement.classList.add("loads");
+
 const { theme = "system" } = JSON.parse(
   localStorage.getItem(`${STORAGE_PREFIX}preferences`) ?? "{}"
 );

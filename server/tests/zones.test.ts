@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import { findZones } from "@domain/zone-search";
 import { CITY_NAMES, FORMER_IDS } from "@server/services/zones/names";
 import { openLounge } from "@testing/vitest/lounge";
 
@@ -31,4 +32,22 @@ test("the tables of names speak only of zones that are listed", async () => {
   expect(ids.map((id) => id.split("/").at(-1))).toEqual(
     expect.arrayContaining(Object.keys(CITY_NAMES))
   );
+});
+
+test("a zone is found by its present and former names, in German and Turkish too", async () => {
+  const { admin } = await openLounge();
+  const zones = await admin.ask("GET /zones");
+  const searches = {
+    "Europe/Kyiv": ["Kyiv", "kiev", "Kiew", "Ukraine", "UKRAYNA", "Uzhgorod", "europe/kiev"],
+    "Europe/Istanbul": ["İSTANBUL", "ıstanbul", "Türkei", "turkiye"],
+    "Europe/Zurich": ["Zürich", "zuerich", "Zürih", "İsviçre"],
+    "Europe/Vienna": ["Wien", "Viyana", "Österreich"],
+    "Europe/Berlin": ["Deutschland", "Almanya"],
+    "Europe/Rome": ["Rom"],
+    "Asia/Kolkata": ["Kolkata", "Calcutta", "Kalküta"],
+    "America/New_York": ["new york"],
+  };
+  for (const [id, texts] of Object.entries(searches))
+    for (const text of texts) expect(findZones(zones, text)[0]?.id, text).toBe(id);
+  expect(findZones(zones, "%")).toEqual([]);
 });

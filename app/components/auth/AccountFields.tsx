@@ -1,16 +1,22 @@
 import type { ReactNode } from "react";
-import { PASSWORD_LENGTH } from "@domain/limits";
 import { EMAIL_KEYBOARD, FormTextField } from "@/components/common/FormTextField";
+import { TextField } from "@/components/common/TextField";
+import { Labelled } from "@/components/common/Labelled";
 import { useTranslator } from "@/hooks/use-translator";
 import { CAN_CHOOSE_SERVER } from "@/services/server-default";
+import { PasswordField } from "./PasswordField";
+
+interface AccountFieldsProps {
+  isNewPassword: boolean;
+  submit: () => void;
+  onAddressLeft?: () => void;
+}
 
 export function AccountFields({
   isNewPassword,
-  onSubmit,
-}: {
-  isNewPassword: boolean;
-  onSubmit: () => void;
-}): ReactNode {
+  submit,
+  onAddressLeft,
+}: AccountFieldsProps): ReactNode {
   const t = useTranslator();
   return (
     <>
@@ -22,6 +28,7 @@ export function AccountFields({
           placeholder="https://lounge.example.com"
           {...EMAIL_KEYBOARD}
           inputMode="url"
+          onBlur={onAddressLeft}
         />
       )}
       <FormTextField
@@ -32,16 +39,29 @@ export function AccountFields({
         autoComplete="username"
         {...EMAIL_KEYBOARD}
       />
-      <FormTextField
+      <PasswordField
         testID="auth-password"
         name="password"
         label={t("password")}
-        hint={isNewPassword ? t("newPasswordHint", PASSWORD_LENGTH) : undefined}
-        secureTextEntry
-        autoCapitalize="none"
-        autoComplete={isNewPassword ? "new-password" : "current-password"}
-        onSubmitEditing={onSubmit}
+        isNew={isNewPassword}
+        submit={submit}
       />
     </>
+  );
+}
+
+/** A field, and not text, so that a password manager saves the password under this address. */
+export function FixedEmailField({ email }: { email: string }): ReactNode {
+  const t = useTranslator();
+  return (
+    <Labelled label={t("email")}>
+      <TextField
+        testID="auth-email"
+        label={t("email")}
+        value={email}
+        autoComplete="username"
+        readOnly
+      />
+    </Labelled>
   );
 }

@@ -6,32 +6,38 @@ import { useOffline } from "@/hooks/use-offline";
 import { usePermission } from "@/hooks/use-permission";
 import { useTranslator } from "@/hooks/use-translator";
 import { useSession } from "@/stores/session";
+import { VenueNameSheet } from "./VenueNameSheet";
 import { ZoneSheet } from "./ZoneSheet";
 
 export function VenueLinks(): ReactNode {
   const t = useTranslator();
-  const navigation = useNavigation();
+  const { navigate } = useNavigation();
   const offline = useOffline();
   const mayEditTeam = usePermission("editTeam");
-  const zone = useSession(({ venue }) => venue?.timezone);
-  const [isChoosingZone, setChoosingZone] = useState(false);
+  const venue = useSession((session) => session.venue);
+  const [sheet, setSheet] = useState<"name" | "zone" | null>(null);
+  const close = (): void => setSheet(null);
   return (
-    <Panel>
+    <Panel title={t("venueSettings")}>
       {mayEditTeam && (
-        <LinkLine
-          icon="people-outline"
-          title={t("team")}
-          onPress={() => navigation.navigate("Team")}
-        />
+        <LinkLine icon="people-outline" title={t("team")} onPress={() => navigate("Team")} />
       )}
       <LinkLine
-        icon="time-outline"
-        title={t("timezone")}
-        detail={zone}
+        icon="create-outline"
+        title={t("venueName")}
+        detail={venue?.name}
         disabled={offline}
-        onPress={() => setChoosingZone(true)}
+        onPress={() => setSheet("name")}
       />
-      {isChoosingZone && <ZoneSheet onClose={() => setChoosingZone(false)} />}
+      <LinkLine
+        icon="globe-outline"
+        title={t("timezone")}
+        detail={venue?.timezone}
+        disabled={offline}
+        onPress={() => setSheet("zone")}
+      />
+      {sheet === "name" && <VenueNameSheet onClose={close} />}
+      {sheet === "zone" && <ZoneSheet onClose={close} />}
     </Panel>
   );
 }

@@ -10,6 +10,7 @@ import { useOffline } from "@/hooks/use-offline";
 import { useTranslator } from "@/hooks/use-translator";
 import { team } from "@/actions/team";
 import { MemberForm } from "./MemberForm";
+import { MemberToggles } from "./MemberToggles";
 import { OneTimeCode } from "./OneTimeCode";
 
 export function MemberSheet({
@@ -29,7 +30,7 @@ export function MemberSheet({
   const remove = (): Promise<void> => team.remove(member.id).then(onClose);
 
   return (
-    <Sheet title={code ? t("codeFor", { name }) : name} onClose={onClose}>
+    <Sheet title={code ? t("codeFor", { name }) : name} onClose={onClose} isLocked={isBusy}>
       {code !== null && <OneTimeCode code={code} email={member.email} />}
       {isRemoving && (
         <Confirmation
@@ -45,6 +46,7 @@ export function MemberSheet({
       {code === null && !isRemoving && (
         <>
           <MemberForm member={member} onSaved={onClose} />
+          <MemberToggles member={member} />
           <Box className="gap-2 border-t border-divider pt-3">
             <FailureNote failure={failure} />
             <AppButton

@@ -8,7 +8,6 @@ export const settings = {
   timezone: "Zeitzone",
   timezoneHint: "Die Uhrzeiten der Reservierungen bleiben, wie sie sind.",
   searchZones: "Stadt suchen",
-  noZones: "Nichts gefunden. Versuch es mit dem englischen Namen der Hauptstadt.",
   notifications: "Benachrichtigungen",
   notifyNew: "Neue Reservierungen",
   notifyCancel: "Stornierungen",
@@ -20,4 +19,40 @@ export const settings = {
   exactAlarmsHint:
     "Ohne die Berechtigung „Wecker und Erinnerungen“ können Erinnerungen zu spät kommen.",
   allowExactAlarms: "Pünktliche Erinnerungen erlauben",
+
+  noZones: "Nichts gefunden. Versuch es mit dem Land oder seiner Hauptstadt.",
+  venueSettings: "Lounge",
+  renameVenue: "Lounge umbenennen",
+  setupTitle: "Erste Schritte",
+  setupProgress: "%{done} von %{all} erledigt",
+  setupStepDone: "%{step}: erledigt",
+  dismissSetup: "Erste Schritte ausblenden",
+  setup_capacities: "Anzahl der Tische eintragen",
+  setup_stays: "Übliche Verweildauer wählen",
+  setup_hours: "Öffnungszeiten eintragen",
+  setup_import: "Bisherige Buchungen übernehmen",
+  setup_team: "Kollegen dazuholen",
+  setup_install: "App aufs Handy holen",
+  installApp: "App installieren",
+  installNow: "Jetzt installieren",
+  installLead: "Installiert startet die App mit einem Tipp, im Vollbild und auch ohne Netz.",
+  alreadyInstalled: "Die App ist auf diesem Gerät schon installiert.",
+  installNeedsHttps:
+    "Dieser Server hat kein HTTPS. Deshalb entsteht nur eine Verknüpfung, ohne Offline-Start und Benachrichtigungen.",
+  install_iphone1:
+    "Tippe in Safari auf „Teilen“, das Quadrat mit dem Pfeil. Es kann hinter „…“ liegen.",
+  install_iphone2: "Wähle „Zum Home-Bildschirm“ und dann „Hinzufügen“.",
+  install_iphone3: "Öffne die App von dort, melde dich an und erlaube Benachrichtigungen.",
+  install_android1: "Tippe in Chrome oben rechts auf die drei Punkte.",
+  install_android2: "Wähle „Zum Startbildschirm hinzufügen“ und dann „Installieren“.",
+  install_android3: "Öffne die App von dort und erlaube Benachrichtigungen.",
+  install_computer1:
+    "Klicke in Chrome oder Edge auf das Installieren-Symbol rechts in der Adressleiste.",
+  install_computer2: "In Safari wählst du stattdessen „Ablage“ und „Zum Dock hinzufügen“.",
+  install_computer3: "Fürs Handy: Öffne diese Adresse dort und folge derselben Hilfe.",
+  plainHttp: "Diese Verbindung ist nicht verschlüsselt",
+  plainHttpCosts:
+    "Ohne HTTPS erlauben Browser keinen Start ohne Netz, keine Benachrichtigungen und kein Installieren, und der Bildschirm bleibt nicht an. Passwörter und Gästedaten lassen sich im Netz mitlesen.",
+  plainHttpRemedy:
+    "Wer den Server betreibt, schaltet HTTPS mit dem mitgelieferten Caddyfile ein: siehe docs/self-hosting.md.",
 } as const;

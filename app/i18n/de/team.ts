@@ -13,10 +13,17 @@ export const team = {
   inviteMember: "Mitglied einladen",
   invite: "Einladen",
   codeFor: "Code für %{name}",
-  codeDetail:
-    "Zum Anmelden mit %{email} und einem selbst gewählten Passwort. Der Code gilt einmal, %{days} Tage lang, und wird nur jetzt angezeigt.",
   newCode: "Neuen Code erstellen",
   removeMember: "Aus dem Team entfernen",
   removeDetail: "%{name} wird sofort abgemeldet und sieht keine Reservierungen mehr.",
   remove: "Entfernen",
+
+  codeDetail:
+    "Mit der Kamera scannen und ein Passwort wählen. Gilt für %{email}, einmal und %{days} Tage lang, und wird nur jetzt angezeigt.",
+  qrCode: "QR-Code mit dem Link",
+  copyLink: "Link kopieren",
+  linkCopied: "Link ist kopiert",
+  shareLink: "Link senden",
+  localLink:
+    "Dieser Link geht nur auf diesem Rechner. Öffne die App unter der Adresse, die auch die Handys erreichen.",
 } as const;

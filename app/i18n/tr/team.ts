@@ -16,10 +16,17 @@ export const team: TranslationOf<typeof german> = {
   inviteMember: "Üye davet et",
   invite: "Davet et",
   codeFor: "%{name} için kod",
-  codeDetail:
-    "%{email} adresi ve kendi seçeceği bir şifreyle giriş yapması için. Kod tek kullanımlıktır, %{days} gün geçerlidir ve yalnızca şimdi gösterilir.",
   newCode: "Yeni kod oluştur",
   removeMember: "Ekipten çıkar",
   removeDetail: "%{name} hemen çıkış yapar ve artık rezervasyonları göremez.",
   remove: "Çıkar",
+
+  codeDetail:
+    "Kamerayla tarayıp bir şifre belirlemek yeterli. %{email} için tek kullanımlıktır, %{days} gün geçerlidir ve yalnızca şimdi gösterilir.",
+  qrCode: "Bağlantının QR kodu",
+  copyLink: "Bağlantıyı kopyala",
+  linkCopied: "Bağlantı kopyalandı",
+  shareLink: "Bağlantıyı gönder",
+  localLink:
+    "Bu bağlantı yalnızca bu bilgisayarda çalışır. Uygulamayı telefonların da ulaştığı adresten aç.",
 };
