@@ -8,9 +8,11 @@ import { Panel } from "@/components/common/Panel";
 import { ScrollingPage } from "@/components/common/ScrollingPage";
 import { BackupStatus } from "@/components/settings/BackupStatus";
 import { CapacitySettings } from "@/components/settings/CapacitySettings";
+import { DataLinks } from "@/components/settings/DataLinks";
 import { DeviceSettings } from "@/components/settings/DeviceSettings";
 import { NotificationSettings } from "@/components/settings/NotificationSettings";
 import { PermissionWarning } from "@/components/settings/PermissionWarning";
+import { ShiftSettings } from "@/components/settings/ShiftSettings";
 import { VenueLinks } from "@/components/settings/VenueLinks";
 import { InstallSheet } from "@/components/setup/InstallSheet";
 import { PlainHttpNote } from "@/components/setup/PlainHttpNote";
@@ -56,7 +58,13 @@ export function SettingsScreen({
       <DeviceSettings />
       <PermissionWarning />
       {seesToggles && <NotificationSettings />}
-      {mayManageData && <BackupStatus />}
+      <ShiftSettings />
+      {mayManageData && (
+        <>
+          <DataLinks />
+          <BackupStatus />
+        </>
+      )}
       <Panel>
         {!readInstallation().isInstalled && (
           <LinkLine

@@ -22,6 +22,7 @@ export const settings = {
 
   noZones: "Nichts gefunden. Versuch es mit dem Land oder seiner Hauptstadt.",
   venueSettings: "Lounge",
+  dataSettings: "Daten",
   renameVenue: "Lounge umbenennen",
   setupTitle: "Erste Schritte",
   setupProgress: "%{done} von %{all} erledigt",

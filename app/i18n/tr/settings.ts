@@ -24,6 +24,7 @@ export const settings: TranslationOf<typeof german> = {
 
   noZones: "Bulunamadı. Ülkenin ya da başkentinin adını dene.",
   venueSettings: "Mekân",
+  dataSettings: "Veriler",
   renameVenue: "Mekânın adını değiştir",
   setupTitle: "İlk adımlar",
   setupProgress: "%{all} adımdan %{done} tanesi tamam",
