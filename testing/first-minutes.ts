@@ -37,7 +37,9 @@ async function joinAndGoOffline(waiter: Page, url: string, link: string): Promis
   expect(asked.join()).not.toMatch(/mia|code=/);
 
   await waiter.waitForFunction(
-    "navigator.serviceWorker.controller && Object.keys(localStorage).some((key) => /\\d-\\d\\d$/.test(key))"
+    () =>
+      navigator.serviceWorker.controller &&
+      Object.keys(localStorage).some((key) => /\d-\d\d$/.test(key))
   );
   await waiter.context().setOffline(true);
   await waiter.goto(url);

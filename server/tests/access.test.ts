@@ -1,6 +1,6 @@
 import { once } from "node:events";
 import { request as httpRequest } from "node:http";
-import { json } from "node:stream/consumers";
+import { text } from "node:stream/consumers";
 import { expect, test } from "vitest";
 import { FRIDAY, guest, OWNER, PASSWORD } from "@testing/fixtures";
 import { openLounge, outcome } from "@testing/vitest/lounge";
@@ -37,7 +37,7 @@ const ROUTES = {
   "GET /waiting":                   [200,  200,    200,   OUT,     200,         OUT],
   "POST /waiting":                  [201,  201,    NO,    OUT,     201,         OUT],
   "PATCH /waiting/{id}":            [200,  200,    NO,    OUT,     HIDDEN,      OUT],
-  "POST /waiting/{id}/seat":        [201,  201,    NO,    OUT,     HIDDEN,      OUT],
+  "POST /waiting/{id}/seat":        [200,  200,    NO,    OUT,     HIDDEN,      OUT],
   "DELETE /waiting/{id}":           [204,  204,    NO,    OUT,     HIDDEN,      OUT],
   "POST /search":                   [200,  200,    200,   OUT,     200,         OUT],
   "GET /guests/{id}":               [200,  200,    200,   OUT,     HIDDEN,      OUT],
@@ -46,6 +46,11 @@ const ROUTES = {
   "GET /guest-marks":               [200,  200,    200,   OUT,     200,         OUT],
   "GET /erasable-guests":           [200,  NO,     NO,    OUT,     200,         OUT],
   "GET /backups":                   [200,  NO,     NO,    OUT,     200,         OUT],
+  "POST /imports":                  [201,  NO,     NO,    OUT,     201,         OUT],
+  "GET /imports":                   [200,  NO,     NO,    OUT,     200,         OUT],
+  "DELETE /imports/{id}":           [204,  NO,     NO,    OUT,     HIDDEN,      OUT],
+  "GET /export":                    [200,  NO,     NO,    OUT,     200,         OUT],
+  "GET /review":                    [200,  NO,     NO,    OUT,     200,         OUT],
   "GET /venue":                     [200,  200,    200,   OUT,     200,         OUT],
   "PATCH /venue":                   [200,  NO,     NO,    OUT,     200,         OUT],
   "GET /venue/clock":               [200,  200,    200,   OUT,     200,         OUT],
@@ -80,6 +85,9 @@ const bodyFor = (route) =>
     "POST /walk-ins/{id}/left": { left: true },
     "POST /waiting": PARTY,
     "PATCH /waiting/{id}": { partySize: 3 },
+    "POST /imports": Buffer.from(
+      `Datum;Uhrzeit;Name;Telefon;Personen\n${FRIDAY};20:00;${unique()};0171 3920001;4`
+    ),
     "POST /search": { text: "ayse" },
     "PATCH /guests/{id}": { note: "Am Fenster" },
     "PATCH /venue": { capacityGame: 2 },
@@ -91,17 +99,48 @@ const bodyFor = (route) =>
 const QUERIES = {
   "GET /reservations": DAYS,
   "GET /walk-ins": DAYS,
+  "GET /export": DAYS,
+  "GET /review": DAYS,
   "GET /guest-marks": DAYS,
   "GET /availability": `date=${FRIDAY}&time=20:00`,
   "GET /erasable-guests": "months=12",
 };
+
+/** Takes JSON or a file. With `meanwhile`, the head passes the guard and the body follows it. */
+async function send({ url, token }, request, body, meanwhile) {
+  const [method, path] = request.split(" ");
+  const isFile = Buffer.isBuffer(body);
+  const bytes = isFile ? body : Buffer.from(method === "GET" ? "" : JSON.stringify(body ?? {}));
+  const sending = httpRequest(url + path, {
+    method,
+    agent: false,
+    headers: {
+      ...(token && { authorization: `Bearer ${token}` }),
+      ...(meanwhile && { expect: "100-continue" }),
+      "content-type": isFile ? "application/octet-stream" : "application/json",
+      "content-length": bytes.length,
+    },
+  });
+  let isAnswered = false;
+  const answer = once(sending, "response").finally(() => (isAnswered = true));
+  if (meanwhile) {
+    await once(sending, "continue");
+    await meanwhile();
+    expect(isAnswered, `${request} was answered before its body`).toBe(false);
+  }
+  sending.end(bytes);
+  const [response] = await answer;
+  const isJson = response.headers["content-type"]?.includes("json");
+  const content = await text(response);
+  return { status: response.statusCode, body: isJson ? JSON.parse(content) : {} };
+}
 
 /** The id of a new record in the admin's venue. */
 async function targetIn(collection, admin) {
   if (collection === "reservations") return (await admin.book({ status: "arrived" })).id;
   if (collection === "guests") return (await admin.book()).guestId;
   const creation = `POST /${collection}`;
-  return (await admin.ask(creation, bodyFor(creation))).id;
+  return (await send(admin, creation, bodyFor(creation))).body.id;
 }
 
 async function requestFor(route, admin) {
@@ -133,33 +172,10 @@ test.each(Object.entries(ROUTES))("%s admits the right callers", async (route, e
   ];
   const outcomes = [];
   for (const caller of callers) {
-    outcomes.push(await outcome(caller.send(await requestFor(route, admin), bodyFor(route))));
+    outcomes.push(await outcome(send(caller, await requestFor(route, admin), bodyFor(route))));
   }
   expect(outcomes).toEqual(expected.map(String));
 });
-
-/** Sends the head, which passes the guard, and the body only after `meanwhile`. */
-async function sendSlowly({ url, token }, request, body, meanwhile) {
-  const [method, path] = request.split(" ");
-  const bytes = Buffer.from(JSON.stringify(body ?? {}));
-  const sending = httpRequest(url + path, {
-    method,
-    headers: {
-      authorization: `Bearer ${token}`,
-      "content-type": "application/json",
-      "content-length": bytes.length,
-      expect: "100-continue",
-    },
-  });
-  let isAnswered = false;
-  const answer = once(sending, "response").finally(() => (isAnswered = true));
-  await once(sending, "continue");
-  await meanwhile();
-  expect(isAnswered, "was answered before its body").toBe(false);
-  sending.end(bytes);
-  const [response] = await answer;
-  return { status: response.statusCode, body: await json(response).catch(() => ({})) };
-}
 
 const WRITES = Object.keys(ROUTES).filter(
   (route) => !/^GET|^POST \/search$/.test(route) && ROUTES[route].at(-1) === OUT
@@ -173,7 +189,7 @@ test.each([
   const outcomes = {};
   for (const route of routes) {
     const sender = await admin.hire("admin", unique());
-    const reply = sendSlowly(sender, await requestFor(route, admin), bodyFor(route), async () => {
+    const reply = send(sender, await requestFor(route, admin), bodyFor(route), async () => {
       await sender.ask("GET /venue");
       await admin.ask(`${method} /members/${sender.member.id}`, change);
     });

@@ -79,13 +79,18 @@ test("an admin sets any member's toggles, which that member hears of and is noti
   expect(await device.notificationKinds()).toEqual(["cancelled"]);
 });
 
-test("the setup checklist sees the team, and is dismissed for one admin alone", async () => {
+test("the setup checklist sees the team and an import, and is dismissed for one admin alone", async () => {
   const { admin } = await openLounge();
   const setupOf = (client) => client.ask("GET /members/me/setup");
   expect(await setupOf(admin)).toEqual({ isDismissed: false, hasTeam: false, hasImport: false });
   const second = await admin.hire("admin");
+  await fetch(`${admin.url}/imports`, {
+    method: "POST",
+    headers: { authorization: `Bearer ${admin.token}`, "content-type": "application/octet-stream" },
+    body: "Datum;Uhrzeit;Name;Telefon;Personen\n22.01.2027;20:00;Gül;0171 3920001;4",
+  });
   await admin.ask("DELETE /members/me/setup");
-  expect(await setupOf(admin)).toMatchObject({ isDismissed: true, hasTeam: true });
+  expect(await setupOf(admin)).toEqual({ isDismissed: true, hasTeam: true, hasImport: true });
   expect(await setupOf(second)).toMatchObject({ isDismissed: false });
 });
 
