@@ -1,17 +1,10 @@
-import { shiftMonth } from "./days";
+import { dayCountOf, shiftDay, shiftMonth } from "./days";
 import type { FieldProblems } from "./errors";
-import { TIME_STEP_MINUTES, YEARS_AHEAD } from "./limits";
+import { YEARS_AHEAD } from "./limits";
+import { NIGHT_TIMES } from "./nights";
 import { isSkipped, type WallClock, type ZoneOffset } from "./venue-time";
 
-const twoDigits = (value: number): string => String(value).padStart(2, "0");
-
-export const BOOKABLE_TIMES: readonly string[] = Array.from(
-  { length: (24 * 60) / TIME_STEP_MINUTES },
-  (_, step) => {
-    const minutes = step * TIME_STEP_MINUTES;
-    return `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
-  }
-);
+export const BOOKABLE_TIMES: readonly string[] = [...NIGHT_TIMES].sort();
 
 interface BookingContext {
   today: string;
@@ -31,4 +24,14 @@ export function bookingProblems(
     return null;
   }
   return isSkipped(wanted, offsets) ? { time: "skipped_time" } : null;
+}
+
+export function weeklyDates(first: string, weeks: number): string[] {
+  return Array.from({ length: weeks }, (_, week) => shiftDay(first, 7 * week));
+}
+
+/** The first date after `last` that falls on its weekday and is not past. */
+export function nextWeeklyDate(last: string, today: string): string {
+  const daysSince = dayCountOf({ from: last, to: today }) - 1;
+  return shiftDay(last, 7 * Math.max(1, Math.ceil(daysSince / 7)));
 }

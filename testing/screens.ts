@@ -63,6 +63,11 @@ export async function startReservation(page: Page, name = "Ayşe Öz"): Promise<
   await field(page, "Personen").fill("4");
 }
 
+export async function saveForm(page: Page): Promise<void> {
+  await page.getByTestId("form-save").click();
+  await page.getByTestId("form-save").waitFor({ state: "hidden" });
+}
+
 export async function pickStatus(page: Page, status: Status, row = 0): Promise<void> {
   await shown(page, "reservation-status").nth(row).click();
   await page.getByTestId(`status-${status}`).click();

@@ -5,6 +5,7 @@ import {
   PARTY_SIZE,
   PASSWORD_LENGTH,
   PHONE_DIGITS,
+  SERIES_WEEKS,
   YEARS_AHEAD,
   type Bounds,
 } from "@domain/limits";
@@ -14,6 +15,7 @@ import type { Translator } from "./translator";
 const LENGTHS: Record<string, Bounds> = {
   email: EMAIL_LENGTH,
   password: PASSWORD_LENGTH,
+  newPassword: PASSWORD_LENGTH,
   note: NOTE_LENGTH,
 };
 
@@ -23,6 +25,7 @@ export function failureText(t: Translator, failure: unknown): string {
 
 export function fieldProblemText(t: Translator, field: string, problem: string): string {
   if (field === "partySize") return t("problem_range", PARTY_SIZE);
+  if (field === "weeks") return t("problem_range", SERIES_WEEKS);
   if (problem === "required") return t("problem_required");
   switch (problem) {
     case "too_short":
@@ -42,6 +45,7 @@ export function fieldProblemText(t: Translator, field: string, problem: string):
     case "needs_https":
       return t(`problem_${problem}`);
     default:
+      if (field === "password") return t("problem_wrong_password");
       if (field === "phone") return t("problem_phone_characters");
       return t(field === "email" ? "problem_email" : "problem_invalid");
   }

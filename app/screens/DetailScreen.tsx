@@ -1,25 +1,35 @@
 import type { ReactNode } from "react";
 import { ScrollingPage } from "@/components/common/ScrollingPage";
+import { GuestSummary } from "@/components/guest/GuestSummary";
 import { AbsentReservation } from "@/components/reservation/AbsentReservation";
+import { EditHistory } from "@/components/reservation/EditHistory";
 import { ReservationActions } from "@/components/reservation/ReservationActions";
 import { ReservationFacts } from "@/components/reservation/ReservationFacts";
+import { RoundFacts } from "@/components/reservation/RoundFacts";
 import { StatusHistory } from "@/components/reservation/StatusHistory";
+import { TableFacts } from "@/components/reservation/TableFacts";
 import { useReservation } from "@/hooks/use-day";
-import { useHistory } from "@/hooks/use-history";
+import { useReservationDetail } from "@/hooks/use-history";
 import { useTranslator } from "@/hooks/use-translator";
 import type { StackProps } from "@/navigation/routes";
+import { useSession } from "@/stores/session";
 
 export function DetailScreen({ route, navigation }: StackProps<"Detail">): ReactNode {
   const t = useTranslator();
   const { id } = route.params;
+  const venue = useSession((session) => session.venue);
   const reservation = useReservation(id);
-  const history = useHistory(id);
-  if (!reservation) return <AbsentReservation id={id} read={history} />;
+  const detail = useReservationDetail(id);
+  if (!reservation || !venue) return <AbsentReservation id={id} read={detail} />;
   return (
     <ScrollingPage title={t("reservation")} onBack={navigation.goBack}>
-      <ReservationFacts reservation={reservation} />
+      <ReservationFacts venue={venue} reservation={reservation} />
       <ReservationActions reservation={reservation} />
-      <StatusHistory history={history} />
+      <GuestSummary opensPage guestId={reservation.guestId} />
+      <TableFacts venue={venue} reservation={reservation} />
+      <RoundFacts reservation={reservation} laterCount={detail.value?.laterInSeries} />
+      <StatusHistory detail={detail} />
+      {detail.value && <EditHistory venue={venue} detail={detail.value} />}
     </ScrollingPage>
   );
 }

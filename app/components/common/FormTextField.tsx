@@ -9,6 +9,7 @@ interface FormTextFieldProps extends TextFieldProps {
   hint?: string;
   /** The field that the keyboard's return key leads to. */
   next?: string;
+  onTyped?: () => void;
 }
 
 export const EMAIL_KEYBOARD = {
@@ -17,15 +18,25 @@ export const EMAIL_KEYBOARD = {
   autoCorrect: false,
 } as const;
 
-export function FormTextField({ name, hint, next, ...field }: FormTextFieldProps): ReactNode {
+export function FormTextField({
+  name,
+  hint,
+  next,
+  onTyped,
+  ...field
+}: FormTextFieldProps): ReactNode {
   const { setFocus } = useFormContext();
   const { value, onChange, attach, problem, disabled } = useField(name);
+  function type(text: string): void {
+    onChange(text);
+    onTyped?.();
+  }
   return (
     <Labelled label={field.label} hint={hint} problem={problem}>
       <TextField
         ref={attach}
         value={value}
-        onChangeText={onChange}
+        onChangeText={type}
         problem={problem}
         readOnly={disabled}
         {...(next && {

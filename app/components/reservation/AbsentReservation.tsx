@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { Callout } from "@/components/common/Callout";
 import { ReadProgress } from "@/components/common/ReadProgress";
 import { ScrollingPage } from "@/components/common/ScrollingPage";
+import { useIsDeleted } from "@/hooks/use-day";
 import type { ServerRead } from "@/hooks/use-server-read";
 import { useTranslator } from "@/hooks/use-translator";
-import { useReservations } from "@/stores/reservations";
 
 /** The page of a reservation that is deleted, or that the device doesn't hold yet. */
 export function AbsentReservation({
@@ -17,7 +17,7 @@ export function AbsentReservation({
 }): ReactNode {
   const t = useTranslator();
   const navigation = useNavigation();
-  const isDeleted = useReservations(({ replica }) => replica.isDeleted(id));
+  const isDeleted = useIsDeleted(id);
   return (
     <ScrollingPage title={t("reservation")} onBack={navigation.goBack}>
       {isDeleted ? (

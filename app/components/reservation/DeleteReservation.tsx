@@ -1,41 +1,60 @@
 import { useState, type ReactNode } from "react";
-import type { Reservation } from "@domain/schemas/records";
+import { deleteReservation } from "@/actions/reservations";
+import { UnsureWrite } from "@/api/client";
 import { AppButton } from "@/components/common/AppButton";
 import { Confirmation } from "@/components/common/Confirmation";
 import { Sheet } from "@/components/common/Sheet";
 import { useAttempt } from "@/hooks/use-attempt";
 import { useOffline } from "@/hooks/use-offline";
 import { useTranslator } from "@/hooks/use-translator";
-import { removeReservation } from "@/actions/reservations";
+import { showToast } from "@/stores/toast";
+import { reportFault } from "@/utils/faults";
+
+interface DeleteReservationProps {
+  id: string;
+  name: string;
+  disabled: boolean;
+  onDeleted: () => void;
+}
 
 export function DeleteReservation({
-  reservation,
+  id,
+  name,
+  disabled,
   onDeleted,
-}: {
-  reservation: Reservation;
-  onDeleted: () => void;
-}): ReactNode {
+}: DeleteReservationProps): ReactNode {
   const t = useTranslator();
   const offline = useOffline();
   const [isAsking, setAsking] = useState(false);
   const { run, isBusy, failure } = useAttempt();
   const close = (): void => setAsking(false);
-  const remove = (): Promise<void> => removeReservation(reservation.id).then(close).then(onDeleted);
+
+  function finish(): void {
+    close();
+    showToast({ text: t("deletedFor", { name }) });
+    onDeleted();
+  }
+  function awaitOutcome(thrown: unknown): never {
+    if (thrown instanceof UnsureWrite)
+      thrown.isSaved.then((isGone) => isGone && finish()).catch(reportFault);
+    throw thrown;
+  }
+
   return (
     <>
       <AppButton
         tone="alert"
         icon="trash-outline"
         label={t("deleteReservation")}
-        disabled={offline}
+        disabled={offline || disabled}
         onPress={() => setAsking(true)}
       />
       {isAsking && (
-        <Sheet title={t("deleteQuestion")} onClose={close}>
+        <Sheet title={t("deleteQuestion")} isLocked={isBusy} onClose={close}>
           <Confirmation
-            detail={t("deleteDetail", { name: reservation.guestName })}
+            detail={t("deleteDetail", { name })}
             label={t("delete")}
-            onPress={() => run(remove)}
+            onPress={() => run(() => deleteReservation(id).then(finish, awaitOutcome))}
             onCancel={close}
             disabled={offline}
             isBusy={isBusy}

@@ -1,18 +1,20 @@
 import type { ReactNode } from "react";
-import { useFormContext, useWatch } from "react-hook-form";
+import { useFormState } from "react-hook-form";
 import { dialableNumber, phoneProblem, otherReading } from "@domain/phone";
 import { AppButton } from "@/components/common/AppButton";
 import { FormTextField } from "@/components/common/FormTextField";
+import { useDraftChange, useDraftValues } from "@/hooks/use-draft";
 import { useTranslator } from "@/hooks/use-translator";
 import { readablePhone } from "@/i18n/phone-text";
 
-export function PhoneField(): ReactNode {
+export function PhoneField({ onTyped }: { onTyped: () => void }): ReactNode {
   const t = useTranslator();
-  const { setValue } = useFormContext();
-  const typed: string = useWatch({ name: "phone" });
-  const hint = phoneProblem(typed)
-    ? undefined
-    : t("willDial", { phone: readablePhone(dialableNumber(typed)) });
+  const { phone: typed, base, isEdit } = useDraftValues("phone", "base", "isEdit");
+  const { disabled } = useFormState({ name: "phone" });
+  const change = useDraftChange();
+  // A stored number stays as it is, even if it would be read another way today.
+  const dialled = isEdit && typed === base.phone ? typed : dialableNumber(typed);
+  const hint = phoneProblem(typed) ? undefined : t("willDial", { phone: readablePhone(dialled) });
   const other = otherReading(typed);
   return (
     <>
@@ -22,13 +24,15 @@ export function PhoneField(): ReactNode {
         hint={hint}
         inputMode="tel"
         autoComplete="off"
+        onTyped={onTyped}
       />
       {other !== null && (
         <AppButton
           label={t(other.startsWith("+905") ? "useTurkishNumber" : "useForeignNumber", {
             phone: readablePhone(other),
           })}
-          onPress={() => setValue("phone", other, { shouldDirty: true })}
+          disabled={disabled}
+          onPress={() => change(() => ({ phone: other }))}
         />
       )}
     </>

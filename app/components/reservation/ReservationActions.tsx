@@ -36,7 +36,9 @@ export function ReservationActions({
           />
         </>
       )}
-      <AppButton weight="filled" icon="call" label={t("call")} onPress={() => callGuest(phone)} />
+      {phone !== "" && (
+        <AppButton weight="filled" icon="call" label={t("call")} onPress={() => callGuest(phone)} />
+      )}
     </ButtonGroup>
   );
 }

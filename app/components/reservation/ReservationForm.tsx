@@ -1,112 +1,135 @@
 import { StackActions, useNavigation, type NavigationAction } from "@react-navigation/native";
 import { useRef, useState, type ReactNode } from "react";
-import { FormProvider } from "react-hook-form";
-import { PARTY_SIZE } from "@domain/limits";
-import type { Reservation } from "@domain/schemas/records";
-import type { ReservationFields } from "@domain/schemas/requests";
+import { FormProvider, useWatch } from "react-hook-form";
+import { View, type ScrollView } from "react-native";
+import type { Reservation, Venue } from "@domain/schemas/records";
+import { announceSaved } from "@/actions/draft-sending";
+import type { ReservationDraft } from "@/actions/reservation-draft";
+import { keepDraft, type FormPlace } from "@/actions/stored-drafts";
 import { AppButton } from "@/components/common/AppButton";
-import { FailureNote } from "@/components/common/FailureNote";
-import { FormTextField } from "@/components/common/FormTextField";
-import { Panel } from "@/components/common/Panel";
+import { Callout } from "@/components/common/Callout";
 import { ScrollingPage } from "@/components/common/ScrollingPage";
-import { Stepper } from "@/components/common/Stepper";
-import { useCheckedForm } from "@/hooks/use-checked-form";
-import { useReservation } from "@/hooks/use-day";
-import { useField } from "@/hooks/use-field";
+import { useIsDeleted } from "@/hooks/use-day";
 import { useOffline } from "@/hooks/use-offline";
+import { useOpenedDraft, type OpenedDraft } from "@/hooks/use-opened-draft";
+import { useReservationForm } from "@/hooks/use-reservation-form";
 import { useTranslator } from "@/hooks/use-translator";
-import { dateText } from "@/i18n/date-text";
-import { randomId } from "@/services/random-id";
-import { saveEdit, saveNew } from "@/actions/reservations";
-import { blankDraft, draftOf, readDraft, type ReservationDraft } from "@/actions/reservation-draft";
-import { showToast } from "@/stores/toast";
+import { useSession } from "@/stores/session";
+import { showInList } from "@/stores/wanted-row";
+import { reportFault } from "@/utils/faults";
 import { DeleteReservation } from "./DeleteReservation";
+import { ExtraFields } from "./ExtraFields";
+import { FormNotes } from "./FormNotes";
+import { GuestFields } from "./GuestFields";
 import { LeaveGuard } from "./LeaveGuard";
-import { PhoneField } from "./PhoneField";
-import { TableTypeField } from "./TableTypeField";
-import { WhenFields } from "./WhenFields";
+import { PlaceFields } from "./PlaceFields";
+import { SaveQuestion } from "./SaveQuestion";
+
+const ROOM_ABOVE_ERROR = 120;
 
 interface ReservationFormProps {
-  /** The reservation as it was when the edit began. A new one has none. */
-  original?: Reservation;
-  /** The day that the user came from. */
-  date?: string;
+  place: FormPlace;
+  /** What the form starts from, unless the device has kept a draft for its page. */
+  fresh: (venue: Venue) => ReservationDraft;
+  mayHaveLater?: boolean;
 }
 
-function PartySizeField(): ReactNode {
-  const t = useTranslator();
-  return <Stepper label={t("partySize")} bounds={PARTY_SIZE} {...useField("partySize")} />;
+interface OpenFormProps extends ReservationFormProps, OpenedDraft {
+  venue: Venue;
+  onStartOver: () => void;
 }
 
-export function ReservationForm({ original, date }: ReservationFormProps): ReactNode {
+function OpenForm(props: OpenFormProps): ReactNode {
+  const { place, venue, draft, isRestored, mayHaveLater = true, onStartOver } = props;
   const t = useTranslator();
   const navigation = useNavigation();
   const offline = useOffline();
-  const [id] = useState(() => original?.id ?? randomId());
-  const stored = useReservation(id);
-  const earlier = useRef<ReservationFields[]>(original ? [original] : []);
+  const page = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const hasSaved = useRef(false);
   const [exit, setExit] = useState<NavigationAction | null>(null);
+  const wasNew = place.name === "NewReservation";
 
-  async function send(wanted: ReservationFields): Promise<void> {
-    earlier.current.push(wanted);
-    await (original ? saveEdit : saveNew)(id, wanted, earlier.current);
-    if (!original && wanted.date !== date)
-      showToast({ text: t("savedFor", { day: dateText(t, wanted.date, "full") }) });
-    setExit(StackActions.pop());
+  function onSaved(saved: Reservation): void {
+    if (hasSaved.current) return;
+    hasSaved.current = true;
+    showInList(saved);
+    if (wasNew && saved.date !== place.params?.date) announceSaved(saved);
+    setExit(wasNew ? StackActions.popToTop() : StackActions.pop());
+  }
+  function reveal(view: View): void {
+    view.measureLayout(content.current!, (_, y) =>
+      page.current?.scrollTo({ y: Math.max(0, y - ROOM_ABOVE_ERROR) })
+    );
   }
 
-  const { form, submit, isBusy, failure } = useCheckedForm<ReservationDraft, ReservationFields>({
-    initial: original ? draftOf(original) : blankDraft(date),
-    read: (draft) => readDraft(draft, original ?? stored),
-    send,
+  const { form, stored, question, save, stopAsking, isBusy, failure } = useReservationForm({
+    initial: draft,
+    mayHaveLater,
+    onSaved,
   });
+  const [id, isEdit] = useWatch({ control: form.control, name: ["id", "isEdit"] });
+  const isDeleted = useIsDeleted(id) && isEdit;
+  const edited = isEdit ? stored : undefined;
 
   return (
     <FormProvider {...form}>
       <ScrollingPage
-        title={t(original ? "edit" : "newReservation")}
+        ref={page}
+        title={t(isEdit ? "edit" : "newReservation")}
         onBack={navigation.goBack}
         actions={
           <AppButton
+            testID="form-save"
             weight="filled"
             label={t("save")}
-            disabled={offline}
+            disabled={offline || isDeleted}
             isBusy={isBusy}
-            onPress={submit}
+            onPress={save}
           />
         }
-        pinned={<FailureNote failure={failure} />}
+        pinned={<FormNotes {...{ venue, stored, wasNew, isBusy, failure }} />}
       >
-        <Panel>
-          <WhenFields stored={original} />
-          <TableTypeField stored={stored} />
-        </Panel>
-        <Panel>
-          <FormTextField
-            name="guestName"
-            next="phone"
-            label={t("guestName")}
-            autoCapitalize="words"
-            autoCorrect={false}
-            autoComplete="off"
-          />
-          <PhoneField />
-          <PartySizeField />
-          <FormTextField
-            name="note"
-            label={t("optional", { label: t("note") })}
-            multiline
-            textAlignVertical="top"
-          />
-        </Panel>
-        {original && (
-          <DeleteReservation
-            reservation={original}
-            onDeleted={() => setExit(StackActions.popToTop())}
-          />
-        )}
+        <View ref={content} collapsable={false} className="gap-3">
+          {isRestored && (
+            <Callout tone="accent" icon="arrow-undo-outline" text={t("draftRestored")}>
+              <AppButton label={t("startOver")} disabled={isBusy} onPress={onStartOver} />
+            </Callout>
+          )}
+          <GuestFields stored={edited} />
+          <PlaceFields venue={venue} stored={edited} reveal={reveal} />
+          <ExtraFields venue={venue} />
+          {isEdit && (
+            <DeleteReservation
+              id={id}
+              name={draft.base.guestName}
+              disabled={isBusy || isDeleted}
+              onDeleted={() => setExit(StackActions.popToTop())}
+            />
+          )}
+        </View>
       </ScrollingPage>
-      <LeaveGuard exit={exit} />
+      {question && !exit && (
+        <SaveQuestion {...{ venue, question, stored, save }} onClose={stopAsking} />
+      )}
+      <LeaveGuard place={place} exit={exit} isBusy={isBusy} />
     </FormProvider>
   );
+}
+
+function OpeningForm(
+  props: ReservationFormProps & Pick<OpenFormProps, "venue" | "onStartOver">
+): ReactNode {
+  const opened = useOpenedDraft(props.place, () => props.fresh(props.venue));
+  return opened && <OpenForm {...props} {...opened} />;
+}
+
+export function ReservationForm(props: ReservationFormProps): ReactNode {
+  const venue = useSession((session) => session.venue);
+  const [starts, setStarts] = useState(0);
+  function startOver(): void {
+    keepDraft(props.place, null).catch(reportFault);
+    setStarts(starts + 1);
+  }
+  return venue && <OpeningForm key={starts} {...props} venue={venue} onStartOver={startOver} />;
 }

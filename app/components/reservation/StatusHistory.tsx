@@ -1,34 +1,29 @@
 import type { ReactNode } from "react";
-import type { StatusChange } from "@domain/schemas/records";
-import { Box } from "@/components/common/Elements";
-import { Moment } from "@/components/common/Moment";
+import type { ReservationWithHistory } from "@domain/schemas/records";
+import { AppText } from "@/components/common/AppText";
 import { Panel } from "@/components/common/Panel";
 import { ReadProgress } from "@/components/common/ReadProgress";
-import { AppText } from "@/components/common/AppText";
 import { StatusChip } from "@/components/day-list/StatusChip";
 import type { ServerRead } from "@/hooks/use-server-read";
 import { useTranslator } from "@/hooks/use-translator";
+import { HistoryLine } from "./HistoryLine";
 
-export function StatusHistory({ history }: { history: ServerRead<StatusChange[]> }): ReactNode {
+export function StatusHistory({
+  detail,
+}: {
+  detail: ServerRead<ReservationWithHistory>;
+}): ReactNode {
   const t = useTranslator();
+  const history = detail.value?.history;
   return (
     <Panel title={t("history")}>
-      {history.value?.length === 0 && <AppText ink="quiet">{t("noHistory")}</AppText>}
-      {history.value?.map(({ id, at, byName, to }) => (
-        <Box
-          key={id}
-          testID="history-entry"
-          accessible
-          className="flex-row flex-wrap items-center gap-2"
-        >
-          <Moment instant={Date.parse(at)} />
-          <AppText size="label" className="shrink grow basis-[4rem]">
-            {byName}
-          </AppText>
+      {history?.length === 0 && <AppText ink="quiet">{t("noHistory")}</AppText>}
+      {history?.map(({ id, at, byName, to }) => (
+        <HistoryLine key={id} testID="history-entry" at={at} byName={byName}>
           <StatusChip status={to} />
-        </Box>
+        </HistoryLine>
       ))}
-      <ReadProgress read={history} />
+      <ReadProgress read={detail} offlineText={t("historyNeedsConnection")} />
     </Panel>
   );
 }

@@ -1,55 +1,53 @@
 import type { ReactNode } from "react";
-import { useWatch } from "react-hook-form";
-import { wouldOverbook } from "@domain/occupancy";
-import { isCalendarDate } from "@domain/schemas/fields";
-import type { Reservation } from "@domain/schemas/records";
 import { TABLE_TYPES, type TableType } from "@domain/vocabulary";
-import { Callout } from "@/components/common/Callout";
-import { Segments } from "@/components/common/Segments";
 import { AppText } from "@/components/common/AppText";
-import { RoomLeft } from "@/components/occupancy/RoomLeft";
-import { useOccupancy, useWatchedDays } from "@/hooks/use-day";
+import { Segments } from "@/components/common/Segments";
+import { useDraftChange } from "@/hooks/use-draft";
 import { useField } from "@/hooks/use-field";
 import { useTranslator } from "@/hooks/use-translator";
-import { NO_FIGURE, tablesText } from "@/i18n/occupancy-text";
-import { useClock } from "@/stores/clock";
+import { freeText } from "@/i18n/draft-text";
+import { NO_FIGURE } from "@/i18n/occupancy-text";
 
-export function TableTypeField({ stored }: { stored?: Reservation }): ReactNode {
+interface TableTypeFieldProps {
+  /** What is free at the chosen time: null while that is not known, and absent with no capacities. */
+  freeOf?: (type: TableType) => number | null;
+}
+
+export function TableTypeField({ freeOf }: TableTypeFieldProps): ReactNode {
   const t = useTranslator();
-  const { value: tableType, onChange } = useField<TableType>("tableType");
-  const date: string = useWatch({ name: "date" });
-  const watched = useClock(({ today }) => (isCalendarDate(date) ? date : today));
-  useWatchedDays({ from: watched, to: watched });
-  const occupancy = useOccupancy(date);
+  const change = useDraftChange();
+  const { value, disabled } = useField<TableType>("tableType");
 
-  const roomOf = (type: TableType): ReactNode =>
-    occupancy ? (
-      <RoomLeft load={occupancy.byType[type]} />
-    ) : (
-      <AppText size="label" ink="quiet">
-        {NO_FIGURE}
+  // Each type numbers its tables from 1.
+  function choose(tableType: TableType): void {
+    if (tableType === value) return;
+    change(({ base }) => ({
+      tableType,
+      tableNumbers: tableType === base.tableType ? base.tableNumbers : [],
+    }));
+  }
+  function roomOf(type: TableType): ReactNode {
+    const free = freeOf?.(type) ?? null;
+    return (
+      <AppText
+        figure
+        size="label"
+        weight="strong"
+        ink={free !== null && free > 0 ? "good" : "quiet"}
+      >
+        {free === null ? NO_FIGURE : freeText(t, free)}
       </AppText>
     );
+  }
   return (
-    <>
-      <Segments
-        label={t("tableType")}
-        options={TABLE_TYPES}
-        value={tableType}
-        onChange={onChange}
-        nameOf={(type) => t(`type_${type}`)}
-        detailOf={roomOf}
-      />
-      {occupancy && wouldOverbook({ date, tableType }, occupancy, stored) && (
-        <Callout
-          tone="over"
-          icon="warning"
-          text={t("typeIsFull", {
-            table: t(`table_${tableType}`),
-            tables: tablesText(occupancy.byType[tableType]),
-          })}
-        />
-      )}
-    </>
+    <Segments
+      label={t("tableType")}
+      options={TABLE_TYPES}
+      value={value}
+      disabled={disabled}
+      onChange={choose}
+      nameOf={(type) => t(`type_${type}`)}
+      detailOf={freeOf && roomOf}
+    />
   );
 }

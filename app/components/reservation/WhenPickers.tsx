@@ -28,6 +28,7 @@ function SystemPicker({
   value,
   onChange,
   problem,
+  disabled,
   children,
 }: WhenPickerProps & PropsWithChildren<{ mode: "date" | "time" }>): ReactNode {
   const t = useTranslator();
@@ -58,6 +59,7 @@ function SystemPicker({
       <Tappable
         aria-label={label}
         accessibilityValue={{ text: mode === "date" ? dateText(t, value, "full") : value }}
+        disabled={disabled}
         onPress={open}
         className={`${fieldLook(problem)} justify-center`}
       >

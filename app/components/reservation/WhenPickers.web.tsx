@@ -1,14 +1,15 @@
 import type { ReactNode } from "react";
-import { BOOKABLE_TIMES } from "@domain/booking-window";
+import { NIGHT_TIMES } from "@domain/nights";
 import { fieldLook } from "@/components/common/TextField";
 import type { WhenPickerProps } from "./WhenPickers";
 
-function controlOf({ label, value, onChange, problem }: WhenPickerProps): object {
+function controlOf({ label, value, onChange, problem, disabled }: WhenPickerProps): object {
   return {
     "aria-label": label,
     "aria-invalid": problem !== undefined,
     className: `${fieldLook(problem)} w-full`,
     value,
+    disabled,
     onChange: ({ target }: { target: { value: string } }) => onChange(target.value),
   };
 }
@@ -21,7 +22,7 @@ export function DayField(field: WhenPickerProps): ReactNode {
 export function QuarterHourField(field: WhenPickerProps): ReactNode {
   return (
     <select {...controlOf(field)}>
-      {BOOKABLE_TIMES.map((time) => (
+      {NIGHT_TIMES.map((time) => (
         <option key={time}>{time}</option>
       ))}
     </select>

@@ -17,4 +17,5 @@ export const problems = {
   problem_past_date: "Das Datum liegt in der Vergangenheit.",
   problem_too_far_ahead: "Höchstens %{years} Jahre im Voraus.",
   problem_needs_https: "Die Adresse muss mit https:// beginnen.",
+  problem_wrong_password: "Das Passwort stimmt nicht.",
 } as const;

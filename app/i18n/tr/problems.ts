@@ -20,4 +20,5 @@ export const problems: TranslationOf<typeof german> = {
   problem_past_date: "Geçmiş bir tarih seçilemez.",
   problem_too_far_ahead: "En fazla %{years} yıl sonrası seçilebilir.",
   problem_needs_https: "Adres https:// ile başlamalı.",
+  problem_wrong_password: "Şifre yanlış.",
 };
