@@ -6,6 +6,7 @@ import { savedText } from "@/i18n/draft-text";
 import { currentTranslator } from "@/stores/preferences";
 import { useReservations } from "@/stores/reservations";
 import { showToast } from "@/stores/toast";
+import { refreshReads } from "@/sync/server-reads";
 import { disputesOf } from "./draft-merge";
 import { checkFields, pickFields, roundDates, type ReservationDraft } from "./reservation-draft";
 import { createReservation, createRound, editReservation } from "./reservations";
@@ -39,13 +40,16 @@ async function sendEdit(
   });
 }
 
-export function sendRound(
+export async function sendRound(
   id: string,
   like: ReservationFields,
   dates: string[]
 ): Promise<Reservation[]> {
   const { date, ...fields } = pickFields(like) as ReservationFields;
-  return createRound(id, { ...fields, dates });
+  const round = await createRound(id, { ...fields, dates });
+  // A detail that is open says how many dates come later.
+  refreshReads(["reservation"]);
+  return round;
 }
 
 /** `wanted` is what `readDraft` made of the draft: all fields of a new reservation. */
