@@ -18,8 +18,12 @@ i18n.interpolate = (_, message, values) =>
   message.replace(/%\{(\w+)\}/g, (_match, name: string) => String(values[name]));
 
 function translatorFor(language: Language): Translator {
+  // A switch of day asks for a hundred phrases, most of them without values.
+  const plain: Record<string, string> = {};
   const translate = (key: string, values?: object): string =>
-    i18n.t(key, { ...values, locale: language });
+    values
+      ? i18n.t(key, { ...values, locale: language })
+      : (plain[key] ??= i18n.t(key, { locale: language }));
   return Object.assign(translate, { language }) as Translator;
 }
 

@@ -1,5 +1,5 @@
+import { isDeletedByErasing } from "@domain/erasing";
 import type { Reservation } from "@domain/schemas/records";
-import { meaningOf } from "@domain/statuses";
 import { isoOf } from "@domain/venue-time";
 import type { Db } from "@server/infrastructure/database/tables";
 import { notFound } from "@server/refusal";
@@ -29,9 +29,9 @@ function reservationsWith(db: Db, column: "id" | "guestId", ids: string[]): Prom
 
 /** Coming reservations are deleted, and their ids are the result. Past ones go on counting. */
 async function eraseReservations(db: Db, now: number, reservations: Erased[]): Promise<string[]> {
-  const isComing = (each: Erased): boolean =>
-    each.startsAt > isoOf(now) && !meaningOf(each).isPresent;
-  const comingIds = reservations.filter(isComing).map(({ id }) => id);
+  const comingIds = reservations
+    .filter((each) => isDeletedByErasing(each, now))
+    .map(({ id }) => id);
   for (const ids of slicesOf(reservations.map(({ id }) => id))) {
     await db
       .updateTable("reservations")
