@@ -47,7 +47,12 @@ export function tableNumbersOf({ capacity, holds }: TypeTables): number[] {
   ];
 }
 
-/** The late, those due within a quarter of an hour, and those of the next hour. */
+/** Its hold has begun, or does within a quarter of an hour. */
+export function isDue({ from }: Hold, now: number): boolean {
+  return from <= now + QUARTER_MS;
+}
+
+/** The late, those due now, and those of the next hour. */
 export function arrivalsOf<P extends Party>(tables: NightTables<P>): Record<Urgency, Hold<P>[]> {
   const { now } = tables;
   const arrivals: Record<Urgency, Hold<P>[]> = { late: [], due: [], soon: [] };
@@ -55,9 +60,7 @@ export function arrivalsOf<P extends Party>(tables: NightTables<P>): Record<Urge
     ({ party, start }) => meaningOfParty(party).isAwaited && start <= now + HOUR_MS
   );
   for (const hold of runningHolds(awaited, now)) {
-    arrivals[hold.start < now ? "late" : hold.start <= now + QUARTER_MS ? "due" : "soon"].push(
-      hold
-    );
+    arrivals[hold.start < now ? "late" : isDue(hold, now) ? "due" : "soon"].push(hold);
   }
   return arrivals;
 }

@@ -58,7 +58,7 @@ const Arrival = memo(function Arrival({
         <Box className={clsx("rounded-md px-1 py-1.5", WASHES[TONES[urgency]])}>
           <ClockTime time={time} size="label" weight="heavy" ink={TONES[urgency]} />
         </Box>
-        <Box className="max-w-[12rem] shrink">
+        <Box className="max-w-[11rem] shrink">
           <AppText size="label" weight="strong" numberOfLines={1}>
             {name}
           </AppText>

@@ -54,18 +54,23 @@ export function Floor(): ReactNode {
   }
 
   const onSeat = maySeat ? (id: string): void => setPicked({ id, purpose: "seat" }) : undefined;
-  const whoIsNext = (
-    <Box className="gap-2 pb-2">
-      <Arrivals tables={tables} pickedId={picked?.id} onSeat={onSeat} />
-      {queue && <Waitlist tables={tables} queue={queue} onSeat={onSeat} />}
-    </Box>
-  );
+  const arrivals = <Arrivals tables={tables} pickedId={picked?.id} onSeat={onSeat} />;
+  const waitlist = queue && <Waitlist tables={tables} queue={queue} onSeat={onSeat} />;
   return (
     <Box testID="floor" className="flex-1 flex-row">
       {isWide && (
-        <ScrollView tabIndex={0} className="w-[20rem] max-w-[40%] shrink-0 grow-0 pl-3">
-          {whoIsNext}
-        </ScrollView>
+        <Box className="w-[18.5rem] max-w-[40%] shrink-0 gap-2 pb-2 pl-3">
+          <ScrollView tabIndex={0} className="shrink grow-0">
+            {arrivals}
+          </ScrollView>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            className="max-h-[50%] shrink-0 grow-0"
+          >
+            {waitlist}
+          </ScrollView>
+        </Box>
       )}
       <Box className="flex-1">
         {placing && (
@@ -79,7 +84,15 @@ export function Floor(): ReactNode {
         <TileGrid
           tables={tables}
           placing={placing}
-          header={!isWide && !placing && whoIsNext}
+          header={
+            !isWide &&
+            !placing && (
+              <Box className="gap-2 pb-1">
+                {arrivals}
+                {waitlist}
+              </Box>
+            )
+          }
           onPress={pressTile}
         />
       </Box>

@@ -32,11 +32,11 @@ export function PlacingBar({ tables, placing, onPlace, onCancel }: PlacingBarPro
       className="mx-3 mb-1 gap-1 rounded-panel border border-accent-ink bg-panel p-1.5"
     >
       <Box className="flex-row flex-wrap items-center justify-end gap-1">
-        <Box role="status" className="shrink grow basis-[7rem] pl-1">
-          <AppText weight="strong" numberOfLines={2}>
+        <Box role="status" className="shrink grow basis-[5rem] pl-1">
+          <AppText size="label" weight="strong" numberOfLines={2}>
             {title}
           </AppText>
-          <AppText size="label" ink="quiet">
+          <AppText size="caption" ink="quiet">
             {t("people", { count: party.partySize })} ·{" "}
             {holdPeriodText(t, tables, holdOf(party, tables))}
           </AppText>

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useLayoutEffect, useRef, type ReactNode } from "react";
+import { useCallback, useEffect, useLayoutEffect, useRef, useState, type ReactNode } from "react";
 import { FlatList, useWindowDimensions } from "react-native";
 import { holdsByTable } from "@domain/tables/clashes";
 import { tableNumbersOf } from "@domain/tables/floor";
@@ -13,12 +13,12 @@ import type { VenueTables } from "@/hooks/use-night-tables";
 import { useTranslator } from "@/hooks/use-translator";
 import { typeSummaryText } from "@/i18n/floor-text";
 import { TABLE_ICONS } from "@/theme/symbols";
-import { WIDE_FROM } from "@/theme/tokens";
 import type { Placing } from "./placing";
 
 const TILE_WIDTH = 86;
 const MARGINS = 18;
-const WIDE_COLUMNS = 6;
+/** What a tablet leaves the tiles, until the list is measured. */
+const LIKELY_WIDTH = 540;
 /** Enough for a room of about 40 tables to be drawn at once. */
 const FIRST_LINES = 14;
 
@@ -67,8 +67,9 @@ interface TileGridProps {
 export function TileGrid({ tables, placing, header, onPress }: TileGridProps): ReactNode {
   const t = useTranslator();
   const { width, fontScale } = useWindowDimensions();
-  const room = width >= WIDE_FROM ? WIDE_COLUMNS : (width - MARGINS) / TILE_WIDTH;
-  const columns = Math.max(1, Math.floor(room / fontScale));
+  const columnsIn = (room: number): number =>
+    Math.max(1, Math.floor((room - MARGINS) / TILE_WIDTH / fontScale));
+  const [columns, setColumns] = useState(columnsIn(Math.min(width, LIKELY_WIDTH)));
   const list = useRef<FlatList<Line>>(null);
   const placedId = placing?.party.id;
   const isLimited = placing && !placing.takesAnyType;
@@ -89,6 +90,9 @@ export function TileGrid({ tables, placing, header, onPress }: TileGridProps): R
       keyExtractor={({ type, tables: [first] }) => `${type}-${first?.number}`}
       initialNumToRender={FIRST_LINES}
       windowSize={3}
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.width > 0 && setColumns(columnsIn(layout.width))
+      }
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="px-3 pb-3"
       ListHeaderComponent={<>{header}</>}

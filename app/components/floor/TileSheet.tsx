@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { clashesWith, holdsByTable } from "@domain/tables/clashes";
-import { hasRoomFor, runningHolds, walkingIn } from "@domain/tables/floor";
+import { hasRoomFor, isDue, runningHolds, walkingIn } from "@domain/tables/floor";
 import { isInRoom } from "@domain/tables/holds";
 import type { TableType } from "@domain/vocabulary";
 import { addWalkIn } from "@/actions/walk-ins";
@@ -43,18 +43,14 @@ export function TileSheet({ tables, type, number, onMove, onClose }: TileSheetPr
     addWalkIn({ tableType: type, partySize, tableNumbers: [number] });
   }
 
+  const cardsOf = (shown: typeof holds): ReactNode =>
+    shown.map((hold) => (
+      <PartyCard key={hold.party.id} tables={tables} hold={hold} onMove={onMove} onDone={onClose} />
+    ));
   const title = `${tableText(t, tables.venue, type, number)} · ${t(`type_${type}`)}`;
   return (
     <Sheet title={title} onClose={onClose}>
-      {holds.map((hold) => (
-        <PartyCard
-          key={hold.party.id}
-          tables={tables}
-          hold={hold}
-          onMove={onMove}
-          onDone={onClose}
-        />
-      ))}
+      {cardsOf(holds.filter((hold) => isDue(hold, tables.now)))}
       {takesWalkIn && (
         <>
           <AppText role="heading" aria-level={3} weight="strong">
@@ -64,6 +60,7 @@ export function TileSheet({ tables, type, number, onMove, onClose }: TileSheetPr
           <PartySizes onChoose={seatWalkIn} />
         </>
       )}
+      {cardsOf(holds.filter((hold) => !isDue(hold, tables.now)))}
       {holds.length === 0 && !takesWalkIn && <AppText ink="quiet">{t("floorNobodyHere")}</AppText>}
     </Sheet>
   );

@@ -56,10 +56,6 @@ export const WaitingRow = memo(function WaitingRow({
         <AppText size="label" weight="strong" ink={isReady ? "good" : "accent"}>
           {wait}
         </AppText>
-        <AppText size="caption" ink="quiet">
-          {t("people", { count: party.partySize })} · {t(`type_${party.tableType}`)} ·{" "}
-          <TimeWaited joinedAt={party.joinedAt} />
-        </AppText>
       </Tappable>
       <Box className="flex-row pr-1.5">
         {phone && (
@@ -88,8 +84,12 @@ export const WaitingRow = memo(function WaitingRow({
               onPress={() => onSeat(id)}
             />
           </>
-        )}
+        )}{" "}
       </Box>
+      <AppText size="caption" ink="quiet" className="w-full">
+        {t("people", { count: party.partySize })} · {t(`type_${party.tableType}`)} ·{" "}
+        <TimeWaited joinedAt={party.joinedAt} />
+      </AppText>
     </Box>
   );
 });

@@ -41,7 +41,7 @@ export function Waitlist({ tables, queue, onSeat }: WaitlistProps): ReactNode {
   const shown = queue.filter(({ ready }, place) => showsAll || ready || place < limit);
   const stayOf = ({ party }: Queued): number | null => tables.byType[party.tableType].usualStay;
   return (
-    <Box className="rounded-panel border border-divider bg-panel">
+    <Box className="overflow-hidden rounded-panel border border-divider bg-panel">
       <Box className="min-h-touch flex-row items-center gap-2 pl-2.5">
         <Box className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
           <AppText role="heading" aria-level={2} weight="heavy">

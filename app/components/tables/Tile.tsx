@@ -43,7 +43,7 @@ export const Tile = memo(function Tile({
       onPress={() => onPress(type, number)}
       className={clsx(
         SHARE,
-        "mb-1.5 rounded-field border px-1.5 py-1",
+        "mb-1.5 rounded-field border py-1 pl-1.5 pr-0.5",
         BORDERS[tone],
         isChosen ? "bg-accent" : tone === "quiet" ? plainFill : WASHES[tone]
       )}
@@ -71,7 +71,7 @@ export function TileLine({ fillers, children }: PropsWithChildren<{ fillers: num
     <Box className="flex-row flex-wrap gap-x-1.5">
       {children}
       {Array.from({ length: fillers }, (_, index) => (
-        <Box key={index} className={clsx(SHARE, "border-x border-transparent px-1.5")} />
+        <Box key={index} className={clsx(SHARE, "border-x border-transparent pl-1.5 pr-0.5")} />
       ))}
     </Box>
   );

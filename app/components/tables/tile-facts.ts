@@ -1,6 +1,6 @@
 import { inTheWay } from "@domain/tables/clashes";
 import { runningHolds, stateOfHold, type HoldState } from "@domain/tables/floor";
-import type { Hold } from "@domain/tables/holds";
+import { isInRoom, type Hold } from "@domain/tables/holds";
 import { isAboveCapacity } from "@domain/tables/names";
 import type { TableType } from "@domain/vocabulary";
 import type { NightParty, VenueTables } from "@/hooks/use-night-tables";
@@ -75,5 +75,8 @@ export function fitFacts(
   const { tableType, tableNumbers } = wanted.party;
   const isOwn = tableType === table.type && tableNumbers.includes(table.number);
   const state = t(isOwn ? "tableOwn" : "tableFits");
-  return { ...facts, state, spoken: `${facts.label}, ${state}`, tone: "accent", fits: true };
+  const sitting = table.holds.find(({ party }) => isInRoom(party) && party.id !== wanted.party.id);
+  const detail = sitting && t("tableUsedNow", { name: partyNameText(t, sitting.party) });
+  const spoken = [facts.label, state, detail].filter(Boolean).join(", ");
+  return { ...facts, state, detail, spoken, tone: "accent", fits: true };
 }

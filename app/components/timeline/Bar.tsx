@@ -9,7 +9,9 @@ import type { Extent } from "./rows";
 interface BarProps extends Extent {
   id: string;
   name: string;
-  detail: string;
+  /** "20:00–22:00" or "ab 20:00" */
+  period: string;
+  people: string;
   spoken: string;
   tone: Tone;
   hasWarning: boolean;
@@ -21,7 +23,8 @@ interface BarProps extends Extent {
 export const Bar = memo(function Bar({
   id,
   name,
-  detail,
+  period,
+  people,
   spoken,
   tone,
   hasWarning,
@@ -40,7 +43,7 @@ export const Bar = memo(function Bar({
     >
       <Box
         className={clsx(
-          "flex-1 justify-center overflow-hidden rounded-md border px-1",
+          "flex-1 overflow-hidden rounded-md border px-1 pt-[1px]",
           WASHES[tone],
           BORDERS[hasWarning ? "over" : tone]
         )}
@@ -52,9 +55,15 @@ export const Bar = memo(function Bar({
               {name}
             </AppText>
           </Box>
-          <AppText size="gridLabel" ink={tone} numberOfLines={1}>
-            {detail}
-          </AppText>
+          {/* A part that doesn't fit wraps out of sight, so that no time is cut in half. */}
+          <Box className="flex-row flex-wrap gap-y-8">
+            <Box />
+            {[...period.split(/(?=–)/), `\u00a0· ${people}`].map((part) => (
+              <AppText key={part} figure size="gridLabel" ink={tone} className="shrink-0">
+                {part}
+              </AppText>
+            ))}
+          </Box>
         </Box>
       </Box>
     </BarePress>

@@ -51,7 +51,7 @@ export function NowMark({ now, shown }: { now: number; shown: Period }): ReactNo
   return (
     <Box
       testID="timeline-now"
-      className="pointer-events-none absolute inset-y-0 w-0.5 bg-accent"
+      className="pointer-events-none absolute inset-y-0 w-0.5 bg-accent-ink opacity-50"
       style={{ left: extentOf({ from: now, until: now }, shown).left }}
     />
   );

@@ -14,11 +14,11 @@ import { HourLabels, NowMark, QuarterLines } from "./Ruling";
 import { RowLabel, RowTrack } from "./TimelineRow";
 
 /** The least width of a quarter hour. On a phone, half an hour is a touch target. */
-const QUARTER_WIDTH = { phone: 22, wide: 18 };
+const QUARTER_WIDTH = { phone: 22, wide: 17 };
 const SPARE_ROWS = 4;
 const QUARTERS_BEFORE = 2;
 const EVENING = "18:00";
-const LABELS = "w-[72px] shrink-0 border-r border-divider";
+const LABELS = "w-[80px] shrink-0 border-r border-divider";
 const SCROLLER = { horizontal: true, contentContainerClassName: "grow" };
 
 /** The timeline opens a little before now, or else before the first party or the evening. */
@@ -46,14 +46,13 @@ export function TimelineGrid({ tables, shown, onOpen }: TimelineGridProps): Reac
   const tracks = useRef<ScrollView>(null);
   const [opening] = useState(() => {
     const quarters = quartersIn({ from: shown.from, until: openingMoment(tables) });
-    return { x: Math.max(0, quarters - QUARTERS_BEFORE) * quarterWidth, y: 0, animated: false };
+    return { x: Math.max(0, quarters - QUARTERS_BEFORE) * quarterWidth, y: 0 };
   });
   const [hiddenQuarters, setHiddenQuarters] = useState(0);
   const [topRow, setTopRow] = useState(0);
 
   useLayoutEffect(() => {
-    tracks.current?.scrollTo(opening);
-    axis.current?.scrollTo(opening);
+    for (const view of [tracks, axis]) view.current?.scrollTo({ ...opening, animated: false });
   }, [opening]);
 
   function followSideways(x: number): void {
@@ -80,6 +79,7 @@ export function TimelineGrid({ tables, shown, onOpen }: TimelineGridProps): Reac
         <Box className={LABELS} />
         <ScrollView
           ref={axis}
+          contentOffset={opening}
           {...SCROLLER}
           scrollEnabled={false}
           showsHorizontalScrollIndicator={false}

@@ -86,7 +86,7 @@ export function RowTrack({
 
   if (row.kind === "heading") {
     return (
-      <Box style={ROW} className="justify-center border-t border-divider bg-quiet-wash">
+      <Box style={ROW} className="relative justify-center border-t border-divider bg-quiet-wash">
         <Box style={{ marginLeft: hiddenWidthOf(shown.from) }} className="pl-1.5">
           <AppText role="heading" aria-level={2} size="gridLabel" weight="heavy">
             {t(`table_${row.type}`)}
@@ -128,7 +128,7 @@ export function RowTrack({
   const bars = row.holds.map((hold) => {
     const { party } = hold;
     const warning = tableWarningText(t, tables, party, tables.clashes.get(party.id));
-    const people = t("people", { count: party.partySize });
+
     return {
       from: hold.from,
       element: (
@@ -136,7 +136,8 @@ export function RowTrack({
           key={party.id}
           id={party.id}
           name={partyNameText(t, party)}
-          detail={`${holdPeriodText(t, tables, hold)} · ${people}`}
+          period={holdPeriodText(t, tables, hold)}
+          people={t("people", { count: party.partySize })}
           spoken={[table, holdSentence(t, tables, hold), warning].filter(Boolean).join(", ")}
           tone={HOLD_TONES[stateOfHold(hold, now)]}
           hasWarning={warning !== undefined}

@@ -12,7 +12,8 @@ export const tables = {
   tablesClear: "Passen für den ganzen Aufenthalt",
   tablesTaken: "In dieser Zeit vergeben",
   tableFits: "passt",
-  tableOwn: "vorgesehen",
+  tableOwn: "geplant",
+  tableUsedNow: "jetzt: %{name}",
   tableNoRoom:
     "Für diesen Aufenthalt ist kein Tisch dieser Art frei. Leere Tische werden noch gebraucht.",
   tablesUnknown: "Die Belegung dieser Nacht ist auf dem Gerät nicht bekannt.",
@@ -31,7 +32,7 @@ export const tables = {
   floorEmpty: "leer",
   floorInUse: "belegt",
   floorTile_booked: "ab %{time}",
-  floorTile_late: "%{time} zu spät",
+  floorTile_late: "%{time} fehlt",
   floorTile_inUse: "bis %{time}",
   floorTile_overStay: "%{time} vorbei",
   floorState_booked: "Reserviert",
