@@ -73,7 +73,7 @@ test("an idle app notices a silent server, and the detail says calmly what it la
   // Once a ping has come, the catch-up is over, and no request is left that could time out.
   await socket.waitForEvent("framereceived", ({ payload }) => payload === "2");
   await shown(page, "reservation-time").click();
-  await expect(page.getByText("Noch keine")).toBeVisible();
+  await expect(page.getByText("noch nicht geändert")).toBeVisible();
   await page.goBack();
 
   const speakAgain = network.fallSilent();
@@ -85,7 +85,7 @@ test("an idle app notices a silent server, and the detail says calmly what it la
   await expect(page.getByTestId("needs-connection").first()).toBeVisible();
   await expect(button(page, "Erneut versuchen")).toBeHidden();
   speakAgain();
-  await expect(page.getByText("Noch keine")).toBeVisible();
+  await expect(page.getByText("noch nicht geändert")).toBeVisible();
   await expect(page.getByTestId("needs-connection")).toHaveCount(0);
 });
 

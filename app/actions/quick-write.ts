@@ -65,8 +65,7 @@ function toastAction(label: string, task: () => unknown): ToastContent["action"]
 
 /** Later news of a record takes the place of earlier news. */
 function say(id: string, toast: ToastContent): void {
-  const about = { ...toast, subject: id };
-  showToast(about);
+  showToast({ ...toast, subject: id });
 }
 
 function saySaved<Item extends Versioned>(change: QuickChange<Item>, text: string): void {

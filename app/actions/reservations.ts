@@ -3,14 +3,12 @@
 import { changedFields } from "@domain/changed-fields";
 import type { Reservation, ReservationWithHistory } from "@domain/schemas/records";
 import type { ReservationEditBody, ReservationFields, SeriesBody } from "@domain/schemas/requests";
-import type { Status } from "@domain/vocabulary";
 import { failureCodeOf } from "@/api/client";
 import { reservationRequests } from "@/api/reservations";
 import { readReservation } from "@/sync/record-kinds";
 import { requireSession } from "@/sync/session";
 import { reportFault } from "@/utils/faults";
 import { hasFields } from "@/utils/is-equal";
-import { setStatus } from "./parties";
 import { given } from "./quick-write";
 import { deletionOf, writeOf } from "./record-write";
 
@@ -82,15 +80,6 @@ export async function deleteReservation(id: string): Promise<void> {
   await writes.send(writeOf(deletionOf(reservations, id, reservationRequests.remove)));
 }
 
-/** Sets the status of this reservation and of the later ones in its weekly round. */
-export function setRoundStatus(id: string, status: Status): Promise<Reservation> {
-  return save(
-    id,
-    () => reservationRequests.setStatus(id, { status, later: true }),
-    (stored) => stored.status === status
-  );
-}
-
 /** Books a weekly round, or extends the one with this id. A retry books no date twice. */
 export async function createRound(
   id: string,
@@ -117,16 +106,3 @@ export async function createRound(
   });
   return reply ?? body.dates.flatMap(onDate);
 }
-
-// TEMPORARY, until their callers have moved.
-export async function saveEdit(
-  id: string,
-  wanted: ReservationFields,
-  earlier: ReservationFields[]
-): Promise<void> {
-  const changes = changedFields(wanted, earlier);
-  if (Object.keys(changes).length > 0) await editReservation(id, changes);
-}
-export const saveNew = createReservation;
-export const removeReservation = deleteReservation;
-export const saveStatus = setStatus;

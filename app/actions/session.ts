@@ -8,11 +8,14 @@ import { onForeground, onNetworkChange } from "@/services/wake-ups";
 import { useSession } from "@/stores/session";
 import { useToast } from "@/stores/toast";
 import { ClockKeeper, restoreClock } from "@/sync/clock";
+import { hasServerClockLeapt } from "@/sync/clock-leap";
 import { readCache, type CachedRecords } from "@/sync/day-cache";
+import { startGuestMarks } from "@/sync/guest-marks";
 import { forgetDeviceDuties, startDeviceDuties } from "@/sync/notifications/duties";
 import { currentSession, Session } from "@/sync/session";
 import { finishSignOuts, giveUpSignIn } from "@/sync/sign-outs";
 import { checkedSession, type StoredSession } from "@/sync/stored-values";
+import { coalesced } from "@/utils/coalesced";
 import { reportFault } from "@/utils/faults";
 import { oneAtATime } from "@/utils/one-at-a-time";
 import { choosePreferences, restorePreferences } from "./preferences";
@@ -39,8 +42,14 @@ function leaveSession(wasEnded: boolean): void {
 
 function beginSession(signIn: StoredSession, cached?: CachedRecords): Session {
   const session = Session.start(signIn, cached);
-  session.on("ended", () => void endSession(session, true));
-  session.onEnd(startDeviceDuties(session));
+  const endUnlessClockLeapt = coalesced(async () => {
+    const isLeap = await hasServerClockLeapt(session.address);
+    if (session !== currentSession()) return;
+    if (isLeap) session.connection.goOffline();
+    else await endSession(session, true);
+  });
+  session.on("ended", () => void endUnlessClockLeapt().catch(reportFault));
+  session.onEnd(startDeviceDuties(session), startGuestMarks(session));
   return session;
 }
 

@@ -1,36 +1,10 @@
-import {
-  STATUS_OF_ERROR,
-  type FieldProblems,
-  type RefusalBody,
-  type RefusalCode,
-} from "@domain/errors";
-import { ExpectedFailure } from "@/utils/faults";
+import { STATUS_OF_ERROR, type RefusalBody } from "@domain/errors";
+import { RequestFailure, type FailureCode } from "@/utils/request-failure";
+
+// What `askServer` rejects with.
+export * from "@/utils/request-failure";
 
 export const REQUEST_TIMEOUT_MS = 10_000;
-
-export type FailureCode = RefusalCode | "unreachable" | "unsure";
-
-export class RequestFailure extends ExpectedFailure {
-  constructor(
-    readonly code: FailureCode,
-    readonly fields: FieldProblems = {},
-    /** The whole refusal, if the server sent one. */
-    readonly body?: RefusalBody
-  ) {
-    super(code);
-  }
-}
-
-/** A write that got no answer. It may have been stored, and the server is being asked. */
-export class UnsureWrite extends RequestFailure {
-  constructor(readonly isSaved: Promise<boolean>) {
-    super("unsure");
-  }
-}
-
-export function failureCodeOf(thrown: unknown): FailureCode {
-  return thrown instanceof RequestFailure ? thrown.code : "internal";
-}
 
 export interface ServerAccess {
   address: string;

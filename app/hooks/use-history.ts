@@ -1,4 +1,4 @@
-import type { ReservationWithHistory, StatusChange } from "@domain/schemas/records";
+import type { ReservationWithHistory } from "@domain/schemas/records";
 import { useEffect } from "react";
 import { readReservationDetail } from "@/actions/reservations";
 import { refreshReads } from "@/sync/server-reads";
@@ -15,9 +15,4 @@ export function useReservationDetail(id: string): ServerRead<ReservationWithHist
     if (version && readVersion && version > readVersion) refreshReads(["reservation", id]);
   }, [id, version, readVersion]);
   return detail;
-}
-
-export function useHistory(id: string): ServerRead<StatusChange[]> {
-  const detail = useReservationDetail(id);
-  return { ...detail, value: detail.value?.history };
 }

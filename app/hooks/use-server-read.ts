@@ -19,15 +19,12 @@ interface ReadPlan<Value> {
 }
 
 /** For what one screen alone shows, and the device doesn't store. Not for the first bundle. */
-export function useServerRead<Value>(
-  plan: ReadPlan<Value> | (() => Promise<Value>),
-  revision?: unknown
-): ServerRead<Value> {
-  // TEMPORARY: the function form, until its callers have moved.
-  const { key, read, enabled, keepsPrevious }: ReadPlan<Value> =
-    typeof plan === "function"
-      ? { key: ["team", String(plan), revision], read: plan, keepsPrevious: true }
-      : plan;
+export function useServerRead<Value>({
+  key,
+  read,
+  enabled,
+  keepsPrevious,
+}: ReadPlan<Value>): ServerRead<Value> {
   useEffect(keepReadsFresh, []);
   const { data, error, isFetching, refetch } = useQuery(
     {

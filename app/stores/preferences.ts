@@ -1,6 +1,5 @@
 import { create } from "zustand";
 import { TRANSLATORS, type Language, type Translator } from "@/i18n/translator";
-import { DEFAULT_SERVER } from "@/services/server-default";
 import type { Scheme } from "@/theme/tokens";
 
 export interface LocalPrefs {
@@ -15,7 +14,7 @@ export interface LocalPrefs {
 export const usePreferences = create<LocalPrefs>(() => ({
   language: "de",
   theme: "system",
-  serverAddress: DEFAULT_SERVER,
+  serverAddress: "",
 }));
 
 export const currentTranslator = (): Translator => TRANSLATORS[usePreferences.getState().language];

@@ -21,8 +21,6 @@ export interface ReservationsState {
   reads: Record<string, ReadProgress>;
   /** The last instant at which each day was known to be right. */
   rightAt: Record<string, number>;
-  /** TEMPORARY */
-  replica: { isDeleted(id: string): boolean };
 }
 
 export const useReservations = create<ReservationsState>(() => ({
@@ -34,7 +32,6 @@ export const useReservations = create<ReservationsState>(() => ({
   slowIds: [],
   reads: {},
   rightAt: {},
-  replica: { isDeleted: () => false },
 }));
 
 export function forgetReservations(): void {

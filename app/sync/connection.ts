@@ -63,8 +63,8 @@ export class Connection {
     socket.on("connect_error", () => this.catchUp());
     socket.on("disconnect", (reason) => {
       this.emit("disconnected");
-      if (reason === "ping timeout") useConnection.setState({ offline: true });
-      this.retry.request();
+      if (reason === "ping timeout") this.goOffline();
+      else this.retry.request();
     });
     socket.io.on("ping", () => this.emit("alive"));
     for (const event of LIVE_EVENTS)
@@ -97,11 +97,13 @@ export class Connection {
     );
     failures.forEach(reportFault);
     if (attempt !== this.attempt) return;
-    const offline = failures.some((failure) => failureCodeOf(failure) === "unreachable");
-    useConnection.setState({ offline });
+    const codes = failures.map(failureCodeOf);
+    const offline = codes.includes("unreachable");
+    // Whoever hears "ended" decides what that one means.
+    if (!codes.includes("unauthenticated")) useConnection.setState({ offline });
     if (failures.length > 0 || !this.socket.connected) this.retry.request();
     else this.failures = 0;
-    this.emit(offline ? "notCaughtUp" : "caughtUp");
+    this.emit(useConnection.getState().offline ? "notCaughtUp" : "caughtUp");
   }
 
   /** For a read that an event asked for. Should it fail, the next catch-up makes up for it. */
@@ -110,6 +112,11 @@ export class Connection {
       reportFault(failure);
       this.retry.request();
     });
+  }
+
+  goOffline(): void {
+    useConnection.setState({ offline: true });
+    this.retry.request();
   }
 
   stop(): void {
@@ -138,10 +145,7 @@ export class Connection {
       if (failure === "unauthenticated" || failure === "no_venue") this.emit("ended");
       if (failure !== "unreachable") this.latestAnswered = Math.max(this.latestAnswered, number);
       // Silence says nothing once a later request has been answered.
-      else if (number > this.latestAnswered) {
-        useConnection.setState({ offline: true });
-        this.retry.request();
-      }
+      else if (number > this.latestAnswered) this.goOffline();
     };
   }
 }

@@ -63,3 +63,21 @@ test("a fault is logged with its place and without its message, and an expected 
   expect([second, others]).toEqual([`${FAULT_MARK} string`, []]);
   expect(first).not.toMatch(/Ayşe|3920012/);
 });
+
+test("a server whose clock has leapt ahead reads as offline, and a removal signs out", async () => {
+  const lounge = await openLounge();
+  const staff = await lounge.admin.hire("staff");
+  await lounge.admin.book();
+  const device = await signedInDevice(staff);
+  const isOffline = () => device.useConnection.getState().offline;
+  lounge.setClock(fridayAt("12:00") + 400 * DAY_MS);
+  device.reconnectNow();
+  await until(isOffline);
+  expect(device.shown().days[FRIDAY]).toHaveLength(1);
+
+  lounge.setClock(fridayAt("12:05"));
+  await until(() => !isOffline());
+  await lounge.admin.ask(`DELETE /members/${staff.member.id}`);
+  await until(() => !/Ayşe|staff@/.test(storedText(device)));
+  expect(device.useSession.getState()).toEqual({ wasEnded: true });
+});

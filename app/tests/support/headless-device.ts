@@ -83,7 +83,7 @@ export async function headlessDevice({ stored = new Map(), deliver = (hand) => h
     await import("@/stores/clock"),
     await import("@/stores/toast"),
     await import("@/sync/session"),
-    { useSession: (await import("@/stores/session")).useSession }
+    await import("@/stores/session")
   );
   // As a host who reads each toast at once.
   device.useToast.subscribe(({ toast }) => {
