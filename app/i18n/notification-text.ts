@@ -1,14 +1,17 @@
 import { isAfterMidnight, nightOf } from "@domain/nights";
 import { isReminder, type Notice } from "@domain/notifications";
 import { meaningOf } from "@domain/statuses";
-import type { PushMessage } from "@/services/push/types";
 import { dateText, nightText } from "./date-text";
 import type { Translator } from "./translator";
 
 /** More than any tray shows. */
 const MOST_LINES = 40;
 
-type Wording = Pick<PushMessage, "title" | "body" | "reservationId">;
+interface Wording {
+  title: string;
+  body: string;
+  reservationId?: string;
+}
 
 const isRound = ({ kind, party }: Notice): boolean => kind === "new" && Boolean(party.seriesId);
 
@@ -56,6 +59,5 @@ export function notificationText(t: Translator, notices: Notice[], today: string
   return {
     title: summaryTitle(t, first, notices),
     body: [...lines, ...(notices.length > lines.length ? ["…"] : [])].join("\n"),
-    reservationId: undefined,
   };
 }

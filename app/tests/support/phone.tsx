@@ -36,7 +36,7 @@ beforeEach(async () => {
 afterEach(async () => {
   globalThis.fetch = realFetch;
   await act(signOut);
-  usePreferences.setState(usePreferences.getInitialState());
+  usePreferences.setState(usePreferences.getInitialState(), true);
   expect(errors.mock.calls.flat().filter((line) => String(line).startsWith(FAULT_MARK))).toEqual(
     []
   );
@@ -56,7 +56,7 @@ export async function killApp() {
   currentSession()?.dispose();
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   useSession.setState({}, true);
-  usePreferences.setState(usePreferences.getInitialState());
+  usePreferences.setState(usePreferences.getInitialState(), true);
   await new Promise((resolve) => setTimeout(resolve));
   await AsyncStorage.multiSet(stored);
 }
