@@ -8,8 +8,10 @@ import { guardAgainstDoubleTap } from "@/services/tap-guard";
 import { useJoinLink } from "@/stores/join-link";
 import { useSession } from "@/stores/session";
 import { SHADES, type Scheme } from "@/theme/tokens";
+import { reportFault } from "@/utils/faults";
 import { laterScreen } from "./later-screen";
 import { MainTabs } from "./main-tabs";
+import { offerDraft } from "./offer-draft";
 import { openNotifiedBookings } from "./open-notified";
 import { navigationRoot, SIGNED_IN_PAGES, SIGNED_OUT_PAGES, type StackRoutes } from "./routes";
 import { useOpenedLinks } from "./use-opened-links";
@@ -66,6 +68,9 @@ export function AppNavigator(): ReactNode {
 
   useOpenedLinks(isInside);
   useEffect(() => (isReady && isInside ? openNotifiedBookings() : undefined), [isReady, isInside]);
+  useEffect(() => {
+    if (isReady && isInside) offerDraft().catch(reportFault);
+  }, [isReady, isInside]);
 
   function exists({ name }: { name: ScreenName }): boolean {
     const need = SHOWN_FOR[name];

@@ -10,12 +10,17 @@ import {
   launchAs,
   newEmail,
   openVenue,
+  relaunch,
   SERVER,
+  storedText,
   tap,
   type,
 } from "../support/phone";
 
-afterEach(() => act(closeJoinLink));
+afterEach(() => {
+  Linking.getInitialURL.mockResolvedValue(null);
+  act(closeJoinLink);
+});
 
 async function invitationOf(owner, address = SERVER) {
   const { email, code } = await owner.ask("POST /members", { email: newEmail(), role: "staff" });
@@ -24,7 +29,7 @@ async function invitationOf(owner, address = SERVER) {
 
 test("a link that starts the app names its server, and asks only for a password", async () => {
   const link = await invitationOf(await openVenue());
-  Linking.getInitialURL.mockResolvedValueOnce(`lounge://open/${link}`);
+  Linking.getInitialURL.mockResolvedValue(`lounge://open/${link}`);
   launch();
   expect(await screen.findByText(SERVER)).toBeVisible();
   expect(screen.getByText("Lale Lounge")).toBeVisible();
@@ -35,6 +40,12 @@ test("a link that starts the app names its server, and asks only for a password"
   await type("Passwort", PASSWORD);
   fireEvent(screen.getByLabelText("Passwort"), "submitEditing");
   await expectTexts("occupancy-tables", "0 / 14");
+
+  await waitFor(async () => expect(await storedText()).toContain("lounge://"));
+  await relaunch();
+  await tap("Einstellungen", /tab|button/);
+  await screen.findByText("Konto und Passwort");
+  expect(screen.queryByText("Willkommen")).toBeNull();
 });
 
 test("a pasted link is taken from the clipboard or from a field, and can be left", async () => {
