@@ -18,7 +18,7 @@ export function watchOpenedLinks(listener: (url: string) => void): () => void {
 }
 
 export function forgetOpenedLink(): void {
-  startingLink().then((url) => url && writeStored(FINISHED, url), reportFault);
+  startingLink().then((url) => url !== null && writeStored(FINISHED, url), reportFault);
 }
 
 /** Hands a link from the browser to the phone app, where that might be installed. */
