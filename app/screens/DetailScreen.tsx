@@ -25,8 +25,8 @@ export function DetailScreen({ route, navigation }: StackProps<"Detail">): React
     <ScrollingPage title={t("reservation")} onBack={navigation.goBack}>
       <ReservationFacts venue={venue} reservation={reservation} />
       <ReservationActions reservation={reservation} />
-      <GuestSummary opensPage guestId={reservation.guestId} />
       <TableFacts venue={venue} reservation={reservation} />
+      <GuestSummary opensPage guestId={reservation.guestId} />
       <RoundFacts reservation={reservation} laterCount={detail.value?.laterInSeries} />
       <StatusHistory detail={detail} />
       {detail.value && <EditHistory venue={venue} detail={detail.value} />}

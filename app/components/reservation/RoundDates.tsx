@@ -64,7 +64,7 @@ function RoundDate({ booking, problem, isIn, disabled, onToggle }: RoundDateProp
       disabled={disabled || problem !== undefined}
       onPress={onToggle}
       className={clsx(
-        "flex-row flex-wrap items-center gap-x-2.5 rounded-field px-2.5 py-1",
+        "flex-row flex-wrap content-center items-center gap-x-2.5 rounded-field px-2.5 py-1",
         warning ? "bg-over-wash" : "bg-well"
       )}
     >

@@ -1,7 +1,18 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import { expectTexts, hear, launchAs, openVenue, tap, type } from "../support/phone";
+import { signOut } from "@/actions/session";
+import {
+  expectTexts,
+  hear,
+  hearOf,
+  launchAs,
+  openVenue,
+  relaunch,
+  storedText,
+  tap,
+  type,
+} from "../support/phone";
 
 /** Opens the system's picker and chooses this moment in it. Gives what the picker was told. */
 async function pick(label, utc) {
@@ -33,7 +44,8 @@ test("a reservation is taken with the system's pickers, in the venue's wall cloc
   });
   expect(await pick("Uhrzeit", "2000-01-01T00:30Z")).toMatchObject({ minuteInterval: 15 });
   await tap("Speichern");
-  expect(await screen.findByText("Gespeichert für Samstag, 16. Januar 2027")).toBeVisible();
+  await tap("Samstag, 16. Januar 2027, 00:30");
+  expect(await screen.findByText(/Gespeichert für Samstag, 16. Januar 2027/)).toBeVisible();
   expect(await owner.list("2027-01-16")).toMatchObject([
     {
       guestName: "Şükrü Öz",
@@ -96,4 +108,94 @@ test("the detail says so when the reservation is deleted elsewhere", async () =>
   await owner.remove(party);
   hear("reservation:changed", { id: party.id, reservation: null });
   expect(await screen.findByText("Diese Reservierung wurde gelöscht")).toBeVisible();
+});
+
+const press = async (testID) => fireEvent.press(await screen.findByTestId(testID));
+const formCloses = () => waitFor(() => expect(screen.queryByTestId("form-save")).toBeNull());
+
+test("a draft outlives a restart, and goes when its member signs out", async () => {
+  await openForm();
+  await press("form-time-21:30");
+  await waitFor(async () => expect(await storedText()).toContain("21:30"));
+  await relaunch();
+  await tap("Weiter");
+  expect(await screen.findByLabelText("Telefon")).toHaveDisplayValue("0171/3920012");
+  expect(screen.getByTestId("form-time-21:30")).toBeSelected();
+  await act(signOut);
+  expect(await storedText()).not.toContain("Şükrü");
+});
+
+test("an edit follows a colleague, and asks about the note that both changed", async () => {
+  const owner = await openVenue();
+  const party = await owner.book();
+  await launchAs(owner);
+  await tap(/^20:00, Ayşe Öz/);
+  await tap("Bearbeiten");
+  await type("Notiz (optional)", "Torte");
+  hearOf(await owner.edit(party, { partySize: 7, note: "Nussallergie!" }));
+  expect(await screen.findByText(/hier übernommen. Personen: 7/)).toBeVisible();
+  await tap("Speichern");
+  await tap("Beides behalten");
+  await formCloses();
+  expect(await owner.list()).toMatchObject([{ partySize: 7, note: "Nussallergie!\nTorte" }]);
+  expect(await screen.findByText("Personen: erst 4, dann 7")).toBeVisible();
+});
+
+test("a slow save locks the fields, and a lost reply ends as one saved reservation", async () => {
+  const owner = await openForm();
+  const realFetch = fetch;
+  let answer;
+  const reply = new Promise((resolve) => (answer = resolve));
+  globalThis.fetch = (url, request) =>
+    request?.method === "POST" && url.endsWith("/reservations")
+      ? realFetch(url, request).then(() => reply)
+      : realFetch(url, request);
+  await tap("Speichern");
+  await waitFor(async () => expect(await owner.list()).toHaveLength(1));
+  expect(screen.getByLabelText("Telefon").props.readOnly).toBe(true);
+  answer(new Response("Bad gateway", { status: 502 }));
+  expect(await screen.findByText(/Şükrü Öz: Gespeichert für Freitag/)).toBeVisible();
+  await formCloses();
+  expect(await owner.list()).toHaveLength(1);
+});
+
+test("a suggestion starts a round of Friday nights, with a stay and a table of its own", async () => {
+  const owner = await openVenue();
+  await owner.book({ date: "2027-01-29", guestName: "Emre Yılmaz", tableType: "okey" });
+  await launchAs(owner);
+  await tap("Neue Reservierung");
+  await type("Name des Gastes", "yil");
+  await press("guest-suggestion");
+  await press("form-time-00:30");
+  await tap(/Dauer/);
+  await press("stay-120");
+  await tap(/Ohne Tisch/);
+  await press("choose-table-2");
+  await tap("Wöchentlich wiederholen", "switch");
+  await type("Wochen", "3");
+  await tap("Speichern");
+  await tap("schon reserviert", "checkbox");
+  await waitFor(() => expect(screen.getByTestId("round-book")).toBeEnabled());
+  await tap("2 Termine buchen");
+  await formCloses();
+  const each = { time: "00:30", tableType: "okey", minutes: 120, tableNumbers: [2] };
+  expect(await owner.list("2027-01-16", "2027-01-30")).toMatchObject([
+    { ...each, date: "2027-01-16" },
+    { ...each, date: "2027-01-23" },
+    { date: "2027-01-29" },
+  ]);
+});
+
+test("the detail gives a table, and frees it when the party leaves", async () => {
+  const owner = await openVenue();
+  await owner.book({ time: "19:00", status: "arrived" });
+  await launchAs(owner);
+  await tap(/^19:00, Ayşe Öz/);
+  await tap(/Ohne Tisch/);
+  await press("choose-table-3");
+  await press("detail-left");
+  expect(await screen.findByText("Gegangen:")).toBeVisible();
+  await waitFor(async () =>
+    expect(await owner.list()).toMatchObject([{ tableNumbers: [3], leftAt: expect.any(String) }])
+  );
 });
