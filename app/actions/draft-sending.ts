@@ -1,7 +1,7 @@
 import { changedFields } from "@domain/changed-fields";
 import type { Reservation } from "@domain/schemas/records";
 import type { ReservationFields } from "@domain/schemas/requests";
-import { failureCodeOf, RequestFailure } from "@/api/client";
+import { failureCodeOf, RequestFailure } from "@/utils/request-failure";
 import { savedText } from "@/i18n/draft-text";
 import { currentTranslator } from "@/stores/preferences";
 import { useReservations } from "@/stores/reservations";

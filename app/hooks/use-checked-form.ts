@@ -7,7 +7,7 @@ import {
   type Path,
   type UseFormReturn,
 } from "react-hook-form";
-import { RequestFailure } from "@/api/client";
+import { RequestFailure } from "@/utils/request-failure";
 import { useAttempt } from "./use-attempt";
 
 export type Reading<Body> =

@@ -7,7 +7,7 @@ import { asEditOf, disputesOf, follow, isSavedAs, tryOf } from "@/actions/draft-
 import { nightChoices } from "@/actions/draft-nights";
 import { announceSaved, sendDraft, storedFor } from "@/actions/draft-sending";
 import { readDraft, type ReservationDraft } from "@/actions/reservation-draft";
-import { failureCodeOf, UnsureWrite } from "@/api/client";
+import { failureCodeOf, UnsureWrite } from "@/utils/request-failure";
 import { randomId } from "@/services/random-id";
 import { useReservations } from "@/stores/reservations";
 import { reportFault } from "@/utils/faults";

@@ -9,7 +9,7 @@ import {
   YEARS_AHEAD,
   type Bounds,
 } from "@domain/limits";
-import { failureCodeOf } from "@/api/client";
+import { failureCodeOf } from "@/utils/request-failure";
 import type { Translator } from "./translator";
 
 const LENGTHS: Record<string, Bounds> = {

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { deleteReservation } from "@/actions/reservations";
-import { UnsureWrite } from "@/api/client";
+import { UnsureWrite } from "@/utils/request-failure";
 import { AppButton } from "@/components/common/AppButton";
 import { Confirmation } from "@/components/common/Confirmation";
 import { Sheet } from "@/components/common/Sheet";

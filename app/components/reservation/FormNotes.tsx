@@ -3,7 +3,7 @@ import type { Reservation, Venue } from "@domain/schemas/records";
 import { meaningOf } from "@domain/statuses";
 import { disputesOf, followedBy, type Subject } from "@/actions/draft-merge";
 import { fieldsOf } from "@/actions/reservation-draft";
-import { failureCodeOf } from "@/api/client";
+import { failureCodeOf } from "@/utils/request-failure";
 import { AppButton } from "@/components/common/AppButton";
 import { Callout } from "@/components/common/Callout";
 import { Box } from "@/components/common/Elements";

@@ -12,6 +12,7 @@ import { FormTextField } from "@/components/common/FormTextField";
 import { Panel } from "@/components/common/Panel";
 import { Stepper } from "@/components/common/Stepper";
 import { GuestSummary } from "@/components/guest/GuestSummary";
+import { useDoubleTapGuard } from "@/hooks/use-double-tap-guard";
 import { useDraftChange, useDraftValues } from "@/hooks/use-draft";
 import { useDraftTables } from "@/hooks/use-draft-night";
 import { useField } from "@/hooks/use-field";
@@ -27,6 +28,8 @@ function BookedAlready({ id, number }: { id: string; number: string }): ReactNod
   const twin = (tables ? allHolds(tables) : [])
     .map(({ party }) => party)
     .find((party): party is Reservation => "phone" in party && party.phone === number);
+  // A day chip can bring or take this warning, which moves the chips under the finger.
+  useDoubleTapGuard(twin?.id);
   if (!twin || [twin.id, twin.seriesId].includes(id)) return null;
   const text = t("bookedAlready", { name: twin.guestName, time: twin.time });
   return <Callout tone="over" icon="warning" text={text} />;

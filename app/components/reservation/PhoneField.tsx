@@ -6,6 +6,7 @@ import { FormTextField } from "@/components/common/FormTextField";
 import { useDraftChange, useDraftValues } from "@/hooks/use-draft";
 import { useTranslator } from "@/hooks/use-translator";
 import { readablePhone } from "@/i18n/phone-text";
+import { guardAgainstDoubleTap } from "@/services/tap-guard";
 
 export function PhoneField({ onTyped }: { onTyped: () => void }): ReactNode {
   const t = useTranslator();
@@ -16,6 +17,10 @@ export function PhoneField({ onTyped }: { onTyped: () => void }): ReactNode {
   const dialled = isEdit && typed === base.phone ? typed : dialableNumber(typed);
   const hint = phoneProblem(typed) ? undefined : t("willDial", { phone: readablePhone(dialled) });
   const other = otherReading(typed);
+  function take(phone: string): void {
+    guardAgainstDoubleTap();
+    change(() => ({ phone }));
+  }
   return (
     <>
       <FormTextField
@@ -32,7 +37,7 @@ export function PhoneField({ onTyped }: { onTyped: () => void }): ReactNode {
             phone: readablePhone(other),
           })}
           disabled={disabled}
-          onPress={() => change(() => ({ phone: other }))}
+          onPress={() => take(other)}
         />
       )}
     </>

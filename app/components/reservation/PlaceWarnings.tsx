@@ -17,6 +17,7 @@ import type { NightParty } from "@/hooks/use-night-tables";
 import { useTranslator } from "@/hooks/use-translator";
 import { tablesText } from "@/i18n/occupancy-text";
 import { tableWarningText } from "@/i18n/table-text";
+import { guardAgainstDoubleTap } from "@/services/tap-guard";
 import { useClock } from "@/stores/clock";
 
 interface PlaceWarningsProps {
@@ -68,6 +69,10 @@ function RoomWarning(props: PlaceWarningsProps): ReactNode {
     const text = `${t("freeAtTime", { table, time })} ${fullDay}`;
     return fullDay && <Callout tone="quiet" icon="information-circle-outline" text={text} />;
   }
+  function chooseInstead(moment: WallClock): void {
+    guardAgainstDoubleTap();
+    onChooseTime(moment);
+  }
   const others = nearestFree(tables, wanted, quarters);
   const text = [t("noneFreeAtTime", { table, time }), fullDay, t("saveAnyway")];
   return (
@@ -79,7 +84,7 @@ function RoomWarning(props: PlaceWarningsProps): ReactNode {
               key={quarter.at}
               label={t("freeInstead", { time: quarter.time })}
               disabled={disabled}
-              onPress={() => onChooseTime(quarter)}
+              onPress={() => chooseInstead(quarter)}
             />
           ))}
         </ButtonGroup>

@@ -14,6 +14,7 @@ import { useOffline } from "@/hooks/use-offline";
 import { useOpenedDraft, type OpenedDraft } from "@/hooks/use-opened-draft";
 import { useReservationForm } from "@/hooks/use-reservation-form";
 import { useTranslator } from "@/hooks/use-translator";
+import { guardAgainstDoubleTap } from "@/services/tap-guard";
 import { useSession } from "@/stores/session";
 import { showInList } from "@/stores/wanted-row";
 import { reportFault } from "@/utils/faults";
@@ -129,6 +130,7 @@ export function ReservationForm(props: ReservationFormProps): ReactNode {
   const [starts, setStarts] = useState(0);
   function startOver(): void {
     keepDraft(props.place, null).catch(reportFault);
+    guardAgainstDoubleTap();
     setStarts(starts + 1);
   }
   return venue && <OpeningForm key={starts} {...props} venue={venue} onStartOver={startOver} />;

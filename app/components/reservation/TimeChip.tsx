@@ -29,6 +29,7 @@ export function TimeChip({
   return (
     <Tappable
       {...button}
+      isEager
       aria-label={[time, spoken, remark].filter(Boolean).join(", ")}
       aria-selected={isChosen}
       className={clsx(
