@@ -23,6 +23,14 @@ import { linkGuest, tidyGuests } from "@server/services/guests/links";
 
 const COLUMNS = [...reservationRecord.keyof().options, "night", "nameWords"] as const;
 
+type Unset = { [Name in keyof Reservation as null extends Reservation[Name] ? Name : never]: null };
+
+const UNSET = Object.fromEntries(
+  Object.entries(reservationRecord.shape).flatMap(([name, { type }]) =>
+    type === "nullable" ? [[name, null]] : []
+  )
+) as Unset;
+
 const insertRow = preparedQuery<StoredReservation>(({ db }, argument) =>
   db
     .insertInto("reservations")
@@ -82,16 +90,12 @@ export function draftReservation(
 ): Reservation {
   const createdAt = isoOf(now);
   return {
+    ...UNSET,
     ...fields,
     id: fields.id ?? randomUUID(),
     venueId: venue.id,
-    note: fields.note ?? null,
-    minutes: fields.minutes ?? null,
     tableNumbers: fields.tableNumbers ?? [],
     status: fields.status ?? "not_arrived",
-    leftAt: fields.leftAt ?? null,
-    guestId: null,
-    seriesId: fields.seriesId ?? null,
     createdBy: memberId,
     createdAt,
     updatedAt: createdAt,
