@@ -1,4 +1,4 @@
-import "./prepare";
+import "./background";
 import "./theme/global.css";
 import { registerRootComponent } from "expo";
 import { LoungeApp } from "./App";

@@ -105,7 +105,7 @@ test("the background task of a closed app sets the alarms for what has changed",
   await owner.setStatus(party, "cancelled");
   await owner.book({ time: "22:00" });
 
-  require("@/prepare");
+  require("@/background");
   const [[name, task]] = defineTask.mock.calls;
   expect(registerTaskAsync).toHaveBeenCalledWith(name, { minimumInterval: 15 });
   expect(await task()).toBe(1);
