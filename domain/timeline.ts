@@ -23,7 +23,7 @@ export function afterMidnightOf(nextDay: readonly Reservation[]): Reservation[] 
 
 /** Not here yet, and their table has not been released. */
 export function isExpected(reservation: Pick<Reservation, "status" | "leftAt">): boolean {
-  return meaningOf(reservation).isAwaited && reservation.leftAt === null;
+  return meaningOf(reservation).isAwaited && !reservation.leftAt;
 }
 
 /** Whole minutes on the clock face; negative once the start has passed. */
@@ -47,4 +47,3 @@ export function nextArrivals(day: readonly Reservation[], now: number): Reservat
   const expected = day.slice(countStarted(day, now)).filter(isExpected);
   return expected.filter(({ startsAt }) => startsAt === expected[0]?.startsAt);
 }
-export { isAfterMidnight };

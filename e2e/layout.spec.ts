@@ -128,6 +128,22 @@ test("a wide window puts the card beside the list", async ({ device, owner }) =>
   expect(row.y).toBeLessThan(card.y + card.height);
 });
 
+test("the card leaves a small phone most of its screen, and a phone on its side three rows", async ({
+  device,
+  owner,
+}) => {
+  await owner.ask("PATCH /venue", { stayNormal: 120, stayOkey: 180, stayGame: 90 });
+  for (const time of ["20:00", "20:15", "20:30"]) await owner.book({ time, tableType: "okey" });
+  const page = await device({ viewport: { width: 360, height: 640 } });
+  const rows = page.getByTestId("reservation-row");
+  await page.getByTestId("peak-line").waitFor();
+  expect((await page.getByTestId("capacity-card").boundingBox()).height).toBeLessThan(0.4 * 640);
+  await expect(rows.first()).toBeInViewport({ ratio: 1 });
+  await page.setViewportSize({ width: 667, height: 375 });
+  await expect(rows.last()).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId("occupancy-okey")).toBeInViewport({ ratio: 1 });
+});
+
 const undersizedTargets = (page) =>
   page
     .locator(
@@ -138,7 +154,7 @@ const undersizedTargets = (page) =>
         // The name's line stands for its whole row, all of which takes the tap.
         const area = target.dataset.testid
           ? target
-          : (target.closest("[data-testid=reservation-row]") ?? target);
+          : (target.closest("[data-testid$=-row]") ?? target);
         return Math.min(area.offsetWidth, area.offsetHeight) < 44 ? [target.outerHTML] : [];
       })
     );

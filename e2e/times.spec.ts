@@ -77,7 +77,7 @@ test("the now line moves on, and rows keep their place when a status changes", a
   ]);
   await expect(page.getByTestId("next-up")).toContainText("19:30Zeynep+1");
   await expect(rows.first().getByRole("button").first()).toHaveAccessibleName(
-    "19:00, Bora, 4 Personen, Normaler Tisch, Nicht da, 20 Min. zu spät, +49 171 3920012"
+    "19:00, Bora, 4 Personen, Normaler Tisch, Noch nicht da, 20 Min. zu spät, +49 171 3920012"
   );
 
   await pickStatus(page, "arrived", 1);
@@ -102,19 +102,43 @@ test("a 00:30 guest stays in sight, and today moves on at midnight", async ({
   await owner.book({ date: SATURDAY, time: "06:00" });
   server.setClock(`${FRIDAY}T23:58+01:00`);
   const page = await device({ prepare: ({ clock }) => clock.install() });
-  await expect(page.getByTestId("after-midnight")).toContainText(
-    "1 weitere nach Mitternacht00:30İlker"
-  );
+  await expect(entriesOf(page)).toHaveText(["23:30", "Jetzt23:58", "00:30"]);
+  await expect(page.getByTestId("after-midnight")).toContainText("Nach Mitternacht · Samstag");
   await expect(page.getByTestId("next-up")).toContainText("00:30İlker");
   await expect(page.getByTestId("evening-before")).toBeHidden();
 
   server.setClock(`${SATURDAY}T00:01+01:00`);
   await page.clock.fastForward("03:00");
-  await expect(entriesOf(page)).toHaveText(["Jetzt00:01", "00:30", "06:00"]);
-  await page.getByTestId("evening-before").click();
-  await expect(page.getByTestId("reservation-row")).toContainText(["23:30Ayşe Öz31 Min. zu spät"]);
-  await page.getByTestId("after-midnight").click();
+  await expect(entriesOf(page)).toHaveText(["23:30", "Jetzt00:01", "00:30", "06:00"]);
+  await expect(page.getByTestId("evening-before")).toContainText("Nacht von Freitag auf Samstag");
+  await expect(page.getByTestId("reservation-row").first()).toContainText(
+    "23:30Ayşe Öz31 Min. zu spät"
+  );
   await expect(chosenDay(page)).toHaveAttribute("data-testid", `day-${SATURDAY}`);
+});
+
+test("at midnight the rows in view stay where they are", async ({ device, owner, server }) => {
+  await owner.book({ time: "02:00" });
+  for (let hour = 12; hour < 24; hour++) await owner.book({ time: `${hour}:30` });
+  for (const time of ["00:30", "01:00", "01:30", "02:00"])
+    await owner.book({ date: SATURDAY, time });
+  server.setClock(`${FRIDAY}T23:58+01:00`);
+  const page = await device({ prepare: ({ clock }) => clock.install() });
+  const time = page.getByTestId("reservation-time").filter({ hasText: "20:30" });
+  await time.waitFor();
+  await page
+    .getByTestId("day-list")
+    .first()
+    .evaluate((list) => (list.scrollTop = 900));
+  await page.getByTestId("occupancy-line").waitFor();
+  await time.click({ trial: true });
+  const { y } = await time.boundingBox();
+
+  server.setClock(`${SATURDAY}T00:01+01:00`);
+  await page.clock.fastForward("03:00");
+  await expect(chosenDay(page)).toHaveAttribute("data-testid", `day-${SATURDAY}`);
+  await time.click({ trial: true });
+  expect(Math.abs((await time.boundingBox()).y - y)).toBeLessThan(1.5);
 });
 
 test("600 rows are virtualised, and Today finds the now line among them from another week", async ({

@@ -1,21 +1,45 @@
-import { useDeferredValue } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { useShallow } from "zustand/shallow";
-import { isRowEntry, listEntriesOf, type ListEntry, type ListView } from "@domain/day-list";
+import {
+  isRowEntry,
+  listEntriesOf,
+  type ListEntry,
+  type ListSource,
+  type ListView,
+} from "@domain/day-list";
 import { useClock } from "@/stores/clock";
 import { useReservations } from "@/stores/reservations";
 import { useIsRunningList } from "./use-tonight";
 
 const NO_ENTRIES: ListEntry[] = [];
 
+function selectorOf(view: ListView): (source: ListSource) => ListEntry[] {
+  let known: ListSource | undefined;
+  let entries = NO_ENTRIES;
+  return (source) => {
+    if (source.days === known?.days && source.walkInDays === known.walkInDays) return entries;
+    known = source;
+    const next = listEntriesOf(source, view);
+    if (next.length !== entries.length || next.some((entry, index) => entry !== entries[index]))
+      entries = next;
+    return entries;
+  };
+}
+
 /** The same array for as long as the order is, so that a change within a row renders no list. */
-export function useListEntries(view: Omit<ListView, "now">, isOutOfSight?: boolean): ListEntry[] {
-  const isRunning = useIsRunningList(view.date) && !isOutOfSight;
+export function useListEntries(
+  { date, filter, isUnfolded }: Omit<ListView, "now">,
+  isOutOfSight?: boolean
+): ListEntry[] {
+  const isRunning = useIsRunningList(date) && !isOutOfSight;
   const now = useClock(
     useShallow(({ today, time, minute }) => (isRunning ? { date: today, time, minute } : undefined))
   );
-  return useReservations(
-    useShallow((state) => (isOutOfSight ? NO_ENTRIES : listEntriesOf(state, { ...view, now })))
+  const select = useMemo(
+    () => (isOutOfSight ? () => NO_ENTRIES : selectorOf({ date, filter, isUnfolded, now })),
+    [date, filter, isUnfolded, now, isOutOfSight]
   );
+  return useReservations(select);
 }
 
 /**

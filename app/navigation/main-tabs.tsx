@@ -1,106 +1,40 @@
-import {
-  createBottomTabNavigator,
-  type BottomTabNavigationOptions,
-} from "@react-navigation/bottom-tabs";
-import type { ReactNode } from "react";
-import { Platform } from "react-native";
-import { enableScreens } from "react-native-screens";
-import { AppIcon, type IconName } from "@/components/common/AppIcon";
-import { AppText } from "@/components/common/AppText";
-import { useShades } from "@/hooks/use-scheme";
+import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import type { PropsWithChildren, ReactElement, ReactNode } from "react";
+import { Box } from "@/components/common/Elements";
+import { TabBar } from "@/components/shell/TabBar";
 import { useSlow } from "@/hooks/use-slow";
-import { useTranslator } from "@/hooks/use-translator";
-import { useWindowShape } from "@/hooks/use-window-shape";
+import { useWideWindow } from "@/hooks/use-wide-window";
 import { DashboardScreen } from "@/screens/DashboardScreen";
 import { laterScreen } from "./later-screen";
-import { navigationRoot, type TabRoutes } from "./routes";
+import type { TabRoutes } from "./routes";
 
-// Off by default on the web, where a closed tab would stay painted, and in reach of the Tab key.
-if (Platform.OS === "web") enableScreens();
-
-const Tab = createBottomTabNavigator<TabRoutes & { Find: undefined }>();
+const Tab = createBottomTabNavigator<TabRoutes>();
 const Calendar = laterScreen("CalendarScreen");
 const Settings = laterScreen("SettingsScreen");
 
-// The app's frame has already stepped back from the system's bars.
-const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+// In a browser a closed tab would stay painted, and in reach of the Tab key. Hidden like this it
+// keeps its layout, which `display: none` would have to build again.
+const tabPage = ({ children }: PropsWithChildren): ReactElement => (
+  <Box className="flex-1 web:[[aria-hidden=true]_&]:invisible web:[[aria-hidden=true]_&]:[content-visibility:hidden]">
+    {children}
+  </Box>
+);
 
-const LONG_LABEL = { flex: 1.25 };
-
-// Search is a screen over the tabs. Its button stands among them, under the thumb on every tab.
-const NeverShown = (): null => null;
-const OPENS_SEARCH = {
-  tabPress(press: { preventDefault: () => void }): void {
-    press.preventDefault();
-    navigationRoot.navigate("Search");
-  },
-};
-
-function tab(title: string, icon: IconName): BottomTabNavigationOptions {
-  return {
-    title,
-    tabBarAccessibilityLabel: title,
-    tabBarIcon: ({ focused }) => (
-      <AppIcon name={icon} size="large" ink={focused ? "accent" : "quiet"} />
-    ),
-    tabBarLabel: ({ focused, position }) => (
-      <AppText
-        size="gridLabel"
-        weight="strong"
-        ink={focused ? "accent" : "quiet"}
-        numberOfLines={1}
-        className={position === "beside-icon" ? "ml-3 py-2" : undefined}
-      >
-        {title}
-      </AppText>
-    ),
-  };
-}
+const tabBar = (bar: BottomTabBarProps): ReactNode => <TabBar {...bar} />;
 
 export function MainTabs(): ReactNode {
-  const t = useTranslator();
-  const shades = useShades();
   // Tonight's list has the wifi to itself at first. Then the month is read and drawn out of sight.
   const isSettled = useSlow(true);
-  const shape = useWindowShape();
-  const layout: BottomTabNavigationOptions =
-    shape === "wide"
-      ? {
-          tabBarPosition: "left",
-          tabBarStyle: { minWidth: 180 },
-          tabBarActiveBackgroundColor: shades["accent-wash"],
-        }
-      : {
-          tabBarLabelPosition: shape === "low" ? "beside-icon" : "below-icon",
-          tabBarHideOnKeyboard: true,
-          tabBarStyle: { height: shape === "low" ? 46 : 58, backgroundColor: shades.floor },
-        };
+  const tabBarPosition = useWideWindow() ? "left" : "bottom";
   return (
-    <Tab.Navigator safeAreaInsets={NO_INSETS} screenOptions={{ headerShown: false, ...layout }}>
-      <Tab.Screen
-        name="Dashboard"
-        component={DashboardScreen}
-        options={tab(t("dashboard"), "speedometer-outline")}
-      />
-      <Tab.Screen
-        name="Calendar"
-        component={Calendar}
-        options={{ ...tab(t("calendar"), "calendar-outline"), lazy: !isSettled }}
-      />
-      <Tab.Screen
-        name="Find"
-        component={NeverShown}
-        options={{ ...tab(t("searchTab"), "search"), tabBarButtonTestID: "open-search" }}
-        listeners={OPENS_SEARCH}
-      />
-      <Tab.Screen
-        name="Settings"
-        component={Settings}
-        options={{
-          ...tab(t("settings"), "settings-outline"),
-          tabBarItemStyle: shape === "narrow" && LONG_LABEL,
-        }}
-      />
+    <Tab.Navigator
+      tabBar={tabBar}
+      screenLayout={tabPage}
+      screenOptions={{ headerShown: false, tabBarPosition }}
+    >
+      <Tab.Screen name="Dashboard" component={DashboardScreen} />
+      <Tab.Screen name="Calendar" component={Calendar} options={{ lazy: !isSettled }} />
+      <Tab.Screen name="Settings" component={Settings} />
     </Tab.Navigator>
   );
 }

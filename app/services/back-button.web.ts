@@ -9,45 +9,56 @@ interface Entry {
 
 const currentEntry = (): Entry => history.state ?? {};
 
+// A screen that refuses to be left opens a sheet, and the navigator travels back to it this soon.
+const REFUSAL_MS = 1000;
+
 const takers: { close: () => void }[] = [];
 let firstId: string | undefined;
 let hasSpare = false;
-let isTravelling = false;
-let awaited: "our return" | "the navigator's return" | null = null;
+let isUndoing = false;
+let refusableUntil = 0;
+
+const mayBeRefusal = (): boolean => performance.now() < refusableUntil;
+
+function settle(): void {
+  refusableUntil = 0;
+}
 
 function onTravel(travel: PopStateEvent): void {
-  const wasAwaited = awaited;
   const taker = takers.at(-1);
-  awaited = null;
-  if (wasAwaited === "the navigator's return") return;
-  if (wasAwaited === "our return") return travel.stopImmediatePropagation();
-  if (taker) {
-    travel.stopImmediatePropagation();
-    awaited = "our return";
+  const { isSpare } = currentEntry();
+  if (isUndoing) {
+    isUndoing = false;
+  } else if (mayBeRefusal() && !isSpare) {
+    return settle();
+  } else if (taker) {
+    isUndoing = true;
     history.forward();
     taker.close();
-  } else if (currentEntry().isSpare) {
-    travel.stopImmediatePropagation();
+  } else if (isSpare) {
     hasSpare = false;
     history.back();
   } else {
-    isTravelling = true;
-    setTimeout(() => (isTravelling = false));
+    refusableUntil = performance.now() + REFUSAL_MS;
+    return;
   }
+  travel.stopImmediatePropagation();
 }
 
 /** Call it once the navigator has named the first entry. */
 export function routeBackToSheets(): () => void {
   firstId = currentEntry().id;
   addEventListener("popstate", onTravel, true);
-  return () => removeEventListener("popstate", onTravel, true);
+  addEventListener("pointerdown", settle, true);
+  return () => {
+    removeEventListener("popstate", onTravel, true);
+    removeEventListener("pointerdown", settle, true);
+  };
 }
 
 export function takeBack(close: () => void): () => void {
   const { id } = currentEntry();
-  // A sheet that Back itself opens is a screen's refusal to be left, and the navigator undoes that.
-  if (isTravelling) awaited = "the navigator's return";
-  else if (id === firstId && !hasSpare) {
+  if (id === firstId && !hasSpare && !mayBeRefusal()) {
     history.replaceState({ id, isSpare: true }, "");
     history.pushState({ id }, "");
     hasSpare = true;

@@ -7,6 +7,7 @@ import { NightSheetLink } from "@/components/day-list/NightSheetLink";
 import { QueueLine } from "@/components/floor/QueueLine";
 import { CapacityCard } from "@/components/occupancy/CapacityCard";
 import { OccupancyLine } from "@/components/occupancy/OccupancyLine";
+import { SetupChecklist } from "@/components/setup/SetupChecklist";
 import { ShiftOffer } from "@/components/shift/ShiftOffer";
 import type { DayListHandle } from "@/hooks/use-list-scroll";
 import { usePermission } from "@/hooks/use-permission";
@@ -57,7 +58,10 @@ export function ListBoard({ head, date, visit, list, ...choice }: ListBoardProps
     />
   );
   const footer = isKnown && (
-    <Box className="gap-2 pt-1">{isRunning && <NightSheetLink date={date} />}</Box>
+    <Box className="pt-1">
+      {isRunning && <NightSheetLink date={date} />}
+      <SetupChecklist />
+    </Box>
   );
   return (
     <Columns head={head} side={!isNarrow && overview}>
