@@ -1,38 +1,84 @@
 import assert from "node:assert/strict";
-import { execFileSync } from "node:child_process";
-import { readdirSync, writeFileSync } from "node:fs";
+import { execFileSync, execSync } from "node:child_process";
+import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { pathToFileURL } from "node:url";
+import { startCaddy } from "@testing/caddy";
+import { openVenueAt } from "@testing/client";
 import { launchServer, throwawayFolder } from "@testing/processes";
+import { StandInMachine } from "./deployment";
 import { takeFirstBooking } from "./first-booking";
 
 const BUILD_TOOL = /^(@?expo|react|metro|tsx|@?esbuild|typescript|@babel)/;
+const MANIFEST = /(^|\/)node_modules\/(@[^/]+\/)?[^/.][^/]*\/package\.json$/;
+/** The first command of the README's "Put it on a server". */
+const UNPACK = "tar -xf lounge-reservations-*.tgz --strip-components=2 package/deploy";
 
 function npm(cwd: string, ...args: string[]): string {
-  return execFileSync("npm", args, { cwd, encoding: "utf8", stdio: ["ignore", "pipe", "inherit"] });
+  return execFileSync("npm", args, {
+    cwd,
+    encoding: "utf8",
+    maxBuffer: Infinity,
+    stdio: ["ignore", "pipe", "inherit"],
+  });
 }
 
-async function tryInstall(source: string): Promise<void> {
-  const folder = throwawayFolder();
-  writeFileSync(join(folder, "package.json"), "{}");
-  npm(folder, "install", source);
-  const modules = join(folder, "node_modules");
+/** Each library under the folder is of a version in the lock file, and none is a build tool. */
+function assertTestedVersions(folder: string): number {
+  const { packages } = JSON.parse(readFileSync("package-lock.json", "utf8"));
+  const tested = Object.entries<{ version: string }>(packages).map(
+    ([path, { version }]) => `${path.split("node_modules/").at(-1)}@${version}`
+  );
+  const installed = readdirSync(folder, { recursive: true, encoding: "utf8" })
+    .filter((path) => MANIFEST.test(path))
+    .map((path) => JSON.parse(readFileSync(join(folder, path), "utf8")))
+    .filter(({ name }) => name !== "lounge-reservations")
+    .map(({ name, version }) => `${name}@${version}`);
   assert.deepEqual(
-    readdirSync(modules).filter((name) => BUILD_TOOL.test(name)),
+    installed.filter((one) => !tested.includes(one) || BUILD_TOOL.test(one)),
     []
   );
-  const server = await launchServer([join(modules, ".bin/lounge")], {
+  return installed.length;
+}
+
+/** It takes the last commit, and not the working tree. */
+async function installFromGit(): Promise<void> {
+  const folder = throwawayFolder();
+  writeFileSync(join(folder, "package.json"), "{}");
+  npm(folder, "install", `git+${pathToFileURL(process.cwd())}`);
+  assertTestedVersions(folder);
+  const server = await launchServer([join(folder, "node_modules/.bin/lounge")], {
     DATA_DIR: join(folder, "data"),
   });
   await takeFirstBooking(server.url);
   assert.equal(await server.stop(), 0);
 }
 
-/** The git install takes the last commit, and not the working tree. */
-export async function installDrill(): Promise<string> {
+export async function installDrill(isQuick: boolean): Promise<string> {
   const folder = throwawayFolder();
-  const [{ filename, size }] = JSON.parse(npm(".", "pack", "--json", "--pack-destination", folder));
-  await tryInstall(join(folder, filename));
-  await tryInstall(`git+${pathToFileURL(process.cwd())}`);
-  return `the tarball (${Math.round(size / 1000)} kB) and the git URL each served a first booking`;
+  // `npm run drill` has built it already.
+  const [{ filename, size }] = JSON.parse(
+    npm(".", "pack", "--ignore-scripts", "--json", "--pack-destination", folder)
+  );
+  execSync(UNPACK, { cwd: folder });
+  const dockerfile = join(folder, "Dockerfile");
+  const machine = new StandInMachine();
+  machine.buildImage(dockerfile, join(folder, filename));
+  const libraries = assertTestedVersions(machine.packageFolder);
+
+  const container = await machine.runImage(dockerfile, { TRUST_PROXY: "loopback" });
+  const caddy = await startCaddy(container.url, join(folder, "Caddyfile"));
+  await takeFirstBooking(caddy.url);
+  await caddy.stop();
+  assert.equal(await container.stop(), 0);
+
+  const service = await machine.runUnit(join(folder, "lounge.service"));
+  await openVenueAt(service.url);
+  assert.equal(await service.stop(), 0);
+
+  if (!isQuick) await installFromGit();
+  return (
+    `the packed file (${(size / 1e6).toFixed(1)} MB) installed ${libraries} libraries as tested, ` +
+    `and served by the Dockerfile's and the unit's commands${isQuick ? "" : "; so did the git URL"}`
+  );
 }

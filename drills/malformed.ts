@@ -4,45 +4,13 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import fc from "fast-check";
 import pLimit from "p-limit";
 import { connected, openVenueAt, type SignedInClient } from "@testing/client";
-import { PASSWORD, realTomorrow } from "@testing/fixtures";
 import { serveBuilt, throwawayFolder } from "@testing/processes";
 import { inspect } from "./audit";
-import { spoiled, strayPacket, type RawRequest, type SoundRequest } from "./malformed-requests";
+import { spoiled, strayPacket, type RawRequest } from "./malformed-requests";
+import { soundRequests } from "./sound-requests";
 
 const SEED = 20_000;
 const SHARE_OVER_SOCKETS = 0.2;
-
-type Operations = Record<string, { requestBody?: object; security: object[] }>;
-
-/** One for each route that the server describes. */
-async function soundRequests(owner: SignedInClient): Promise<SoundRequest[]> {
-  const { member } = await owner.hire("staff");
-  const booked = await owner.book({ date: realTomorrow(), status: "arrived" });
-  const { tableType, guestName, phone, partySize, date, time } = booked;
-  const booking = { tableType, guestName, phone, partySize, date, time, note: "Fenster" };
-  const account = { email: "new@example.com", password: PASSWORD };
-  const fieldsOf: Record<string, object> = {
-    "POST /auth/signup": { ...account, venueName: "Zwei", timezone: "Europe/Istanbul" },
-    "POST /auth/signin": { ...account, email: member.email, code: "" },
-    "POST /reservations": { ...booking, id: crypto.randomUUID() },
-    "PATCH /reservations/{id}": booking,
-    "POST /reservations/{id}/status": { status: "cancelled" },
-    "PATCH /venue": { name: "Zwei", timezone: "UTC", capacityNormal: 1, capacityOkey: 1 },
-    "POST /members": { email: account.email, role: "admin", displayName: "Neu" },
-    "PATCH /members/{id}": { role: "admin", displayName: "Neu" },
-    "PATCH /members/me": { pushToken: "phone", notifyNew: false, notifyReminders: false },
-  };
-  const { paths } = await owner.ask<{ paths: Record<string, Operations> }>("GET /openapi.json");
-  return Object.entries(paths).flatMap(([route, operations]) =>
-    Object.entries(operations).map(([verb, { requestBody, security }]) => {
-      const method = verb.toUpperCase();
-      const fields = fieldsOf[`${method} ${route}`];
-      assert(!requestBody || fields, `The drill has no body for ${method} ${route}`);
-      const id = route.startsWith("/members") ? member.id : booked.id;
-      return { method, route, id, fields, token: security.length > 0 ? owner.token : undefined };
-    })
-  );
-}
 
 function statusOf(url: string, { body = "", headers, ...target }: RawRequest): Promise<number> {
   const sized = { ...headers, "content-length": Buffer.byteLength(body) };
@@ -86,7 +54,8 @@ export async function malformedDrill(count: number): Promise<string> {
   const packets = fc.sample(strayPacket, { seed: SEED, numRuns: count * SHARE_OVER_SOCKETS });
   const mostlyWrites = routes.map((route) => ({
     arbitrary: spoiled(route),
-    weight: route.method === "GET" ? 1 : 4,
+    // A process of its own reads each file, which takes a while.
+    weight: route.method === "GET" || route.file ? 1 : 4,
   }));
   const requests = fc.sample(fc.noBias(fc.oneof(...mostlyWrites)), {
     seed: SEED,

@@ -97,7 +97,8 @@ export function serveBuilt(dataDir: string, variables?: Variables): Promise<Serv
   return launchServer(LOUNGE_AS_BUILT, { DATA_DIR: dataDir, RATE_LIMIT: "0", ...variables });
 }
 
-export async function runBuilt(dataDir: string, ...args: string[]): Promise<void> {
+export async function runBuilt(dataDir: string, ...args: string[]): Promise<string> {
   const command = launch([...LOUNGE_AS_BUILT, ...args], { DATA_DIR: dataDir });
   if ((await command.ended) !== 0) throw new Error(command.output());
+  return command.output();
 }

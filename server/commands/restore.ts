@@ -61,7 +61,8 @@ async function restore(file: string, dataDir: string): Promise<string[]> {
   await tidy();
   try {
     await copyDatabase(file, draft);
-    const carried = await carryOver(draft, await workingCopyOf(dataDir, workFolder));
+    const present = await workingCopyOf(dataDir, workFolder);
+    const carried = await carryOver(draft, present, machineClock.now());
     await copyDatabase(draft, ready);
     const replaced = await setAside(dataDir);
     await rename(ready, databaseFileIn(dataDir));

@@ -32,6 +32,8 @@ function worstOf(backlogs: Map<Socket, Backlog>): Socket | undefined {
  */
 export function boundUnreadReplies(app: FastifyInstance): void {
   const backlogs = new Map<Socket, Backlog>();
+  /** Cut, but their memory is free only at the end of this turn of the event loop. */
+  const closing = new Set<Socket>();
   let total = 0;
 
   function release(socket: Socket, bytes = Infinity): void {
@@ -50,17 +52,28 @@ export function boundUnreadReplies(app: FastifyInstance): void {
     while (total > UNREAD_REPLY_BYTES && total > bytes) {
       const worst = worstOf(backlogs) ?? socket;
       release(worst);
-      worst.destroy();
+      closing.add(worst.destroy());
     }
   }
 
   // A reply that waits behind another on its connection hears nothing of that connection's end.
-  app.server.on("connection", (socket: Socket) => socket.on("close", () => release(socket)));
+  app.server.on("connection", (socket: Socket) =>
+    socket.on("close", () => {
+      release(socket);
+      closing.delete(socket);
+    })
+  );
 
-  // Nobody is left to read what would be worked out. A write that has arrived whole is still done.
+  // A read is worked out only once its reply can leave, and if somebody is still there to take it.
   app.addHook("preHandler", (request, reply, done) => {
-    if (request.method === "GET" && request.raw.socket.destroyed) reply.hijack();
-    done();
+    function proceed(): void {
+      if (request.raw.socket.destroyed) reply.hijack();
+      else if (!reply.raw.socket) return void reply.raw.once("socket", () => setImmediate(proceed));
+      else if (closing.size > 0) return void setImmediate(proceed);
+      done();
+    }
+    if (request.method === "GET") proceed();
+    else done();
   });
 
   app.addHook("onSend", (request, reply, payload, done) => {

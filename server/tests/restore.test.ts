@@ -10,7 +10,7 @@ import { join } from "node:path";
 import { describe, expect, test } from "vitest";
 import { restoreFrom } from "@server/commands/restore";
 import { readSettings } from "@server/settings";
-import { damageTable } from "@testing/damage";
+import { damageTable, filesHolding } from "@testing/damage";
 import { OWNER, PASSWORD } from "@testing/fixtures";
 import { failure, runLounge } from "@testing/vitest/command";
 import {
@@ -132,6 +132,17 @@ describe.skipIf(POSTGRES_URL)("backup and restore", () => {
     await expect(nobody.signIn("staff@example.com")).rejects.toThrow("wrong_password");
     await expect(nobody.signIn("mia@example.com", { code })).rejects.toThrow("wrong_code");
     await nobody.signIn("staff@example.com", { password: "a new password" });
+  });
+
+  test("bring no erased guest back", async () => {
+    const { admin, database, saved, file, stop, startAgain } = await withBackup();
+    await admin.ask(`DELETE /guests/${saved.guestId}`);
+    await stop();
+    expect((await runLounge(["restore", file], database)).output).toContain("stay erased: 1.");
+    const holding = filesHolding(database.DATA_DIR, [saved.guestName, saved.phone]);
+    expect(holding.filter((name) => !name.startsWith("backups"))).toEqual([]);
+    await startAgain();
+    expect(await admin.ask(FRIDAY_LIST)).toEqual([]);
   });
 
   test("leave a venue its new admin when the backup's only one has gone", async () => {

@@ -39,6 +39,20 @@ test("past the limit, unread replies cost the sign-in that holds most its oldest
   expect(asked[0].destroyed).toBe(false);
 });
 
+test("reads sent in a row are worked out as their replies are taken", async () => {
+  const app = bareApp();
+  boundUnreadReplies(app);
+  let workedOut = 0;
+  app.get("/", async () => Buffer.alloc(UNREAD_REPLY_BYTES / 4, ++workedOut));
+  const url = await app.listen({ host: "127.0.0.1", port: 0 });
+  const socket = await askWithoutReading(new Client(url), "/", { count: 6 });
+  onTestFinished(() => void socket.destroy());
+  expect(await until(() => workedOut)).toBe(1);
+  socket.resume();
+  await until(() => socket.bytesRead > 1.5 * UNREAD_REPLY_BYTES);
+  expect(workedOut).toBe(6);
+});
+
 test("a connection that piles requests up is cut, and others go on", async () => {
   const { admin } = await openLounge();
   const socket = await askWithoutReading(admin, "/venue", {

@@ -3,6 +3,7 @@ import { migrate } from "@server/infrastructure/database/migrate";
 import { openSqlite } from "@server/infrastructure/database/sqlite";
 import type { Store } from "@server/infrastructure/database/store";
 import type { Db } from "@server/infrastructure/database/tables";
+import { carryErasures } from "@server/services/guests/erasing";
 import { ACCESS_TABLES, carryAccess, endAllAccess, readAccess } from "./team";
 
 const ACCESS_UNKNOWN =
@@ -10,46 +11,62 @@ const ACCESS_UNKNOWN =
   "ended. Members sign in again with the password that they had then. Check the team now, and " +
   "remove or demote again whoever should be.";
 
-/**
- * Gives null if the file, or one of these tables, can't be read. Damage elsewhere, which is the
- * usual reason for a restore, doesn't matter.
- */
-async function readFrom<Result>(
-  file: string | null,
-  tables: string[],
-  read: (db: Db) => Promise<Result>
-): Promise<Result | null> {
-  if (!file) return null;
+const ERASURES_UNKNOWN = "Guests who were erased after the backup are back. Erase them again.";
+
+async function openIfReadable(file: string): Promise<Store | undefined> {
   let store: Store | undefined;
   try {
     store = openSqlite(file);
     await migrate(store.db);
-    for (const table of tables) {
-      const check = sql<{ integrity_check: string }>`pragma integrity_check(${sql.lit(table)})`;
-      if ((await check.execute(store.db)).rows[0]?.integrity_check !== "ok") return null;
-    }
-    return await read(store.db);
+    return store;
   } catch {
-    return null;
-  } finally {
     await store?.close();
+    return undefined;
   }
+}
+
+/** Damage in other tables, which is the usual reason for a restore, doesn't matter. */
+async function areSound(db: Db, tables: string[]): Promise<boolean> {
+  for (const table of tables) {
+    const check = sql<{ integrity_check: string }>`pragma integrity_check(${sql.lit(table)})`;
+    const result = await check.execute(db).catch(() => null);
+    if (result?.rows[0]?.integrity_check !== "ok") return false;
+  }
+  return true;
+}
+
+async function accessNotes(restored: Db, replaced?: Db): Promise<string[]> {
+  if (replaced && (await areSound(replaced, ACCESS_TABLES))) {
+    return carryAccess(restored, await readAccess(replaced));
+  }
+  await endAllAccess(restored);
+  return [ACCESS_UNKNOWN];
+}
+
+async function erasureNotes(restored: Db, now: number, replaced?: Db): Promise<string[]> {
+  if (!replaced || !(await areSound(replaced, ["erasedIds"]))) return [ERASURES_UNKNOWN];
+  const count = await carryErasures(replaced, restored, now);
+  return count > 0 ? [`Guests who stay erased: ${count}.`] : [];
 }
 
 /**
  * Brings a backup up to date with what must not be undone, and says what that was. Both files are
  * working copies, and are migrated.
  */
-export async function carryOver(restoredFile: string, replaced: string | null): Promise<string[]> {
-  const access = await readFrom(replaced, ACCESS_TABLES, readAccess);
+export async function carryOver(
+  restoredFile: string,
+  replacedFile: string | null,
+  now: number
+): Promise<string[]> {
   const restored = openSqlite(restoredFile);
+  const replaced = replacedFile ? await openIfReadable(replacedFile) : undefined;
   try {
     await migrate(restored.db);
-    const notes = await restored.write((db) =>
-      access ? carryAccess(db, access) : endAllAccess(db).then(() => [ACCESS_UNKNOWN])
-    );
-    return notes;
+    return await restored.write(async (db) => [
+      ...(await accessNotes(db, replaced?.db)),
+      ...(await erasureNotes(db, now, replaced?.db)),
+    ]);
   } finally {
-    await restored.close();
+    await Promise.all([restored.close(), replaced?.close()]);
   }
 }
