@@ -26,7 +26,9 @@ const anyText = fc.string({ unit: "binary", minLength: 1 });
 /** Values that no field takes. */
 const wrongValue = fc.oneof(
   fc.array(fc.jsonValue({ maxDepth: 2 })).map((items) => [...items, [[]]]),
-  fc.dictionary(fc.constantFrom("$ne", "toString", "length", "valueOf"), fc.jsonValue(), { minKeys: 1 }),
+  fc.dictionary(fc.constantFrom("$ne", "toString", "length", "valueOf"), fc.jsonValue(), {
+    minKeys: 1,
+  }),
   fc.constantFrom(-1, 0.5, 1000, 1e308, -1e-308, 2 ** 53),
   fc.constantFrom("x".repeat(501), "🎲".repeat(501), "\ud800", "a\u001b[2Jb"),
   fc.constantFrom("'; drop table venues; --", "2027-02-30", "+49").map((text) => `${text}\0`),
@@ -65,7 +67,9 @@ function unreadableFile(workbook: Uint8Array): Arbitrary<string | Uint8Array> {
   return fc.oneof(
     fc.uint8Array(),
     fc.nat(workbook.length - 100).map((end) => workbook.subarray(0, end)),
-    fc.nat(workbook.length / 4 | 0).map((start) => Uint8Array.from(workbook).fill(7, start + 4, -200)),
+    fc
+      .nat((workbook.length / 4) | 0)
+      .map((start) => Uint8Array.from(workbook).fill(7, start + 4, -200)),
     fc.constantFrom("%PDF-1.7\n", 'Datum;Name\n"open', "\0".repeat(5000), ";".repeat(100_000))
   );
 }

@@ -32,11 +32,11 @@ async function sendOverSocket(owner: SignedInClient, packet: string | Uint8Array
   socket.close();
 }
 
-/** Every row, less the time of a sign-in's last use, which any request moves. */
+/** Every row, less a sign-in's last use, which any request moves, and the count of wrong codes. */
 function storedData(dataDir: string): string {
   const tables = inspect(dataDir, (db) =>
     db
-      .prepare("select name from sqlite_schema where type = 'table'")
+      .prepare("select name from sqlite_schema where type = 'table' and name != 'signInFailures'")
       .pluck()
       .all()
       .map((name) => db.prepare(`select * from "${name}"`).all())

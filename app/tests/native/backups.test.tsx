@@ -1,0 +1,21 @@
+import { screen } from "@testing-library/react-native";
+import { act } from "react";
+import { HOUR_MS } from "@domain/days";
+import { backupRequests } from "@/api/backups";
+import { useClock } from "@/stores/clock";
+import { refreshReads } from "@/sync/server-reads";
+import { launchAs, openVenue, tap } from "../support/phone";
+
+test("an admin sees the last backup's age in Settings, and a warning once backups fail", async () => {
+  await launchAs(await openVenue());
+  await tap("Einstellungen", /tab|button/);
+  expect(await screen.findByText(/^Letzte Sicherung: /)).toBeVisible();
+  expect(screen.queryByText(/schlägt fehl/)).toBeNull();
+
+  const lastAt = new Date(useClock.getState().minute - 5 * HOUR_MS).toISOString();
+  jest.spyOn(backupRequests, "status").mockResolvedValue({ state: "failing", lastAt });
+  act(() => void useClock.setState(({ minute }) => ({ minute: minute + HOUR_MS / 6 })));
+  refreshReads(["backups"]);
+  expect(await screen.findByText("Letzte Sicherung: vor 5 Stunden")).toBeVisible();
+  expect(screen.getByText(/Die Sicherung schlägt fehl/)).toBeVisible();
+});
