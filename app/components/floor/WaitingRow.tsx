@@ -10,6 +10,7 @@ import { AppText } from "@/components/common/AppText";
 import { Box } from "@/components/common/Elements";
 import { Tappable } from "@/components/common/Tappable";
 import { useTranslator } from "@/hooks/use-translator";
+import { guardAgainstDoubleTap } from "@/services/tap-guard";
 import { useClock } from "@/stores/clock";
 
 interface WaitingRowProps {
@@ -37,6 +38,13 @@ export const WaitingRow = memo(function WaitingRow({
 }: WaitingRowProps): ReactNode {
   const t = useTranslator();
   const { id, guestName: name, phone } = party;
+
+  // The next row moves up under the finger.
+  function remove(): void {
+    guardAgainstDoubleTap();
+    removeWaiting(id);
+  }
+
   return (
     <Box
       testID="waiting-row"
@@ -74,7 +82,7 @@ export const WaitingRow = memo(function WaitingRow({
               icon="trash-outline"
               weight="bare"
               label={t("waitRemove", { name })}
-              onPress={() => removeWaiting(id)}
+              onPress={remove}
             />
             <AppButton
               iconOnly
