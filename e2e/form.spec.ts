@@ -153,6 +153,10 @@ test("a gap of the timeline and Book again fill the form from its address", asyn
   await page.goto("/booking/new?date=soon&time=25:00&tableType=sofa&tableNumber=-1");
   await expect(field(page, "Datum")).toHaveValue(FRIDAY);
   await expect(field(page, "Uhrzeit")).toHaveValue("20:00");
+  await page.getByTestId("form-time-20:30").tap();
+  await expect(field(page, "Uhrzeit")).toHaveValue("20:30");
+  await button(page, "Zurück").click();
+  await expect(page.getByTestId("form-save")).toBeHidden();
 });
 
 test("half past midnight is tonight's, on another day Save asks, and a Turkish mobile offers +90", async ({

@@ -79,7 +79,10 @@ export function fieldsThatDiffer(a: DraftFields, b: DraftFields): FieldName[] {
   return FIELDS.filter((field) => !isSameValue(a[field], b[field]));
 }
 
+/** A new form with no text in it has only answered a caller, and may go without a question. */
 export function holdsWork(draft: ReservationDraft): boolean {
+  if (!draft.isEdit && !draft.isUnsure && draft.guestName + draft.phone + draft.note === "")
+    return false;
   return draft.isUnsure || draft.weeks !== null || fieldsThatDiffer(draft, draft.base).length > 0;
 }
 

@@ -1,5 +1,6 @@
 import { daysOfNight } from "@domain/nights";
-import { withoutParty, type NightTables, type Party } from "@domain/tables/holds";
+import type { Reservation } from "@domain/schemas/records";
+import { allHolds, withoutParty, type NightTables, type Party } from "@domain/tables/holds";
 import { instantOf, isoOf } from "@domain/venue-time";
 import { nightOfDraft } from "@/actions/draft-nights";
 import { useClock } from "@/stores/clock";
@@ -32,4 +33,14 @@ export function useDraftParty(): Party | undefined {
   if (!nightOfDraft({ date, time })) return undefined;
   const startsAt = isoOf(instantOf({ date, time }, offsets));
   return { ...party, startsAt, status: "not_arrived", leftAt: null };
+}
+
+/** The night's reservation under this number, unless it is cancelled. */
+export function bookedUnder(
+  tables: NightTables<NightParty>,
+  number: string
+): Reservation | undefined {
+  return allHolds(tables)
+    .map(({ party }) => party)
+    .find((party): party is Reservation => "phone" in party && party.phone === number);
 }

@@ -5,7 +5,6 @@ import { PARTY_SIZE } from "@domain/limits";
 import { dialableNumber, phoneProblem } from "@domain/phone";
 import type { FoundGuest } from "@domain/schemas/guests";
 import type { Reservation } from "@domain/schemas/records";
-import { allHolds } from "@domain/tables/holds";
 import { withGuest } from "@/actions/draft-opening";
 import { Callout } from "@/components/common/Callout";
 import { FormTextField } from "@/components/common/FormTextField";
@@ -14,7 +13,7 @@ import { Stepper } from "@/components/common/Stepper";
 import { GuestSummary } from "@/components/guest/GuestSummary";
 import { useDoubleTapGuard } from "@/hooks/use-double-tap-guard";
 import { useDraftChange, useDraftValues } from "@/hooks/use-draft";
-import { useDraftTables } from "@/hooks/use-draft-night";
+import { bookedUnder, useDraftTables } from "@/hooks/use-draft-night";
 import { useField } from "@/hooks/use-field";
 import { useKnownGuests } from "@/hooks/use-known-guests";
 import { useTranslator } from "@/hooks/use-translator";
@@ -25,9 +24,7 @@ import { PhoneField } from "./PhoneField";
 function BookedAlready({ id, number }: { id: string; number: string }): ReactNode {
   const t = useTranslator();
   const tables = useDraftTables();
-  const twin = (tables ? allHolds(tables) : [])
-    .map(({ party }) => party)
-    .find((party): party is Reservation => "phone" in party && party.phone === number);
+  const twin = tables && bookedUnder(tables, number);
   // A day chip can bring or take this warning, which moves the chips under the finger.
   useDoubleTapGuard(twin?.id);
   if (!twin || [twin.id, twin.seriesId].includes(id)) return null;

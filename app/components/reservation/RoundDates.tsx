@@ -8,7 +8,6 @@ import { totalCapacityOf } from "@domain/occupancy";
 import type { ReservationFields } from "@domain/schemas/requests";
 import { clashesWith } from "@domain/tables/clashes";
 import { freeAt } from "@domain/tables/free";
-import { allHolds } from "@domain/tables/holds";
 import { instantOf, isoOf } from "@domain/venue-time";
 import { AppButton } from "@/components/common/AppButton";
 import { AppIcon } from "@/components/common/AppIcon";
@@ -16,6 +15,7 @@ import { AppText } from "@/components/common/AppText";
 import { Box } from "@/components/common/Elements";
 import { Tappable } from "@/components/common/Tappable";
 import { useWatchedDays } from "@/hooks/use-day";
+import { bookedUnder } from "@/hooks/use-draft-night";
 import { useNightTables, type VenueTables } from "@/hooks/use-night-tables";
 import { useOffline } from "@/hooks/use-offline";
 import { useTranslator } from "@/hooks/use-translator";
@@ -24,7 +24,7 @@ import { fieldProblemText } from "@/i18n/problem-text";
 import { useClock } from "@/stores/clock";
 import { useReservations } from "@/stores/reservations";
 
-export type Booking = Pick<
+type Booking = Pick<
   Required<ReservationFields>,
   "date" | "time" | "phone" | "tableType" | "minutes" | "tableNumbers"
 >;
@@ -34,8 +34,7 @@ type Hindrance = "closed" | "booked" | "full" | "clash";
 function hindranceOf(tables: VenueTables, booking: Booking, at: number): Hindrance | null {
   const party = { ...booking, id: "", startsAt: isoOf(at), leftAt: null };
   if (!isOpenAt(tables.venue, booking)) return "closed";
-  if (allHolds(tables).some((hold) => "phone" in hold.party && hold.party.phone === booking.phone))
-    return "booked";
+  if (bookedUnder(tables, booking.phone)) return "booked";
   if (totalCapacityOf(tables.venue) > 0 && freeAt(tables, { ...booking, at }) <= 0) return "full";
   return clashesWith(tables, { ...party, status: "not_arrived" }).length > 0 ? "clash" : null;
 }

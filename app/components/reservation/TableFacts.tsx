@@ -4,6 +4,7 @@ import { CAPACITY_FIELD } from "@domain/occupancy";
 import type { Reservation, Venue } from "@domain/schemas/records";
 import { meaningOf } from "@domain/statuses";
 import { isInRoom, mayLeave } from "@domain/tables/holds";
+import { stayOf } from "@domain/tables/stays";
 import { assignTables, markLeft } from "@/actions/parties";
 import { AppButton } from "@/components/common/AppButton";
 import { AppText } from "@/components/common/AppText";
@@ -24,13 +25,19 @@ import { useTranslator } from "@/hooks/use-translator";
 import { valueText } from "@/i18n/draft-text";
 import { useClock } from "@/stores/clock";
 
-function StayActions({ reservation }: { reservation: Reservation }): ReactNode {
+interface TableFactsProps {
+  venue: Venue;
+  reservation: Reservation;
+}
+
+function StayActions({ venue, reservation }: TableFactsProps): ReactNode {
   const t = useTranslator();
   const offline = useOffline();
   const hasLeft = reservation.leftAt !== null;
   const isTonight = useRunningNight() === nightOf(reservation);
   const mayGo = useClock(({ minute }) => mayLeave(reservation, minute));
   useDoubleTapGuard(hasLeft);
+  if (!(isTonight && mayGo) && stayOf(reservation, venue) === null) return null;
   const leaving = isInRoom(reservation) ? "floorLeft" : "floorRelease";
   return (
     <ButtonGroup>
@@ -49,13 +56,7 @@ function StayActions({ reservation }: { reservation: Reservation }): ReactNode {
 }
 
 /** Where the party sits, and whether it still does. */
-export function TableFacts({
-  venue,
-  reservation,
-}: {
-  venue: Venue;
-  reservation: Reservation;
-}): ReactNode {
+export function TableFacts({ venue, reservation }: TableFactsProps): ReactNode {
   const t = useTranslator();
   const offline = useOffline();
   const [isChoosing, setChoosing] = useState(false);
@@ -83,7 +84,7 @@ export function TableFacts({
           <Moment instant={Date.parse(leftAt)} />
         </Box>
       )}
-      {mayEdit && <StayActions reservation={reservation} />}
+      {mayEdit && <StayActions venue={venue} reservation={reservation} />}
       {isChoosing && (
         <TableSheet
           party={reservation}

@@ -1,5 +1,5 @@
 import { memo, useEffectEvent, useLayoutEffect, useRef, type ReactNode } from "react";
-import type { ScrollView } from "react-native";
+import { Dimensions, type ScrollView } from "react-native";
 import { isAfterMidnight, minuteOfNight, nightOf, type Quarter } from "@domain/nights";
 import type { WallClock } from "@domain/venue-time";
 import { Box } from "@/components/common/Elements";
@@ -77,7 +77,13 @@ export function TimeChips({
 
   function showChosen(): void {
     const before = columns.filter(([first]) => minuteOfNight(first!.time) <= minuteOfNight(time));
-    const x = Math.max(0, before.length - 1 - COLUMNS_BEFORE_CHOSEN) * columnWidth.current;
+    const width = columnWidth.current;
+    // Large text leaves less room before it.
+    const lead = Math.min(
+      COLUMNS_BEFORE_CHOSEN * width,
+      (Dimensions.get("window").width - width) / 2
+    );
+    const x = Math.max(0, (before.length - 1) * width - lead);
     strip.current?.scrollTo({ x, animated: false });
   }
   function measure(width: number): void {
