@@ -22,10 +22,15 @@ async function buildSideScript(entry: string): Promise<string> {
   return `/${relative(OUTPUT, file).replaceAll(sep, "/")}`;
 }
 
-async function addFirstPaintScript(): Promise<void> {
+async function addSideScripts(): Promise<void> {
   const page = join(OUTPUT, "index.html");
-  const tag = `<script src="${await buildSideScript("app/web/first-paint.ts")}"></script>`;
-  await writeFile(page, (await readFile(page, "utf8")).replace("</title>", `</title>${tag}`));
+  const firstPaint = `<script src="${await buildSideScript("app/web/first-paint.ts")}"></script>`;
+  // Deferred scripts run in order, so this one comes before the app's bundle and holds up no paint.
+  const polyfills = `<script src="${await buildSideScript("app/web/polyfills.ts")}" defer></script>`;
+  await writeFile(
+    page,
+    (await readFile(page, "utf8")).replace("</title>", `</title>${firstPaint}${polyfills}`)
+  );
 }
 
 async function addServiceWorker(): Promise<void> {
@@ -55,7 +60,7 @@ async function precompress(file: string): Promise<void> {
 export async function buildWeb(): Promise<void> {
   await runExpo(["export", "--platform", "web", "--output-dir", OUTPUT]);
   await rm(join(OUTPUT, "metadata.json"), { force: true });
-  await addFirstPaintScript();
+  await addSideScripts();
   await addServiceWorker();
   const files = await readdir(OUTPUT, { recursive: true });
   const texts = files.filter((file) => /\.(html|js|css|json)$/.test(file));
