@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { addNetworkStateListener } from "expo-network";
+import { TRANSLATORS } from "@/i18n/translator";
 import { SHADES } from "@/theme/tokens";
 import { FRIDAY } from "@testing/fixtures";
 import {
@@ -53,7 +54,7 @@ test("a cached day that can't be read loses neither sign-in nor language, and is
     key.endsWith(FRIDAY) ? Promise.reject(new Error("Row too big")) : read(key)
   );
   await relaunch();
-  expect(await screen.findByText(/Bu gün cihazda/)).toBeVisible();
+  expect(await screen.findByText(TRANSLATORS.tr("dayNotCached"))).toBeVisible();
   expect(screen.queryByTestId("occupancy-percent")).toBeNull();
   AsyncStorage.getItem.mockImplementation(read);
 });
