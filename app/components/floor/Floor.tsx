@@ -72,30 +72,29 @@ export function Floor(): ReactNode {
           </ScrollView>
         </Box>
       )}
-      <Box className="flex-1">
-        {placing && (
-          <PlacingBar
-            tables={tables}
-            placing={placing}
-            onPlace={place}
-            onCancel={() => setPicked(null)}
-          />
-        )}
-        <TileGrid
-          tables={tables}
-          placing={placing}
-          header={
-            !isWide &&
-            !placing && (
+
+      <TileGrid
+        tables={tables}
+        placing={placing}
+        header={
+          placing ? (
+            <PlacingBar
+              tables={tables}
+              placing={placing}
+              onPlace={place}
+              onCancel={() => setPicked(null)}
+            />
+          ) : (
+            !isWide && (
               <Box className="gap-2 pb-1">
                 {arrivals}
                 {waitlist}
               </Box>
             )
-          }
-          onPress={pressTile}
-        />
-      </Box>
+          )
+        }
+        onPress={pressTile}
+      />
       {opened && (
         <TileSheet tables={tables} {...opened} onMove={move} onClose={() => setOpened(null)} />
       )}

@@ -29,7 +29,7 @@ export function PlacingBar({ tables, placing, onPlace, onCancel }: PlacingBarPro
   return (
     <Box
       testID="placing-bar"
-      className="mx-3 mb-1 gap-1 rounded-panel border border-accent-ink bg-panel p-1.5"
+      className="mb-1 gap-1 rounded-panel border border-accent-ink bg-panel p-1.5"
     >
       <Box className="flex-row flex-wrap items-center justify-end gap-1">
         <Box role="status" className="shrink grow basis-[5rem] pl-1">
@@ -41,12 +41,14 @@ export function PlacingBar({ tables, placing, onPlace, onCancel }: PlacingBarPro
             {holdPeriodText(t, tables, holdOf(party, tables))}
           </AppText>
         </Box>
-        <AppButton
-          weight="bare"
-          label={t("tableNone")}
-          onPress={() => onPlace([], party.tableType)}
-        />
-        <AppButton iconOnly icon="close" weight="bare" label={t("cancel")} onPress={onCancel} />
+        <Box className="flex-row">
+          <AppButton
+            weight="bare"
+            label={t("tableNone")}
+            onPress={() => onPlace([], party.tableType)}
+          />
+          <AppButton iconOnly icon="close" weight="bare" label={t("cancel")} onPress={onCancel} />
+        </Box>
       </Box>
       {!hasRoomFor(tables, party) && <Callout tone="over" icon="warning" text={t("tableNoRoom")} />}
     </Box>

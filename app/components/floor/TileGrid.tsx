@@ -94,6 +94,7 @@ export function TileGrid({ tables, placing, header, onPress }: TileGridProps): R
         layout.width > 0 && setColumns(columnsIn(layout.width))
       }
       keyboardShouldPersistTaps="handled"
+      className="flex-1"
       contentContainerClassName="px-3 pb-3"
       ListHeaderComponent={<>{header}</>}
       renderItem={({ item: line }) => (

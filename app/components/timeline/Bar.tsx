@@ -38,25 +38,25 @@ export const Bar = memo(function Bar({
       role="button"
       aria-label={spoken}
       onPress={() => onOpen(id)}
-      className="absolute inset-y-0 py-0.5 pr-[1px] active:opacity-60"
+      className="absolute inset-y-0 py-[1px] pr-[1px] active:opacity-60"
       style={extent}
     >
       <Box
         className={clsx(
-          "flex-1 overflow-hidden rounded-md border px-1 pt-[1px]",
+          "flex-1 overflow-hidden rounded-md border px-1",
           WASHES[tone],
           BORDERS[hasWarning ? "over" : tone]
         )}
       >
-        <Box style={{ marginLeft: inset }}>
-          <Box className="flex-row items-center gap-0.5">
-            {hasWarning && <AppIcon name="warning" size="tiny" ink="over" />}
+        <Box className="flex-1" style={{ marginLeft: inset }}>
+          <Box className="h-1/2 flex-row items-end gap-0.5">
+            {hasWarning && <AppIcon name="warning" size="small" ink="over" />}
             <AppText size="gridLabel" weight="strong" numberOfLines={1} className="shrink">
               {name}
             </AppText>
           </Box>
           {/* A part that doesn't fit wraps out of sight, so that no time is cut in half. */}
-          <Box className="flex-row flex-wrap gap-y-8">
+          <Box className="h-1/2 flex-row flex-wrap content-start gap-y-8">
             <Box />
             {[...period.split(/(?=–)/), `\u00a0· ${people}`].map((part) => (
               <AppText key={part} figure size="gridLabel" ink={tone} className="shrink-0">

@@ -9,7 +9,7 @@ import type { NightParty, VenueTables } from "@/hooks/use-night-tables";
 import { TOUCH_SIZE } from "@/theme/tokens";
 
 /** Every row is as high as the next, so that only those in view need to be drawn. */
-export const ROW_HEIGHT = TOUCH_SIZE + 1;
+export const ROW_HEIGHT = TOUCH_SIZE + 4;
 
 export interface Row {
   key: string;

@@ -33,7 +33,7 @@ export const tables: TranslationOf<typeof german> = {
 
   floorEmpty: "kimse yok",
   floorInUse: "dolu",
-  floorTile_booked: "%{time} rezerve",
+  floorTile_booked: "geliş %{time}",
   floorTile_late: "%{time} gecikti",
   floorTile_inUse: "bitiş %{time}",
   floorTile_overStay: "%{time} aşıldı",
