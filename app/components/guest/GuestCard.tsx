@@ -4,7 +4,6 @@ import { marksOf } from "@domain/guest-marks";
 import type { GuestWithReservations } from "@domain/schemas/guests";
 import { callGuest } from "@/actions/rows";
 import { AppButton } from "@/components/common/AppButton";
-import { AppIcon } from "@/components/common/AppIcon";
 import { AppText } from "@/components/common/AppText";
 import { ButtonGroup } from "@/components/common/ButtonGroup";
 import { Box } from "@/components/common/Elements";
@@ -15,7 +14,7 @@ import { useTranslator } from "@/hooks/use-translator";
 import { dateText } from "@/i18n/date-text";
 import { GUEST_COUNTS } from "@/i18n/guest-text";
 import { readablePhone } from "@/i18n/phone-text";
-import { MARK_LOOKS } from "./GuestMarks";
+import { MarkIcon } from "./GuestMarks";
 
 export function GuestCard({ guest }: { guest: GuestWithReservations }): ReactNode {
   const t = useTranslator();
@@ -36,7 +35,7 @@ export function GuestCard({ guest }: { guest: GuestWithReservations }): ReactNod
           </AppText>
           {marks.includes("regular") && (
             <Box className="flex-row items-center gap-1">
-              <AppIcon name={MARK_LOOKS.regular.icon} ink="accent" size="small" />
+              <MarkIcon mark="regular" />
               <AppText size="label" weight="strong" ink="accent">
                 {t("guestMark_regular")}
               </AppText>
@@ -46,7 +45,11 @@ export function GuestCard({ guest }: { guest: GuestWithReservations }): ReactNod
       </Box>
       <Box className="flex-row flex-wrap gap-1.5">
         {GUEST_COUNTS.map((name) => (
-          <Box key={name} accessible className="grow rounded-field bg-well px-2.5 py-2">
+          <Box
+            key={name}
+            accessible
+            className="grow rounded-field border border-divider bg-well px-2.5 py-2"
+          >
             <AppText
               figure
               testID={`guest-${name}`}

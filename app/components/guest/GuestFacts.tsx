@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
 import { marksOf } from "@domain/guest-marks";
 import type { Guest } from "@domain/schemas/guests";
-import { AppIcon } from "@/components/common/AppIcon";
 import { AppText } from "@/components/common/AppText";
 import { Box } from "@/components/common/Elements";
 import { useTranslator } from "@/hooks/use-translator";
 import { guestCountsText } from "@/i18n/guest-text";
-import { MARK_LOOKS } from "./GuestMarks";
+import { MarkIcon } from "./GuestMarks";
 
 /** The counts and the note, each behind the mark that stands for it on a row. */
 export function GuestFacts({ guest, noteLines }: { guest: Guest; noteLines?: 1 }): ReactNode {
@@ -15,14 +14,9 @@ export function GuestFacts({ guest, noteLines }: { guest: Guest; noteLines?: 1 }
   const counts = guestCountsText(t, guest);
   return (
     <Box className="gap-1">
-      <Box className="flex-row items-center gap-1.5">
+      <Box className="flex-row gap-1.5">
         {marks.map((mark) => (
-          <AppIcon
-            key={mark}
-            name={MARK_LOOKS[mark].icon}
-            ink={MARK_LOOKS[mark].tone}
-            size="small"
-          />
+          <MarkIcon key={mark} mark={mark} />
         ))}
         <AppText size="label" ink="quiet" className="flex-1">
           {marks.includes("regular") ? `${t("guestMark_regular")} · ${counts}` : counts}
@@ -30,9 +24,7 @@ export function GuestFacts({ guest, noteLines }: { guest: Guest; noteLines?: 1 }
       </Box>
       {guest.note && (
         <Box className="flex-row gap-1.5">
-          <Box className="pt-0.5">
-            <AppIcon name={MARK_LOOKS.note.icon} ink={MARK_LOOKS.note.tone} size="small" />
-          </Box>
+          <MarkIcon mark="note" />
           <AppText size="label" weight="strong" numberOfLines={noteLines} className="flex-1">
             {guest.note}
           </AppText>

@@ -6,11 +6,20 @@ import { useTranslator } from "@/hooks/use-translator";
 import { useKnownGuest } from "@/stores/guests";
 import type { Tone } from "@/theme/tones";
 
-export const MARK_LOOKS: Record<GuestMark, { icon: IconName; tone: Tone }> = {
+const MARK_LOOKS: Record<GuestMark, { icon: IconName; tone: Tone }> = {
   note: { icon: "information-circle-outline", tone: "accent" },
   regular: { icon: "star", tone: "accent" },
   noShows: { icon: "person-remove-outline", tone: "alert" },
 };
+
+/** As high as a line of small text. */
+export function MarkIcon({ mark }: { mark: GuestMark }): ReactNode {
+  return (
+    <Box className="py-0.5">
+      <AppIcon name={MARK_LOOKS[mark].icon} ink={MARK_LOOKS[mark].tone} size="small" />
+    </Box>
+  );
+}
 
 export function GuestMarks({ guestId }: { guestId: string | null }): ReactNode {
   const guest = useKnownGuest(guestId);
@@ -20,7 +29,7 @@ export function GuestMarks({ guestId }: { guestId: string | null }): ReactNode {
     <Box aria-hidden className="flex-row items-center gap-0.5">
       {marks.map((mark) => (
         <Box key={mark} testID={`guest-mark-${mark}`}>
-          <AppIcon name={MARK_LOOKS[mark].icon} ink={MARK_LOOKS[mark].tone} size="small" />
+          <MarkIcon mark={mark} />
         </Box>
       ))}
     </Box>

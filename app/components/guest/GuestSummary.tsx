@@ -28,7 +28,7 @@ function Summary({ id, opensPage }: { id: string; opensPage?: boolean }): ReactN
   if (!guest || !(guest.note || guest.visits + guest.noShows + guest.cancellations > 0))
     return null;
   return (
-    <Box testID="guest-summary" className="rounded-field bg-well p-2.5">
+    <Box testID="guest-summary" className="rounded-field border border-divider bg-well p-2.5">
       <GuestFacts guest={guest} />
     </Box>
   );

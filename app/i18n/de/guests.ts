@@ -51,7 +51,7 @@ export const guests = {
   guestWasErased: "Der Gast wurde gelöscht.",
 
   keepGuests: "Gästedaten aufbewahren",
-  keepGuestsAlways: "Unbegrenzt",
+  keepGuestsAlways: "Für immer",
   keepGuestsMonths: { one: "%{count} Monat", other: "%{count} Monate" },
   keepGuestsFor: "Nach der letzten Reservierung",
   keepGuestsHint:

@@ -18,7 +18,11 @@ import {
 
 const YILMAZ = { guestName: "Ayşe Yılmaz", phone: "0171 3920012" };
 const marks = () => screen.queryAllByTestId(/^guest-mark-/, DRAWN).map(({ props }) => props.testID);
-const openGuest = (id) => act(() => navigationRoot.navigate("Guest", { id }));
+
+async function openGuest(id) {
+  await waitFor(() => expect(navigationRoot.isReady()).toBe(true));
+  act(() => navigationRoot.navigate("Guest", { id }));
+}
 
 /** Last night, which ended at 06:00 today, has three visits and two no-shows of hers. */
 async function venueWithRegular() {
@@ -33,7 +37,7 @@ async function venueWithRegular() {
 }
 
 async function search(text) {
-  act(() => navigationRoot.navigate("Search"));
+  await tap("Suche", /tab|button/);
   await type("Name oder Nummer", text);
 }
 
@@ -89,7 +93,7 @@ test("offline, the marks stay and search looks through the stored days", async (
 test("a guest's page keeps a typed note through a colleague's change, and books again", async () => {
   const { owner, guestId } = await venueWithRegular();
   await launchAs(owner);
-  openGuest(guestId);
+  await openGuest(guestId);
   await expectTexts(/^guest-(visits|noShows|cancellations)/, 3, 2, 0);
   await type("Notiz zum Gast", "Immer Tisch 4");
   await owner.ask(`PATCH /guests/${guestId}`, { note: "Nussallergie" });
@@ -115,7 +119,7 @@ test("staff read a guest's page, and can change nothing", async () => {
   const { owner, guestId } = await venueWithRegular();
   await owner.ask(`PATCH /guests/${guestId}`, { note: "Nussallergie" });
   await launchAs(await owner.hire("staff", newEmail()));
-  openGuest(guestId);
+  await openGuest(guestId);
   expect(await screen.findByText("Nussallergie")).toBeVisible();
   expect(
     screen.queryByRole("button", { name: /Erneut reservieren|Gast löschen|ändern/ })
@@ -128,7 +132,7 @@ test("erasing says what goes, and takes the guest off the device", async () => {
   await owner.ask(`PATCH /guests/${guestId}`, { note: "Nussallergie" });
   await launchAs(owner);
   await waitFor(async () => expect(await storedText()).toMatch(/Nussallergie/));
-  openGuest(guestId);
+  await openGuest(guestId);
   await tap("Gast löschen");
   expect(
     await screen.findByText(/2 kommende Reservierungen werden gelöscht\.\s+5 frühere/)
@@ -141,7 +145,7 @@ test("erasing says what goes, and takes the guest off the device", async () => {
   hear("guest:changed", { id: guestId });
   hear("days:changed", { from: "2027-01-15", to: "2027-05-01" });
   await waitFor(async () => expect(await storedText()).not.toMatch(/Yılmaz|3920012|Nussallergie/));
-  openGuest(guestId);
+  await openGuest(guestId);
   expect(await screen.findByText("Diesen Gast gibt es nicht mehr.")).toBeVisible();
 });
 
