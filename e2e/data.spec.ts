@@ -119,7 +119,7 @@ test("staff print the night, offline, black on white and over several pages", as
   await button(page, "Abend davor").click();
 
   const sheet = page.getByTestId("night-sheet");
-  await expect(sheet).toContainText("Auslastung436 %Tische61 / 14 (47 zu viel)Gäste124");
+  await expect(sheet).toContainText("Auslastung436 %Tische61 / 1447 zu vielGäste124");
   await expect(lines.first()).toHaveText("×20:00Ayşe Öz4OKEY, Tisch 2+49 171 3920012Torte");
   await expect(lines.last()).toContainText("00:30Mert");
   await expect(sheet).toContainText("Storniert: 20:00 Lena");
@@ -143,7 +143,7 @@ test("the review compares periods, and opens a day", async ({ device, owner }) =
   await page.goto("/data/review");
   await expect(page.getByRole("radio", { name: "Reservierungen: 2, vorher 1" })).toBeChecked();
   await expect(page.getByRole("img", { name: "20:00: Donnerstag 2" })).toBeVisible();
-  await pick(page, "Nicht erschienen: 1, vorher 0");
+  await pick(page, "Nicht gekommen: 1, vorher 0");
   await expect(page.getByText(/Es zählen nur Nächte/)).toBeVisible();
   await expectAccessible(page);
 

@@ -15,8 +15,15 @@ export type FileVerdict = Partial<Pick<ImportRefusal, "fault" | "questions" | "l
   result?: ImportResult;
 };
 
+const isTooLarge = ({ size }: Blob): boolean => size > FILE_MEGABYTES * MEGABYTE;
+
+/** A browser refuses to send a file that was saved again since it was chosen. */
+export async function copyOf(file: File): Promise<File> {
+  return isTooLarge(file) ? file : new File([await file.arrayBuffer()], file.name);
+}
+
 export async function previewImport(file: Blob, answers: ImportAnswers): Promise<FileVerdict> {
-  if (file.size > FILE_MEGABYTES * MEGABYTE) return { fault: "too_large" };
+  if (isTooLarge(file)) return { fault: "too_large" };
   try {
     const result = await dataRequests.importFile(file, { ...answers, dryRun: "true" });
     return { result, layout: result.preview?.layout };

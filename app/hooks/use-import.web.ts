@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 import type { Import } from "@domain/schemas/data";
-import { importFile, IMPORTS_READ, previewImport } from "@/actions/data-files.web";
+import { copyOf, importFile, IMPORTS_READ, previewImport } from "@/actions/data-files.web";
 import type { FileVerdict, ImportAnswers } from "@/actions/data-files.web";
 import { randomId } from "@/services/random-id";
 import { useServerRead, type ServerRead } from "./use-server-read";
@@ -23,7 +23,8 @@ interface ImportState {
 export interface ImportFlow extends ImportState {
   imports: ServerRead<Import[]>;
   sent?: Import;
-  /** Reads a file, or the same one with other answers. */
+  choose: (file: File) => Promise<void>;
+  /** Reads the chosen file again, with other answers. */
   read: (file: File, answers: ImportAnswers) => Promise<void>;
   send: () => Promise<void>;
 }
@@ -54,6 +55,13 @@ export function useImport(): ImportFlow {
     return settle(previewImport(file, answers).then((next) => ({ verdict: next })));
   }
 
+  function choose(chosen: File): Promise<void> {
+    return copyOf(chosen).then(
+      (file) => read(file, {}),
+      () => setState({ file: chosen, answers: {}, verdict: { fault: "damaged" } })
+    );
+  }
+
   async function send(): Promise<void> {
     if (!state.file || state.busyWith) return;
     const sentId = randomId();
@@ -67,5 +75,5 @@ export function useImport(): ImportFlow {
   }
 
   const sent = imports.value?.find(({ id }) => id === state.sentId);
-  return { ...state, imports, sent, read, send };
+  return { ...state, imports, sent, choose, read, send };
 }

@@ -26,7 +26,9 @@ export function rangeText(t: Translator, { from, to }: DayRange): string {
   const last = dateText(t, to, "date");
   if (from === to) return last;
   const first = dateText(t, from, "date");
-  return `${from.slice(0, 4) === to.slice(0, 4) ? first.slice(0, -5) : first} – ${last}`;
+  const shares = (length: number): boolean => from.slice(0, length) === to.slice(0, length);
+  if (shares("YYYY-MM".length)) return `${first.split(" ")[0]}–${last}`;
+  return `${shares("YYYY".length) ? first.slice(0, -" YYYY".length) : first} – ${last}`;
 }
 
 function causeText(t: Translator, { field, problem }: RowProblem): string {

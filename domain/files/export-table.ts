@@ -18,7 +18,7 @@ const WORDS: Record<FileLanguage, Record<Status | TableType, string>> = {
     normal: "Normal",
     okey: "OKEY",
     game: "Spieltisch",
-    not_arrived: "Nicht da",
+    not_arrived: "Nicht angekommen",
     arrived: "Angekommen",
     cancelled: "Storniert",
   },

@@ -1,3 +1,4 @@
+import * as z from "zod";
 import { MINUTE_MS, shiftDay, shiftMonth } from "../days";
 import type { FieldProblems } from "../errors";
 import { YEARS_AHEAD } from "../limits";
@@ -11,7 +12,7 @@ import { instantOf, isoOf, isSkipped, wallClockAt } from "../venue-time";
 import type { WallClock, ZoneOffset } from "../venue-time";
 import { conventionsOf, unknownWords, type Conventions } from "./ambiguities";
 import { tableOf, type Sheet } from "./layout";
-import { addToNote, headingOf, readTexts, type RowTexts } from "./row-texts";
+import { addToNote, headingOf, readTexts, remembering, type RowTexts } from "./row-texts";
 import { readTime, timeAt } from "./times";
 import { EARLIEST_DATE, type ColumnField, type FileRow } from "./vocabulary";
 
@@ -33,7 +34,6 @@ export interface ReadRow extends Pick<Reservation, ReadFields | ExtraFields> {
 
 export interface Reading {
   layout: FileLayout;
-  rows: ReadRow[];
   problems: RowProblem[];
   rejected: FileRow[];
   unknownTypes: string[];
@@ -46,7 +46,10 @@ const TABLES = /^\d+(?: ?[,;+&/ ] ?\d+)*$/;
 /** What other systems write where they have no number. */
 const ONLY_ZEROS = /^[+\s0()-]+$/;
 
-const erasedGuestFields = reservationFields.omit({ guestName: true, phone: true });
+const erasedGuestFields = reservationFields.extend({
+  guestName: z.literal(""),
+  phone: z.literal(""),
+});
 
 function wallClockOf(
   row: RowTexts,
@@ -82,11 +85,14 @@ function rowReader(
   calendar: VenueCalendar
 ): (row: RowTexts) => { read: ReadRow } | { problems: FieldProblems } {
   const lastDate = shiftMonth(calendar.today, 12 * YEARS_AHEAD);
+  const isSkippedAt = remembering((start) =>
+    isSkipped({ date: start.slice(0, 10), time: start.slice(11) }, calendar.offsets)
+  );
 
   function calendarProblems(start: WallClock): FieldProblems {
     if (start.date < EARLIEST_DATE) return { date: "out_of_range" };
     if (start.date > lastDate) return { date: "too_far_ahead" };
-    return isSkipped(start, calendar.offsets) ? { time: "skipped_time" } : {};
+    return isSkippedAt(`${start.date} ${start.time}`) ? { time: "skipped_time" } : {};
   }
 
   return (row) => {
@@ -108,10 +114,13 @@ function rowReader(
     const guestName = texts.guestName ?? `${texts.firstName ?? ""} ${texts.lastName ?? ""}`.trim();
     const phone = (texts.phone ?? "").replace(ONLY_ZEROS, "");
     const isErased = sourceId && !guestName && !phone;
+    const { date, time } = wallClockOf(row, conventions, calendar.offsets);
 
     const { value, problems } = check(isErased ? erasedGuestFields : reservationFields, {
-      ...wallClockOf(row, conventions, calendar.offsets),
-      ...(!isErased && { guestName, phone }),
+      date,
+      time,
+      guestName,
+      phone,
       partySize: texts.partySize && Number(COUNT.exec(texts.partySize)?.[1]),
       tableType: texts.tableType ? (conventions.typeOf(texts.tableType) ?? null) : "normal",
       note: texts.note ?? null,
@@ -121,23 +130,27 @@ function rowReader(
     if (!status) all.status = "invalid";
     if (leftAt === undefined) all.left = "invalid";
     if (!value || !status || leftAt === undefined || all.date || all.time) return { problems: all };
-    const blank = { row: row.number, guestName: "", phone: "", note: null };
-    return { read: { ...blank, ...value, status, minutes, tableNumbers, leftAt, sourceId } };
+    const details = { row: row.number, status, minutes, tableNumbers, leftAt, sourceId };
+    return { read: Object.assign(value, details, { note: value.note ?? null }) };
   };
 }
 
-/** Throws `FileQuestions` where the file is ambiguous, and `FileRefused` where it is of no use. */
+/**
+ * Hands each good row to `onRow`, so that none need be kept. Before the first, it throws
+ * `FileQuestions` where the file is ambiguous, and `FileRefused` where it is of no use.
+ */
 export function readSheets(
   sheets: Sheet[],
   options: ImportOptions,
-  calendar: VenueCalendar
+  calendar: VenueCalendar,
+  onRow: (row: ReadRow) => void
 ): Reading {
   const table = tableOf(sheets, options);
   const { layout } = table;
   const texts = readTexts(table.rows, layout);
   const conventions = conventionsOf(texts, table, options);
   const unknownTypes = unknownWords(texts, "tableType", conventions.typeOf);
-  const reading: Reading = { layout, rows: [], problems: [], rejected: [], unknownTypes };
+  const reading: Reading = { layout, problems: [], rejected: [], unknownTypes };
   const readRow = rowReader(layout, conventions, calendar);
   const seen = new Set<string>();
   for (const row of texts) {
@@ -145,7 +158,7 @@ export function readSheets(
     const result = readRow(row);
     if ("read" in result) {
       const line = cells.join("\0");
-      reading.rows.push(seen.has(line) ? { ...result.read, isCopy: true } : result.read);
+      onRow(seen.has(line) ? { ...result.read, isCopy: true } : result.read);
       seen.add(line);
       continue;
     }

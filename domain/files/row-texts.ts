@@ -39,11 +39,13 @@ function textsOf(cells: string[], { columns }: FileLayout): RowTexts["texts"] {
 }
 
 /** A file has few different dates and times, so each is read once. */
-export function remembering<Value>(read: (text: string) => Value): (text: string) => Value {
-  const known = new Map<string, Value>();
-  return (text) => {
-    if (!known.has(text)) known.set(text, read(text));
-    return known.get(text)!;
+export function remembering<Value, Cell = string>(
+  read: (cell: Cell) => Value
+): (cell: Cell) => Value {
+  const known = new Map<Cell, Value>();
+  return (cell) => {
+    if (!known.has(cell)) known.set(cell, read(cell));
+    return known.get(cell)!;
   };
 }
 

@@ -24,6 +24,7 @@ function meaningsOf<Meaning extends string>(lists: Record<Meaning, string>): Map
 export const STATUS_WORDS = meaningsOf<Status>({
   not_arrived: `not arrived, confirmed, not confirmed, unconfirmed, pending, booked, reserved, recorded,
     expected, open, new, late, no show, nicht angekommen, nicht erschienen, nicht gekommen, nicht da,
+    noch nicht da, henüz gelmedi,
     bestätigt, unbestätigt, reserviert, gebucht, offen, neu, erwartet, ausstehend, verspätet, gelmedi,
     bekliyor, bekleniyor, beklemede, onaylı, onaylandı, rezerve, yeni`,
   arrived: `arrived, partially arrived, seated, partially seated, checked in, bill, paid, left, done,

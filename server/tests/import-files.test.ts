@@ -10,8 +10,14 @@ import { FRIDAY } from "@testing/fixtures";
 
 const offsets = offsetsUntil("Europe/Berlin", Date.UTC(2029));
 
-const readAll = (sheets, options = {}) =>
-  readSheets(sheets, importQuery.parse(options), { today: FRIDAY, offsets });
+function readAll(sheets, options = {}) {
+  const rows = [];
+  const calendar = { today: FRIDAY, offsets };
+  return {
+    rows,
+    ...readSheets(sheets, importQuery.parse(options), calendar, (row) => rows.push(row)),
+  };
+}
 
 const read = (file, options = {}) =>
   readAll([{ name: "", rows: readCsv(Buffer.from(file), options.charset) }], options);

@@ -1,11 +1,7 @@
 export const data = {
-  dataPanel: "Daten",
   dataImport: "Importieren",
-  dataImportHint: "Reservierungen aus Excel oder CSV",
   dataExport: "Exportieren",
-  dataExportHint: "Jeden Zeitraum als Datei",
   dataReview: "Auswertung",
-  dataReviewHint: "Woche, Monat und Jahr im Vergleich",
   dataInBrowser:
     "Diese Seite öffnet sich im Browser, der Dateien und Drucker kennt. Melde dich dort beim ersten Mal an.",
   dataOpenBrowser: "Im Browser öffnen",
@@ -42,13 +38,12 @@ export const data = {
   importAsk_tableType: "Welche Tischart ist „%{word}“?",
   importDayFirst: "Tag zuerst",
   importMonthFirst: "Monat zuerst",
-  importNight: "Nacht von %{evening} auf %{morning}",
   importRow: "Zeile %{row}",
   importContinue: "Weiter",
-  importAskAgain: "Antworten zurücksetzen",
+  importAskAgain: "Neu fragen",
 
   importColumns: "Spalten",
-  importColumnsChange: "Zuordnung ändern",
+  importColumnsChange: "Spalten ändern",
   importColumnsApply: "Übernehmen",
   importColumnsMissing: "Wähle die Spalte für: %{fields}",
   importColumnsUsed: "Übernommen: %{headings}",
@@ -163,8 +158,6 @@ export const data = {
   sheetPeople: "Pers.",
   sheetTable: "Tisch",
   sheetGuests: "Gäste",
-  sheetUntil: "bis %{time}",
-  sheetOver: "%{count} zu viel",
   sheetAfterMidnight: "Nach Mitternacht: %{date}",
   sheetMorningUnknown:
     "Die Reservierungen nach Mitternacht fehlen: Sie sind auf diesem Gerät nicht gespeichert.",
@@ -186,7 +179,7 @@ export const data = {
   reviewFigure_guests: "Gäste",
   reviewFigure_walkIns: "Laufkundschaft",
   reviewFigure_cancelled: "Stornierungen",
-  reviewFigure_noShows: "Nicht erschienen",
+  reviewFigure_noShows: "Nicht gekommen",
   reviewFigure_occupancy: "Auslastung",
   reviewRule_reservations:
     "Alle Reservierungen eines Kalendertags, die nicht storniert sind, wie in der Übersicht.",
@@ -194,7 +187,7 @@ export const data = {
   reviewRule_walkIns: "Gruppen, die ohne Reservierung einen Tisch bekamen.",
   reviewRule_cancelled: "Stornierte Reservierungen, gezählt an dem Tag, für den sie galten.",
   reviewRule_noShows:
-    "Am Ende ihrer Nacht noch „Nicht da“. Es zählen nur Nächte, in denen jemand als angekommen markiert wurde.",
+    "Bis zum Ende ihrer Nacht nicht angekommen. Es zählen nur Nächte, in denen jemand als angekommen markiert wurde.",
   reviewRule_occupancy:
     "Reservierungen geteilt durch die heutige Zahl der Tische, im Schnitt aller Tage, auch der geschlossenen.",
   reviewByDay: "%{figure} nach Tag",

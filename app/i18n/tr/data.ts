@@ -2,13 +2,9 @@ import type { data as german } from "../de/data";
 import type { TranslationOf } from "../types";
 
 export const data: TranslationOf<typeof german> = {
-  dataPanel: "Veriler",
   dataImport: "İçe aktar",
-  dataImportHint: "Excel veya CSV'den rezervasyonlar",
   dataExport: "Dışa aktar",
-  dataExportHint: "İstediğin dönem, dosya olarak",
   dataReview: "Rapor",
-  dataReviewHint: "Hafta, ay ve yıl karşılaştırması",
   dataInBrowser:
     "Bu sayfa, dosyalara ve yazıcıya erişebilen tarayıcıda açılır. İlk seferde orada giriş yap.",
   dataOpenBrowser: "Tarayıcıda aç",
@@ -41,13 +37,12 @@ export const data: TranslationOf<typeof german> = {
   importAsk_tableType: "“%{word}” hangi masa türü?",
   importDayFirst: "Önce gün",
   importMonthFirst: "Önce ay",
-  importNight: "%{evening} – %{morning} gecesi",
   importRow: "Satır %{row}",
   importContinue: "Devam",
-  importAskAgain: "Yanıtları sıfırla",
+  importAskAgain: "Yeniden sor",
 
   importColumns: "Sütunlar",
-  importColumnsChange: "Eşleştirmeyi değiştir",
+  importColumnsChange: "Sütunları değiştir",
   importColumnsApply: "Uygula",
   importColumnsMissing: "Şunlar için sütun seç: %{fields}",
   importColumnsUsed: "Alınanlar: %{headings}",
@@ -58,7 +53,7 @@ export const data: TranslationOf<typeof german> = {
   importOneSheet: "Yalnızca “%{name}” sayfası okunur.",
   importHeadingRow: "Başlıklar",
   importNoHeadings: "Yok",
-  importField_none: "Alma",
+  importField_none: "Aktarılmasın",
   importField_date: "Tarih",
   importField_time: "Saat",
   importField_guestName: "Ad soyad",
@@ -78,7 +73,7 @@ export const data: TranslationOf<typeof german> = {
   importPreview: "Önizleme",
   importNew: "Yeni",
   importRepeated: "Zaten var",
-  importRejected: "Okunamadı",
+  importRejected: "Hatalı",
   importPast: {
     one: "Bunlardan %{number} tanesi geçmişte.",
     other: "Bunlardan %{number} tanesi geçmişte.",
@@ -157,8 +152,6 @@ export const data: TranslationOf<typeof german> = {
   sheetPeople: "Kişi",
   sheetTable: "Masa",
   sheetGuests: "Misafir",
-  sheetUntil: "bitiş %{time}",
-  sheetOver: "%{count} fazla",
   sheetAfterMidnight: "Gece yarısından sonra: %{date}",
   sheetMorningUnknown: "Gece yarısından sonraki rezervasyonlar eksik: bu cihazda kayıtlı değiller.",
   sheetCountsDay: "Doluluk, 00:00 ile 24:00 arasındaki takvim gününü sayar.",
@@ -187,7 +180,7 @@ export const data: TranslationOf<typeof german> = {
   reviewRule_walkIns: "Rezervasyonu olmadan masaya oturan gruplar.",
   reviewRule_cancelled: "İptal edilen rezervasyonlar; ayrıldıkları güne sayılır.",
   reviewRule_noShows:
-    "Gecenin sonunda hâlâ “Gelmedi” olanlar. Yalnızca birinin geldi olarak işaretlendiği geceler sayılır.",
+    "Gecenin sonuna kadar gelmeyenler. Yalnızca birinin geldi olarak işaretlendiği geceler sayılır.",
   reviewRule_occupancy:
     "Rezervasyonların bugünkü masa sayısına oranı; kapalı günler dahil tüm günlerin ortalaması.",
   reviewByDay: "Günlere göre: %{figure}",

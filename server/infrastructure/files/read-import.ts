@@ -1,11 +1,11 @@
 // The entry of a child process that reads one file and ends. See `readInChild`.
 import type { Sheet } from "@domain/files/layout";
 import { FileQuestions } from "@domain/files/questions";
-import { readSheets } from "@domain/files/read-rows";
+import { readSheets, type ReadRow } from "@domain/files/read-rows";
 import { FileRefused } from "@domain/files/vocabulary";
 import type { ReadAnswer, ReadOrder } from "./read-in-child";
 
-const ROWS_PER_SLICE = 2000;
+const ROWS_PER_SLICE = 250;
 
 async function sheetsOf({ bytes, options }: ReadOrder): Promise<Sheet[]> {
   const start = Buffer.from(bytes.subarray(0, 4)).toString("latin1");
@@ -17,15 +17,18 @@ async function sheetsOf({ bytes, options }: ReadOrder): Promise<Sheet[]> {
 
 async function answerTo(order: ReadOrder): Promise<ReadAnswer> {
   try {
-    const reading = readSheets(await sheetsOf(order), order.options, order.calendar);
-    const { rows, problems, rejected, ...rest } = reading;
-    return {
-      ...rest,
-      slices: Array.from({ length: Math.ceil(rows.length / ROWS_PER_SLICE) }, (_, slice) =>
-        JSON.stringify(rows.slice(slice * ROWS_PER_SLICE, (slice + 1) * ROWS_PER_SLICE))
-      ),
-      findings: JSON.stringify({ problems, rejected: order.options.dryRun ? rejected : undefined }),
-    };
+    const slices: Buffer[] = [];
+    const rows: ReadRow[] = [];
+    const closeSlice = (): number => slices.push(Buffer.from(JSON.stringify(rows.splice(0))));
+    const { problems, rejected, ...reading } = readSheets(
+      await sheetsOf(order),
+      order.options,
+      order.calendar,
+      (row) => rows.push(row) === ROWS_PER_SLICE && closeSlice()
+    );
+    closeSlice();
+    const findings = { problems, rejected: order.options.dryRun ? rejected : undefined };
+    return { ...reading, slices, findings: JSON.stringify(findings) };
   } catch (error) {
     if (error instanceof FileRefused) return { fault: error.fault };
     if (error instanceof FileQuestions) return { questions: error.questions, layout: error.layout };

@@ -13,10 +13,10 @@ export interface ReadOrder {
   calendar: VenueCalendar;
 }
 
-/** The large parts are JSON, since unpacking them as objects would stop the server meanwhile. */
+/** The large parts are JSON, which the server unpacks a slice at a time, or not at all. */
 export interface EncodedReading extends Pick<Reading, "layout" | "unknownTypes"> {
   /** Each is a `ReadRow[]`. */
-  slices: string[];
+  slices: Buffer[];
   /** The reply's `problems` and `rejected`, as one object. */
   findings: string;
 }
@@ -33,7 +33,7 @@ const loader = extension === ".ts" ? ["--import", "tsx"] : [];
  */
 export function readInChild(order: ReadOrder): Promise<ReadAnswer> {
   const child = fork(new URL(`./read-import${extension}`, import.meta.url), {
-    execArgv: [...loader, `--max-old-space-size=${HEAP_MEGABYTES}`, "--max-semi-space-size=4"],
+    execArgv: [...loader, `--max-old-space-size=${HEAP_MEGABYTES}`, "--optimize-for-size"],
     serialization: "advanced",
     // What a crash prints could quote the file.
     stdio: ["ignore", "ignore", "ignore", "ipc"],

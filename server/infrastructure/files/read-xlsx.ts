@@ -3,6 +3,7 @@ import readWorkbook, { type SheetData } from "read-excel-file/universal";
 import { DAY_MS, MINUTE_MS } from "@domain/days";
 import { SPREADSHEET_EPOCH } from "@domain/files/dates";
 import type { Sheet } from "@domain/files/layout";
+import { remembering } from "@domain/files/row-texts";
 import { LAST_HOUR } from "@domain/files/times";
 import { FileRefused, MEGABYTE, UNPACKED_MEGABYTES } from "@domain/files/vocabulary";
 import type { FileRow } from "@domain/files/vocabulary";
@@ -26,8 +27,8 @@ function checkUnpackedSize(bytes: Uint8Array): void {
 }
 
 /** The wall clock is in the UTC fields, and may be a millisecond early. */
-function textOfDate(cell: Date): string {
-  const instant = Math.round(cell.getTime() / MINUTE_MS) * MINUTE_MS;
+function textOfDate(cell: number): string {
+  const instant = Math.round(cell / MINUTE_MS) * MINUTE_MS;
   if (Number.isNaN(new Date(instant).getTime())) return "#VALUE!";
   if (instant >= MAC_EPOCH + 2 * DAY_MS) {
     return new Date(instant).toISOString().slice(0, 16).replace("T", " ");
@@ -41,13 +42,14 @@ function textOfDate(cell: Date): string {
 
 function rowsOf(data: SheetData): FileRow[] {
   const rows: FileRow[] = [];
+  const textOf = remembering(textOfDate);
   const timedColumns = new Set<number>();
   const datedColumns = new Set<number>();
   data.forEach((values, index) => {
     if (values.every((value) => value === null)) return;
     const cells = values.map((value, column) => {
       if (!(value instanceof Date)) return String(value ?? "");
-      const text = textOfDate(value);
+      const text = textOf(value.getTime());
       (text.endsWith(" 00:00") ? datedColumns : timedColumns).add(column);
       return text;
     });

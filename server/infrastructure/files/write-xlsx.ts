@@ -1,4 +1,5 @@
 // Written as a stream, since a library that builds the workbook first needs 3 kB for each row.
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { strToU8, Zip, ZipDeflate } from "fflate";
 import { DAY_MS } from "@domain/days";
 import { SPREADSHEET_EPOCH } from "@domain/files/dates";
@@ -10,6 +11,9 @@ const MAIN = `${FORMATS}/spreadsheetml/2006/main`;
 const RELATIONS = `${FORMATS}/officeDocument/2006/relationships`;
 const CONTENT = "application/vnd.openxmlformats-officedocument.spreadsheetml";
 export const XLSX_TYPE = `${CONTENT}.sheet`;
+
+const SHARED_TEXTS = 150_000;
+const TEXTS_PER_TURN = 4000;
 
 /** Places in `cellXfs`. A cell in the format "@" stays text even when someone edits it. */
 const STYLE = { date: 1, heading: 2, text: 3 };
@@ -28,11 +32,13 @@ const fixedParts = (title: string): Record<string, string> => ({
     <Default Extension="xml" ContentType="application/xml"/>
     <Override PartName="/xl/workbook.xml" ContentType="${CONTENT}.sheet.main+xml"/>
     <Override PartName="/xl/worksheets/sheet1.xml" ContentType="${CONTENT}.worksheet+xml"/>
+    <Override PartName="/xl/sharedStrings.xml" ContentType="${CONTENT}.sharedStrings+xml"/>
     <Override PartName="/xl/styles.xml" ContentType="${CONTENT}.styles+xml"/></Types>`,
   "_rels/.rels": relations({ officeDocument: "xl/workbook.xml" }),
   "xl/_rels/workbook.xml.rels": relations({
     worksheet: "worksheets/sheet1.xml",
     styles: "styles.xml",
+    sharedStrings: "sharedStrings.xml",
   }),
   "xl/workbook.xml": `<workbook xmlns="${MAIN}" xmlns:r="${RELATIONS}">
     <sheets><sheet name="${title}" sheetId="1" r:id="rId1"/></sheets></workbook>`,
@@ -61,13 +67,22 @@ function escaped(text: string): string {
   );
 }
 
-function rowXml(cells: ExportCell[], number: number, textStyle: number): string {
+/** Texts go into the workbook's list, as Excel's own do, until that would take too much memory. */
+function textXml(text: string, shared: Map<string, number>): string {
+  if (shared.size < SHARED_TEXTS && !shared.has(text)) shared.set(text, shared.size);
+  const index = shared.get(text);
+  return index === undefined
+    ? `t="inlineStr"><is><t>${escaped(text)}</t></is>`
+    : `t="s"><v>${index}</v>`;
+}
+
+function rowXml(cells: ExportCell[], number: number, shared: Map<string, number>): string {
   let xml = `<row r="${number}">`;
   cells.forEach((cell, column) => {
     if (cell === "") return;
     xml += `<c r="${String.fromCharCode(65 + column)}${number}"`;
     if (typeof cell === "string") {
-      xml += ` s="${textStyle}" t="inlineStr"><is><t>${escaped(cell)}</t></is></c>`;
+      xml += ` s="${number === 1 ? STYLE.heading : STYLE.text}" ${textXml(cell, shared)}</c>`;
     } else if (typeof cell === "number") {
       xml += `><v>${cell}</v></c>`;
     } else {
@@ -102,18 +117,29 @@ export async function* writeXlsx(
       `<col min="${index + 1}" max="${index + 1}" width="${width}" customWidth="1"/>`
   );
   const headings = columns.map(({ heading }) => heading);
+  const shared = new Map<string, number>();
   const sheet = open("xl/worksheets/sheet1.xml");
   sheet.push(
     strToU8(`${XML}<worksheet xmlns="${MAIN}"><sheetViews><sheetView workbookViewId="0">
       <pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView>
-      </sheetViews><cols>${widths.join("")}</cols><sheetData>${rowXml(headings, 1, STYLE.heading)}`)
+      </sheetViews><cols>${widths.join("")}</cols><sheetData>${rowXml(headings, 1, shared)}`)
   );
   let number = 1;
   for await (const rows of pages) {
-    sheet.push(strToU8(rows.map((cells) => rowXml(cells, ++number, STYLE.text)).join("")));
+    sheet.push(strToU8(rows.map((cells) => rowXml(cells, ++number, shared)).join("")));
     yield* packed.splice(0);
   }
   sheet.push(strToU8("</sheetData></worksheet>"), true);
+
+  const list = open("xl/sharedStrings.xml");
+  const texts = [...shared.keys()];
+  list.push(strToU8(`${XML}<sst xmlns="${MAIN}">`));
+  for (let first = 0; first < texts.length; first += TEXTS_PER_TURN) {
+    const slice = texts.slice(first, first + TEXTS_PER_TURN);
+    list.push(strToU8(slice.map((text) => `<si><t>${escaped(text)}</t></si>`).join("")));
+    await nextTurn();
+  }
+  list.push(strToU8("</sst>"), true);
   zip.end();
   yield* packed;
 }

@@ -1,20 +1,18 @@
 import { randomUUID } from "node:crypto";
 import pLimit from "p-limit";
-import type { ReadRow } from "@domain/files/read-rows";
 import type { Import, ImportOptions, ImportPreview, ImportResult } from "@domain/schemas/data";
 import { isoOf } from "@domain/venue-time";
 import { Refusal } from "@server/refusal";
-import { ROWS_PER_SLICE } from "@server/services/bulk";
 import { transactInVenue, type Actor, type Context } from "@server/services/context";
 import { insertReservations } from "@server/services/reservations/many";
-import { slicesOf } from "./pages";
-import { readFile, type ReadFile } from "./read-file";
-import { findRepeats, rangeOf } from "./repeats";
+import { readFile, rowsOf, type ReadFile } from "./read-file";
+import { findRepeats, widened } from "./repeats";
 import { OPEN_STATES, rollBack, runningHere } from "./undo";
 
 const ROWS_PREVIEWED = 20;
 const IMPORTS_LISTED = 20;
 const WAITING_FILES = 4;
+const ROW_DIGITS = 6;
 
 /** One file at a time, which bounds the memory that imports take. */
 const inTurn = pLimit(1);
@@ -23,26 +21,34 @@ const busy = (): Refusal => new Refusal("rate_limited", { retryAfterSeconds: 5 }
 
 type Outcome = Omit<ImportResult, "problems" | "rejected">;
 
-async function preview({ store }: Context, { venueId }: Actor, file: ReadFile): Promise<Outcome> {
-  const repeats = await findRepeats(store.db, venueId, file.fingerprint, file.rows);
-  const fresh = file.rows.filter((row) => !repeats.has(row));
-  const shown = (rows: ReadRow[]): ImportPreview["firstAdded"] =>
-    rows
-      .slice(0, ROWS_PREVIEWED)
-      .map(({ minutes, tableNumbers, leftAt, sourceId, isCopy, ...row }) => row);
-  return {
-    id: null,
-    added: fresh.length,
-    repeated: repeats.size,
-    preview: {
-      layout: file.layout,
-      range: rangeOf(fresh),
-      past: fresh.filter(({ date }) => date < file.today).length,
-      firstAdded: shown(fresh),
-      firstRepeated: shown(file.rows.filter((row) => repeats.has(row))),
-      unknownTypes: file.unknownTypes,
-    },
-  };
+interface Plan extends Required<Omit<Outcome, "id">> {
+  repeats: Set<number>;
+}
+
+async function planOf({ store }: Context, venueId: string, file: ReadFile): Promise<Plan> {
+  const repeats = await findRepeats(store, venueId, file);
+  const { layout, unknownTypes } = file;
+  const rows = { firstAdded: [], firstRepeated: [] };
+  const preview: ImportPreview = { layout, unknownTypes, range: null, past: 0, ...rows };
+  const plan = { added: 0, repeated: 0, preview, repeats };
+  for await (const slice of rowsOf(file)) {
+    for (const row of slice) {
+      const isRepeat = repeats.has(row.row);
+      if (plan[isRepeat ? "repeated" : "added"]++ < ROWS_PREVIEWED) {
+        const { minutes, tableNumbers, leftAt, sourceId, isCopy, ...shown } = row;
+        preview[isRepeat ? "firstRepeated" : "firstAdded"].push(shown);
+      }
+      if (isRepeat) continue;
+      preview.range = widened(preview.range, row.date);
+      if (row.date < file.today) preview.past++;
+    }
+  }
+  return plan;
+}
+
+async function dryRun(context: Context, { venueId }: Actor, file: ReadFile): Promise<Outcome> {
+  const { repeats, ...plan } = await planOf(context, venueId, file);
+  return { id: null, ...plan };
 }
 
 /** A venue has one open import at most, so what `findRepeats` sees next is settled. */
@@ -66,52 +72,57 @@ function begin(context: Context, actor: Actor, id: string, file: ReadFile): Prom
   });
 }
 
-async function addRows(context: Context, actor: Actor, id: string, rows: ReadRow[]): Promise<void> {
-  const range = rangeOf(rows);
-  // Ids in order keep each slice's writes together in the indexes, and equal times in file order.
-  const ids = rows.map(() => randomUUID()).sort();
+/** Ids in order keep each slice's writes together in the indexes, and equal times in file order. */
+function idsInOrder(): (row: number) => string {
+  const start = randomUUID().slice(0, -ROW_DIGITS);
+  return (row) => start + row.toString(16).padStart(ROW_DIGITS, "0");
+}
+
+async function addRows(
+  context: Context,
+  actor: Actor,
+  id: string,
+  file: ReadFile
+): Promise<Outcome> {
+  const { added: total, repeated, repeats, preview } = await planOf(context, actor.venueId, file);
+  const { range } = preview;
+  const idOf = idsInOrder();
   let added = 0;
-  for (const slice of rows.length > 0 ? slicesOf(rows, ROWS_PER_SLICE) : [[]]) {
-    const marks = slice.map(({ row }) => ({ importId: id, row, reservationId: ids[added++]! }));
-    const reservations = slice.map(({ row, sourceId, isCopy, ...fields }, index) => ({
+  for await (const slice of rowsOf(file)) {
+    const rows = slice.filter(({ row }) => !repeats.has(row));
+    const marks = rows.map(({ row }) => ({ importId: id, row, reservationId: idOf(row) }));
+    const wanted = rows.map(({ row, sourceId, isCopy, ...fields }) => ({
       ...fields,
-      id: marks[index]!.reservationId,
+      id: idOf(row),
     }));
-    const state = added === rows.length ? "done" : "adding";
+    added += rows.length;
+    const state = added === total ? "done" : "adding";
     await transactInVenue(context, actor, async (work, venue) => {
       await work.db
         .updateTable("imports")
-        .set({ state, added, total: rows.length, ...range, touchedAt: isoOf(work.now) })
+        .set({ state, added, total, ...range, touchedAt: isoOf(work.now) })
         .where("id", "=", id)
         .where("state", "=", "adding")
         .returning("id")
         .executeTakeFirstOrThrow(() => new Refusal("changed"));
-      if (!range) return;
-      await insertReservations(work, venue, actor.memberId, reservations);
+      if (!range || rows.length === 0) return;
+      await insertReservations(work, venue, actor.memberId, wanted);
       await context.store.json.insertAll("importedRows", marks).execute(work.db);
       if (state === "done") work.live.announce(venue.id, "days:changed", range);
     });
+    if (state === "done") break;
   }
+  return { id, added, repeated };
 }
 
 async function add(context: Context, actor: Actor, id: string, file: ReadFile): Promise<Outcome> {
   runningHere.add(id);
   try {
     await begin(context, actor, id, file);
-    try {
-      const repeats = await findRepeats(
-        context.store.db,
-        actor.venueId,
-        file.fingerprint,
-        file.rows
-      );
-      const fresh = file.rows.filter((row) => !repeats.has(row));
-      await addRows(context, actor, id, fresh);
-      return { id, added: fresh.length, repeated: repeats.size };
-    } catch (error) {
+    return await addRows(context, actor, id, file).catch(async (error: unknown) => {
       await rollBack(context, actor.venueId, id).catch(context.report);
       throw error;
-    }
+    });
   } finally {
     runningHere.delete(id);
   }
@@ -128,7 +139,7 @@ export async function importFile(
   return inTurn(async () => {
     const file = await readFile(context, actor.venueId, bytes, options);
     const outcome = options.dryRun
-      ? await preview(context, actor, file)
+      ? await dryRun(context, actor, file)
       : await add(context, actor, options.id ?? randomUUID(), file);
     return `${JSON.stringify(outcome).slice(0, -1)},${file.findings.slice(1)}`;
   });

@@ -3,11 +3,7 @@ import type { DayRange } from "@domain/days";
 import type { Reservation } from "@domain/schemas/records";
 import { reservationOf, type Db } from "@server/infrastructure/database/tables";
 
-const ROWS_PER_PAGE = 1000;
-
-export function* slicesOf<Item>(items: Item[], size: number): Generator<Item[]> {
-  for (let first = 0; first < items.length; first += size) yield items.slice(first, first + size);
-}
+const ROWS_PER_PAGE = 500;
 
 /** Any range in list order, with other requests served between the pages. */
 export async function* reservationPages(

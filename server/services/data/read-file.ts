@@ -54,10 +54,17 @@ export function fileRefusal(fault: FileFault): Refusal {
   return refusalWith({ error, message, fields, fault });
 }
 
-export interface ReadFile extends Omit<EncodedReading, "slices"> {
-  rows: ReadRow[];
+export interface ReadFile extends EncodedReading {
   fingerprint: string;
   today: string;
+}
+
+/** A slice at a time, with other requests served between them. */
+export async function* rowsOf({ slices }: ReadFile): AsyncGenerator<ReadRow[]> {
+  for (const slice of slices) {
+    yield JSON.parse(slice.toString()) as ReadRow[];
+    await nextTurn();
+  }
 }
 
 export async function readFile(
@@ -78,12 +85,6 @@ export async function readFile(
       ...answer,
     });
   }
-  const { slices, ...reading } = answer;
-  const rows: ReadRow[] = [];
-  for (const slice of slices) {
-    rows.push(...(JSON.parse(slice) as ReadRow[]));
-    await nextTurn();
-  }
-  const hash = createHash("sha256").update(bytes).update(`${reading.layout.sheet}`);
-  return { ...reading, rows, today, fingerprint: hash.digest("hex") };
+  const hash = createHash("sha256").update(bytes).update(`${answer.layout.sheet}`);
+  return { ...answer, today, fingerprint: hash.digest("hex") };
 }

@@ -32,7 +32,7 @@ export function FileChoice({ flow }: { flow: ImportFlow }): ReactNode {
   const disabled = offline || busyWith === "importing";
 
   function take(chosen: File | undefined): void {
-    if (chosen && !disabled) void flow.read(chosen, {});
+    if (chosen && !disabled) void flow.choose(chosen);
   }
   function drop(event: DragEvent): void {
     event.preventDefault();

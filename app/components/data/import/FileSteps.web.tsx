@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import type { ColumnField } from "@domain/files/vocabulary";
-import { TABLE_TYPES } from "@domain/vocabulary";
+import { TABLE_TYPES, type TableType } from "@domain/vocabulary";
 import { isUnanswered, type ImportAnswers } from "@/actions/data-files.web";
 import { AppButton } from "@/components/common/AppButton";
 import { Callout } from "@/components/common/Callout";
@@ -63,7 +63,7 @@ export function FileSteps({ flow, file }: { flow: ImportFlow; file: File }): Rea
   }
   return (
     <>
-      {columns}
+      <Preview result={result} preview={result.preview} />
       {result.preview.unknownTypes.map((word) => (
         <Panel key={word}>
           <Segments<string>
@@ -71,7 +71,7 @@ export function FileSteps({ flow, file }: { flow: ImportFlow; file: File }): Rea
             options={TABLE_TYPES}
             value=""
             disabled={step.isBusy}
-            nameOf={(type) => t(`type_${type as (typeof TABLE_TYPES)[number]}`)}
+            nameOf={(type) => t(`type_${type as TableType}`)}
             onChange={(type) =>
               onAnswer({ ...answers, tableType: withMeaning(answers.tableType, word, type) })
             }
@@ -79,6 +79,7 @@ export function FileSteps({ flow, file }: { flow: ImportFlow; file: File }): Rea
         </Panel>
       ))}
       {rejected}
+      {columns}
       {sent && <Callout tone="alert" icon="alert-circle" text={t("importState_failed")} />}
       {!sent && isUnanswered(failure) ? (
         <Callout tone="over" icon="warning" text={t("importUnsure")} />
@@ -96,7 +97,6 @@ export function FileSteps({ flow, file }: { flow: ImportFlow; file: File }): Rea
           onPress={flow.send}
         />
       )}
-      <Preview result={result} preview={result.preview} />
     </>
   );
 }

@@ -1,5 +1,6 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import type { PreviewRow } from "@domain/schemas/data";
+import { AppButton } from "@/components/common/AppButton";
 import { AppText } from "@/components/common/AppText";
 import { Box } from "@/components/common/Elements";
 import { useTranslator } from "@/hooks/use-translator";
@@ -9,12 +10,15 @@ import { readablePhone } from "@/i18n/phone-text";
 import { partyNameText } from "@/i18n/table-text";
 import { Remark } from "../Remark";
 
+const FIRST_ROWS = 3;
+
 /** The first rows as they would be stored, of `total` such rows. */
 export function PreviewRows({ rows, total }: { rows: PreviewRow[]; total: number }): ReactNode {
   const t = useTranslator();
+  const [limit, setLimit] = useState(FIRST_ROWS);
   return (
     <Box>
-      {rows.map((row) => (
+      {rows.slice(0, limit).map((row) => (
         <Box
           key={row.row}
           testID="preview-row"
@@ -27,7 +31,7 @@ export function PreviewRows({ rows, total }: { rows: PreviewRow[]; total: number
           </Box>
           <Box className="flex-1">
             <AppText weight="strong">{partyNameText(t, row)}</AppText>
-            <Remark>{`${dateText(t, row.date, "full")} · ${t("importRow", row)}`}</Remark>
+            <Remark>{`${dateText(t, row.date, "full")} · ${t("importRow", row).replace(" ", "\u00a0")}`}</Remark>
             <Remark>
               {[
                 t("people", { count: row.partySize }),
@@ -46,8 +50,12 @@ export function PreviewRows({ rows, total }: { rows: PreviewRow[]; total: number
           </Box>
         </Box>
       ))}
-      {total > rows.length && (
-        <Remark>{t("importMore", { number: numberText(total - rows.length) })}</Remark>
+      {rows.length > limit ? (
+        <AppButton label={t("importShowMore")} onPress={() => setLimit(Infinity)} />
+      ) : (
+        total > rows.length && (
+          <Remark>{t("importMore", { number: numberText(total - rows.length) })}</Remark>
+        )
       )}
     </Box>
   );

@@ -1,6 +1,5 @@
 import { clsx } from "clsx";
 import { useState, type ReactNode } from "react";
-import { shiftDay } from "@domain/days";
 import { nightOf } from "@domain/nights";
 import type { ImportQuestion } from "@domain/schemas/data";
 import type { Status } from "@domain/vocabulary";
@@ -12,7 +11,7 @@ import { Box } from "@/components/common/Elements";
 import { Panel } from "@/components/common/Panel";
 import { Tappable } from "@/components/common/Tappable";
 import { useTranslator } from "@/hooks/use-translator";
-import { dateText } from "@/i18n/date-text";
+import { dateText, nightText } from "@/i18n/date-text";
 import type { Translator } from "@/i18n/translator";
 import { Remark } from "../Remark";
 
@@ -38,10 +37,7 @@ function wordingOf(
   }
   if (option !== "afterMidnight") return [example];
   const [date = "", time = ""] = example.split(" ");
-  const night = nightOf({ date, time });
-  const evening = dateText(t, night, "weekday");
-  const morning = dateText(t, shiftDay(night, 1), "weekday");
-  return [t("importNight", { evening, morning }), `${dateText(t, date, "full")}, ${time}`];
+  return [nightText(t, nightOf({ date, time })), `${dateText(t, date, "full")}, ${time}`];
 }
 
 interface QuestionProps {

@@ -8,6 +8,7 @@ import { useTranslator } from "@/hooks/use-translator";
 import { causesByRow, counted, rejectedRowsCsv } from "@/i18n/data-text";
 import { download } from "@/services/download.web";
 
+const FIRST_ROWS = 5;
 const ROWS_AT_ONCE = 50;
 
 interface RejectedProps {
@@ -35,7 +36,7 @@ export function RejectedNote({ result, layout }: RejectedProps): ReactNode {
 
 export function RejectedRows({ result }: { result: ImportResult }): ReactNode {
   const t = useTranslator();
-  const [limit, setLimit] = useState(ROWS_AT_ONCE);
+  const [limit, setLimit] = useState(FIRST_ROWS);
   const { rejected = [], problems } = result;
   const shown = rejected.slice(0, limit);
   const lastRow = shown.at(-1)?.number ?? 0;

@@ -20,7 +20,7 @@ const DEPTHS = ["opacity-0", "opacity-20", "opacity-40", "opacity-60", "opacity-
 function HourCell({ parties, most }: { parties: number; most: number }): ReactNode {
   const depth = Math.ceil(((DEPTHS.length - 1) * parties) / most);
   return (
-    <Box className="relative min-h-8 flex-1 justify-center overflow-hidden rounded bg-well">
+    <Box className="relative min-h-8 flex-1 justify-center overflow-hidden rounded bg-quiet-wash">
       <Box className={clsx("absolute inset-0 bg-accent", DEPTHS[depth])} />
       <AppText
         figure

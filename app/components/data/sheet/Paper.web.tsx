@@ -14,7 +14,7 @@ import { readablePhone } from "@/i18n/phone-text";
 import { partyNameText, tableNamesText } from "@/i18n/table-text";
 import { useClock } from "@/stores/clock";
 import { useReservations } from "@/stores/reservations";
-import { PAPER_STYLE } from "./paper-style";
+import { pageFooter, PAPER_STYLE } from "./paper-style";
 import { PaperFigures } from "./PaperFigures.web";
 
 /** For what is taken by hand while the wifi is down. */
@@ -44,7 +44,7 @@ function PaperRow({ reservation, venue }: { reservation: Reservation; venue: Ven
       </td>
       <td className="time">
         <b>{time}</b>
-        {end && <small>{t("sheetUntil", { time: end })}</small>}
+        {end && `–${end}`}
       </td>
       <td className="name">
         <b>{partyNameText(t, reservation)}</b>
@@ -89,7 +89,7 @@ export function Paper({ date, day, venue }: PaperProps): ReactNode {
 
   return (
     <article className="paper" data-testid="night-sheet">
-      <style>{PAPER_STYLE}</style>
+      <style>{PAPER_STYLE + pageFooter(dateText(t, date, "full"))}</style>
       <header>
         <div>
           <b>{venue.name}</b>

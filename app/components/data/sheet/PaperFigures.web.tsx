@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import type { DayOccupancy, TableLoad } from "@domain/occupancy";
 import { TABLE_TYPES } from "@domain/vocabulary";
 import { useTranslator } from "@/hooks/use-translator";
-import { percentText, tablesText } from "@/i18n/occupancy-text";
+import { percentText, roomText, tablesText } from "@/i18n/occupancy-text";
 
 /** The card's figures. Paper has no amber, so overflow stands in words. */
 export function PaperFigures({ occupancy }: { occupancy: DayOccupancy }): ReactNode {
@@ -11,7 +11,7 @@ export function PaperFigures({ occupancy }: { occupancy: DayOccupancy }): ReactN
   const loadOf = (load: TableLoad): ReactNode => (
     <>
       {tablesText(load)}
-      {load.over > 0 && <small>{` (${t("sheetOver", { count: load.over })})`}</small>}
+      {load.over > 0 && <small>{roomText(t, load)}</small>}
     </>
   );
   const figures: [string, ReactNode][] = [

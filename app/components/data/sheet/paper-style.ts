@@ -11,19 +11,17 @@ export const PAPER_STYLE = `
 .paper h2, .paper dd, .paper .time b { font-family: ${TYPEFACES.heavy}, sans-serif; font-weight: normal; }
 .paper h2 { font-size: 1.6em; line-height: 1.2; }
 .paper header { display: flex; flex-wrap: wrap; justify-content: space-between; align-items: flex-end; gap: 0.2em 1em; }
-.paper dl { display: flex; flex-wrap: wrap; gap: 0.5em 2em; margin: 0.8em 0; padding: 0.6em 0.9em; border: 1.5px solid; border-radius: 8px; }
-.paper dl > div { flex-grow: 1; }
+.paper dl { display: grid; grid-template-columns: repeat(auto-fit, minmax(5.6em, 1fr)); gap: 0.5em; margin: 0.8em 0; padding: 0.6em 0.9em; border: 1.5px solid; border-radius: 8px; }
 .paper dd { font-size: 1.45em; }
-.paper dd small { font-size: 0.7em; }
+.paper dd small { display: block; font-size: 0.7em; }
 .paper table { width: 100%; border-collapse: collapse; }
-.paper th, .paper td { padding: 0.45em 0.5em; text-align: left; vertical-align: top; border-bottom: 1px solid #777; }
+.paper th, .paper td { padding: 0.35em 0.45em; text-align: left; vertical-align: top; border-bottom: 1px solid #777; }
 .paper th { white-space: nowrap; border-bottom: 1.5px solid; }
 .paper th[colspan] { padding-top: 1em; white-space: normal; }
 .paper .time, .paper .phone { width: 1%; white-space: nowrap; }
-.paper .time small { display: block; font-size: 0.85em; }
 .paper .tick, .paper .size { width: 1%; white-space: nowrap; }
-.paper .name { width: 25%; }
-.paper .place { width: 16%; }
+.paper .name { width: 20%; }
+.paper .place { width: 19%; }
 .paper .note { white-space: pre-line; }
 .paper .tick span { display: block; width: 1.35em; height: 1.35em; line-height: 1.15; text-align: center; border: 1.5px solid; border-radius: 3px; }
 .paper p { margin-top: 0.7em; }
@@ -37,19 +35,23 @@ export const PAPER_STYLE = `
   .paper thead, .paper td:empty { display: none; }
   .paper tr { display: flex; flex-wrap: wrap; gap: 0.15em 0.8em; padding: 0.6em 0; border-top: 1px solid #777; }
   .paper tr > * { width: auto !important; padding: 0 !important; border: 0 !important; }
-  .paper .time small { display: inline; margin-left: 0.4em; }
-  .paper .name { flex: 1 0 55%; }
+  .paper .name { flex: 1 0 calc(100% - 10.5em); }
+  .paper .time { min-width: 6.4em; }
   .paper .note { flex-basis: 100%; }
   .paper .size::after { content: " " attr(data-unit); }
 }
-@page { size: A4; margin: 14mm 12mm; }
+@page { size: A4; margin: 12mm 10mm 15mm; }
 @media print {
   body :not(:has(.paper), .paper, .paper *) { display: none !important; }
   :has(.paper) { display: block !important; position: static !important; overflow: visible !important;
     width: auto !important; max-width: none !important; height: auto !important; margin: 0 !important; padding: 0 !important;
     transform: none !important; background: #fff !important; color-scheme: light !important; }
-  .paper { font-size: 10pt; }
+  .paper { font-size: 9pt; }
   .paper tr { break-inside: avoid; }
   .paper tr:has(th) { break-after: avoid; }
   .paper .spare { height: 2.6em; }
 }`;
+
+/** Loose pages still say which night they belong to. */
+export const pageFooter = (text: string): string => `
+@page { @bottom-right { content: "${text} · " counter(page) " / " counter(pages); font: 8pt ${TYPEFACES.regular}; color: #000; } }`;
