@@ -11,10 +11,19 @@ async function centreOf(target) {
   return [x + width / 2, y + height / 2];
 }
 
+// It can pause only at a time still ahead, and a long leap would time the socket out.
+async function pauseClock(page, leap = 100) {
+  const now = await page.evaluate(() => Date.now());
+  await page.clock.pauseAt(now + leap).catch((failure) => {
+    if (leap > 10_000) throw failure;
+    return pauseClock(page, 2 * leap);
+  });
+}
+
 /** The page's clock stands still, so the taps are 250 ms apart however slow the machine is. */
 async function doubleTap(page, target, firstHasLanded, second) {
   const spot = await centreOf(target);
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 3000);
+  await pauseClock(page);
   await page.touchscreen.tap(...spot);
   await firstHasLanded();
   await page.clock.runFor(250);

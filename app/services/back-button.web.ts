@@ -9,56 +9,54 @@ interface Entry {
 
 const currentEntry = (): Entry => history.state ?? {};
 
-// A screen that refuses to be left opens a sheet, and the navigator travels back to it this soon.
-const REFUSAL_MS = 1000;
-
 const takers: { close: () => void }[] = [];
 let firstId: string | undefined;
 let hasSpare = false;
 let isUndoing = false;
-let refusableUntil = 0;
+// Where the navigator has travelled since the last touch or key. A sheet that opens meanwhile is a
+// screen's refusal to be left, and the navigator's own way back to that screen has to pass.
+const travelled = new Set<string | undefined>();
 
-const mayBeRefusal = (): boolean => performance.now() < refusableUntil;
-
-function settle(): void {
-  refusableUntil = 0;
+function onInput(): void {
+  travelled.clear();
+  isUndoing = false;
 }
 
 function onTravel(travel: PopStateEvent): void {
   const taker = takers.at(-1);
-  const { isSpare } = currentEntry();
+  const { id, isSpare } = currentEntry();
+  const isWayBack = travelled.size === 1 && !travelled.has(id);
   if (isUndoing) {
     isUndoing = false;
-  } else if (mayBeRefusal() && !isSpare) {
-    return settle();
-  } else if (taker) {
+  } else if (taker && !isWayBack) {
     isUndoing = true;
+    travelled.clear();
     history.forward();
     taker.close();
   } else if (isSpare) {
     hasSpare = false;
     history.back();
   } else {
-    refusableUntil = performance.now() + REFUSAL_MS;
-    return;
+    if (travelled.size === 2) travelled.clear();
+    return void travelled.add(id);
   }
   travel.stopImmediatePropagation();
 }
 
+const LISTENERS = Object.entries({ popstate: onTravel, pointerdown: onInput, keydown: onInput });
+
 /** Call it once the navigator has named the first entry. */
 export function routeBackToSheets(): () => void {
   firstId = currentEntry().id;
-  addEventListener("popstate", onTravel, true);
-  addEventListener("pointerdown", settle, true);
+  for (const [event, listener] of LISTENERS) addEventListener(event, listener as () => void, true);
   return () => {
-    removeEventListener("popstate", onTravel, true);
-    removeEventListener("pointerdown", settle, true);
+    for (const [event, listener] of LISTENERS) removeEventListener(event, listener as () => void, true);
   };
 }
 
 export function takeBack(close: () => void): () => void {
   const { id } = currentEntry();
-  if (id === firstId && !hasSpare && !mayBeRefusal()) {
+  if (id === firstId && !hasSpare && travelled.size === 0) {
     history.replaceState({ id, isSpare: true }, "");
     history.pushState({ id }, "");
     hasSpare = true;

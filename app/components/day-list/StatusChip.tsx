@@ -39,9 +39,9 @@ export function StatusChip({ status, isLate, isNightOver, isSaving }: StatusChip
   );
   if (!isSaving) return label;
   return (
-    <Box className="flex-row items-center gap-1">
-      <Spinner isDue />
-      {label}
+    <Box className="relative">
+      <Box className="opacity-40">{label}</Box>
+      <Box className="absolute inset-0 items-center justify-center"><Spinner isDue shade="ink" /></Box>
     </Box>
   );
 }
