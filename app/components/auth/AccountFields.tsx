@@ -61,6 +61,7 @@ export function FixedEmailField({ email }: { email: string }): ReactNode {
         value={email}
         autoComplete="username"
         readOnly
+        style={{ opacity: 1 }}
       />
     </Labelled>
   );

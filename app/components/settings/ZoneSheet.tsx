@@ -89,8 +89,8 @@ export function ZoneSheet({ onClose }: { onClose: () => void }): ReactNode {
       <ReadProgress read={zones} />
       <FailureNote failure={failure} />
       {isBusy && <Spinner />}
-      {/* The sheet keeps its height while the matches dwindle, so the field stays where it is. */}
-      <Box className="min-h-[14rem] gap-2">
+      {/* The sheet stays tall as the matches dwindle, so that the field hardly moves. */}
+      <Box className="min-h-[22rem] gap-2">
         {matches?.length === 0 && <AppText ink="quiet">{t("noZones")}</AppText>}
         {matches?.slice(0, MATCHES_SHOWN).map((zone) => (
           <ZoneLine
