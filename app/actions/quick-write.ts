@@ -22,6 +22,8 @@ export interface QuickChange<Item extends Versioned> extends RecordChange<Item> 
   warning?: string;
   notSaved?: string;
   undo?: () => unknown;
+  /** The next step, which takes the place of the toast, however late the server confirms this one. */
+  next?: () => void;
 }
 
 /** Changes these fields of a record, and says so in a toast. */
@@ -69,6 +71,7 @@ function say(id: string, toast: ToastContent): void {
 }
 
 function saySaved<Item extends Versioned>(change: QuickChange<Item>, text: string): void {
+  if (change.next) return change.next();
   const t = currentTranslator();
   const { records, id, name, warning, undo, isDone } = change;
   const saved = records.shown(id);

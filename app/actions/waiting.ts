@@ -10,7 +10,7 @@ import { useSession } from "@/stores/session";
 import { currentSession } from "@/sync/session";
 import { given, quickWrite, settingFields, valuesBefore } from "./quick-write";
 import { deletionOf } from "./record-write";
-import { expectedWalkIn, removeWalkIn } from "./walk-ins";
+import { expectedWalkIn, removeWalkInBefore } from "./walk-ins";
 
 /** With `joinedAt` it takes back a place that it had. */
 function join(fields: WaitingFields, joinedAt?: string): string {
@@ -108,9 +108,6 @@ export async function seatWaiting(id: string, tableNumbers?: number[]): Promise<
     },
     name: guestName,
     what: seatedText(currentTranslator(), expected, useSession.getState().venue),
-    async undo() {
-      await removeWalkIn(id);
-      if (walkIns.replica.isDeleted(id)) rejoin(party);
-    },
+    undo: () => removeWalkInBefore(id, () => rejoin(party)),
   });
 }

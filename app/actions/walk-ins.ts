@@ -81,7 +81,11 @@ export function editWalkIn(id: string, changes: Partial<WalkInFields>): Promise<
 }
 
 /** It has no Undo, since a walk-in that is entered again would start now. */
-export async function removeWalkIn(id: string): Promise<void> {
+export function removeWalkIn(id: string): Promise<void> {
+  return removeWalkInBefore(id);
+}
+
+export async function removeWalkInBefore(id: string, next?: () => void): Promise<void> {
   const records = currentSession()?.walkIns;
   const before = records?.shown(id);
   if (!records || !before) return;
@@ -91,5 +95,6 @@ export async function removeWalkIn(id: string): Promise<void> {
     pending: () => undefined,
     name: partyNameText(t, before),
     what: t("write_removed"),
+    next,
   });
 }

@@ -1,4 +1,4 @@
-import { failureCodeOf, RequestFailure, UnsureWrite } from "@/api/client";
+import { failureCodeOf, REQUEST_TIMEOUT_MS, RequestFailure, UnsureWrite } from "@/api/client";
 import { useConnection } from "@/stores/connection";
 import { useReservations } from "@/stores/reservations";
 import { reportFault } from "@/utils/faults";
@@ -40,6 +40,7 @@ export class Writes {
   private readonly doubts = new Map<string, Doubt>();
   private readonly askingAgain = shortlyAfter(ASK_AGAIN_MS, () => this.askAboutDoubts());
   private readonly unsubscribe = useReservations.subscribe(() => this.findLateArrivals());
+  private answeredAt = -Infinity;
   private isStopped = false;
 
   /** Gives undefined in place of a reply that was lost, if an event has shown that it is stored. */
@@ -75,7 +76,8 @@ export class Writes {
   private async attempt<Reply>(write: Write<Reply>): Promise<Reply | undefined> {
     // It would go out under the next member's sign-in.
     if (this.isStopped) throw new RequestFailure("unauthenticated");
-    if (useConnection.getState().offline) throw new RequestFailure("unreachable");
+    if (useConnection.getState().offline && !this.wasJustAnswered())
+      throw new RequestFailure("unreachable");
     const key = `${write.id} ${write.subject}`;
     const earlier = this.doubts.get(key);
     const before = write.confirmed();
@@ -108,11 +110,17 @@ export class Writes {
     } finally {
       doubt.isAsking = false;
     }
+    this.answeredAt = performance.now();
     if (this.doubts.get(key) !== doubt) return;
     const isSaved = doubt.write.isDone();
     if (isSaved) this.doubts.delete(key);
     else doubt.missingSince = performance.now();
     doubt.settle(isSaved);
+  }
+
+  /** The answer to a doubt may come before the connection is back, and offers Undo or another try. */
+  private wasJustAnswered(): boolean {
+    return performance.now() - this.answeredAt < REQUEST_TIMEOUT_MS;
   }
 
   private findLateArrivals(): void {

@@ -222,6 +222,21 @@ test("undoing a removal or a seating gives a waiting party its place back", asyn
   }
 });
 
+test("undoing a seating loses nobody when the reply is lost", async () => {
+  const { proxy, device, nextToast, queue, walkIns } = await atTheDoor();
+  const id = device.addWaiting({ ...FOUR, guestName: "Ada" });
+  await nextToast();
+  await device.seatWaiting(id);
+  const { action } = await nextToast();
+  proxy.spoil(WRITE, "dropReply");
+  const question = proxy.spoil(/^GET \/walk-ins/, "holdRequest");
+  action.run();
+  await question.struck;
+  question.mend();
+  await expect.poll(queue, { timeout: 20_000 }).toEqual(["Ada"]);
+  expect(await walkIns()).toEqual([]);
+});
+
 test("a write that waits at sign-out is not sent, and leaves nothing on the device", async () => {
   const { admin, proxy, booking, device } = await atTheDoor();
   const held = proxy.spoil(WRITE, "holdReply");
