@@ -102,6 +102,7 @@ describe("importing", () => {
       [413, "too_large_unpacked", bomb],
       [422, "damaged", lyingBomb],
       [422, "damaged", workbook.subarray(0, 900)],
+      [422, "damaged", '"'.repeat(10 * MEGABYTE)],
       [422, "pdf", "%PDF-1.7"],
       [422, "old_excel", Buffer.from("d0cf11e0a1b11ae1", "hex")],
       [422, "empty", HEADINGS],

@@ -2,6 +2,9 @@ export const data = {
   dataImport: "Importieren",
   dataExport: "Exportieren",
   dataReview: "Auswertung",
+  dataImportHint: "Reservierungen aus Excel oder CSV",
+  dataExportHint: "Jeden Zeitraum als Datei",
+  dataReviewHint: "Woche, Monat und Jahr im Vergleich",
   dataInBrowser:
     "Diese Seite öffnet sich im Browser, der Dateien und Drucker kennt. Melde dich dort beim ersten Mal an.",
   dataOpenBrowser: "Im Browser öffnen",

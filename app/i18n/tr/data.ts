@@ -5,6 +5,9 @@ export const data: TranslationOf<typeof german> = {
   dataImport: "İçe aktar",
   dataExport: "Dışa aktar",
   dataReview: "Rapor",
+  dataImportHint: "Excel veya CSV'den rezervasyonlar",
+  dataExportHint: "İstediğin dönem, dosya olarak",
+  dataReviewHint: "Hafta, ay ve yıl karşılaştırması",
   dataInBrowser:
     "Bu sayfa, dosyalara ve yazıcıya erişebilen tarayıcıda açılır. İlk seferde orada giriş yap.",
   dataOpenBrowser: "Tarayıcıda aç",
@@ -170,13 +173,13 @@ export const data: TranslationOf<typeof german> = {
   reviewSame: "öncekiyle aynı",
   reviewFigure_reservations: "Rezervasyon",
   reviewFigure_guests: "Misafir",
-  reviewFigure_walkIns: "Rezervasyonsuz",
+  reviewFigure_walkIns: "Kapıdan gelen",
   reviewFigure_cancelled: "İptal",
   reviewFigure_noShows: "Gelmeyen",
   reviewFigure_occupancy: "Doluluk",
   reviewRule_reservations:
     "Genel bakıştaki gibi, bir takvim gününün iptal edilmemiş tüm rezervasyonları.",
-  reviewRule_guests: "İptal edilmemiş rezervasyonlardaki kişiler; rezervasyonsuz gelenler hariç.",
+  reviewRule_guests: "İptal edilmemiş rezervasyonlardaki kişiler; kapıdan gelenler hariç.",
   reviewRule_walkIns: "Rezervasyonu olmadan masaya oturan gruplar.",
   reviewRule_cancelled: "İptal edilen rezervasyonlar; ayrıldıkları güne sayılır.",
   reviewRule_noShows:
@@ -189,7 +192,7 @@ export const data: TranslationOf<typeof german> = {
   reviewWeekBefore: "İnce çubuk önceki haftayı gösterir.",
   reviewByHour: "Gün ve saat",
   reviewByHourRule:
-    "Tüm dönemdeki rezervasyonlar ve rezervasyonsuz gelenler, başladıkları saate göre. Gece yarısından sonraki saatler önceki akşama sayılır.",
+    "Tüm dönemdeki rezervasyonlar ve kapıdan gelenler, başladıkları saate göre. Gece yarısından sonraki saatler önceki akşama sayılır.",
   reviewNoHours: "Bu dönemde bunun için kayıt yok.",
   reviewOffline: "Rapor için sunucu bağlantısı gerekir.",
 };

@@ -32,6 +32,8 @@ async function answerTo(order: ReadOrder): Promise<ReadAnswer> {
   } catch (error) {
     if (error instanceof FileRefused) return { fault: error.fault };
     if (error instanceof FileQuestions) return { questions: error.questions, layout: error.layout };
+    // A cell of megabytes overflows the stack of a regular expression.
+    if (error instanceof RangeError) return { fault: "damaged" };
     throw error;
   }
 }
