@@ -11,6 +11,7 @@ import { currentTranslator } from "@/stores/preferences";
 import { useSession } from "@/stores/session";
 import type { Records } from "@/sync/records";
 import { currentSession } from "@/sync/session";
+import { quickEdit } from "./quick-edit";
 import { given, quickWrite, settingFields, valuesBefore } from "./quick-write";
 
 type Party = Reservation | WalkIn;
@@ -113,24 +114,11 @@ export function markLeft(id: string, left = true): Promise<void> {
 async function writeSeating(
   id: string,
   changes: Seating,
-  said: { what: string; warning?: string },
-  isUndo = false
+  said: { what: string; warning?: string }
 ): Promise<void> {
   const found = findParty(id);
-  const fields = settingFields<Party>(changes);
-  if (!found || fields.isDone(found.party)) return;
-  const t = currentTranslator();
-  const undo = (): Promise<void> =>
-    writeSeating(id, valuesBefore(found.party, changes), { what: t("write_undone") }, true);
-  await quickWrite({
-    ...fields,
-    ...said,
-    records: found.records,
-    id,
-    request: () => found.requests.edit(id, changes),
-    name: partyNameText(t, found.party),
-    undo: isUndo ? undefined : undo,
-  });
+  if (found)
+    await quickEdit({ records: found.records, id, changes, edit: found.requests.edit, ...said });
 }
 
 /** `minutes` is the whole new stay. `warning` is shown with the outcome, beside Undo. */

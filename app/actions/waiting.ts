@@ -8,7 +8,8 @@ import { serverNow } from "@/stores/clock";
 import { currentTranslator } from "@/stores/preferences";
 import { useSession } from "@/stores/session";
 import { currentSession } from "@/sync/session";
-import { given, quickWrite, settingFields, valuesBefore } from "./quick-write";
+import { quickEdit } from "./quick-edit";
+import { given, quickWrite } from "./quick-write";
 import { deletionOf } from "./record-write";
 import { expectedWalkIn, removeWalkInBefore } from "./walk-ins";
 
@@ -49,28 +50,9 @@ export function addWaiting(fields: WaitingFields): string {
   return join(fields);
 }
 
-async function writeWaiting(
-  id: string,
-  changes: Partial<WaitingFields>,
-  isUndo: boolean
-): Promise<void> {
-  const records = currentSession()?.waiting;
-  const before = records?.shown(id);
-  const fields = settingFields<WaitingParty>(changes);
-  if (!records || !before || fields.isDone(before)) return;
-  await quickWrite({
-    ...fields,
-    records,
-    id,
-    request: () => waitingRequests.edit(id, changes),
-    name: changes.guestName ?? before.guestName,
-    what: currentTranslator()(isUndo ? "write_undone" : "write_edited"),
-    undo: isUndo ? undefined : () => writeWaiting(id, valuesBefore(before, changes), true),
-  });
-}
-
 export function editWaiting(id: string, changes: Partial<WaitingFields>): Promise<void> {
-  return writeWaiting(id, given(changes), false);
+  const records = currentSession()?.waiting;
+  return quickEdit({ records, id, changes: given(changes), edit: waitingRequests.edit });
 }
 
 export async function removeWaiting(id: string): Promise<void> {

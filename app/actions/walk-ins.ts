@@ -9,7 +9,8 @@ import { serverNow, useClock } from "@/stores/clock";
 import { currentTranslator } from "@/stores/preferences";
 import { useSession } from "@/stores/session";
 import { currentSession } from "@/sync/session";
-import { given, quickWrite, settingFields, valuesBefore } from "./quick-write";
+import { quickEdit } from "./quick-edit";
+import { given, quickWrite } from "./quick-write";
 import { deletionOf } from "./record-write";
 
 /** A walk-in as the server is about to make it. */
@@ -52,32 +53,12 @@ export function addWalkIn(fields: WalkInFields): string {
   return id;
 }
 
-async function writeWalkIn(
-  id: string,
-  changes: Partial<WalkInFields>,
-  isUndo: boolean
-): Promise<void> {
-  const records = currentSession()?.walkIns;
-  const before = records?.shown(id);
-  const fields = settingFields<WalkIn>(changes);
-  if (!records || !before || fields.isDone(before)) return;
-  const t = currentTranslator();
-  await quickWrite({
-    ...fields,
-    records,
-    id,
-    request: () => walkInRequests.edit(id, changes),
-    name: partyNameText(t, { ...before, ...changes }),
-    what: t(isUndo ? "write_undone" : "write_edited"),
-    undo: isUndo ? undefined : () => writeWalkIn(id, valuesBefore(before, changes), true),
-  });
-}
-
 export function editWalkIn(id: string, changes: Partial<WalkInFields>): Promise<void> {
+  const records = currentSession()?.walkIns;
   // Another type's tables have other numbers.
-  const typeBefore = currentSession()?.walkIns.shown(id)?.tableType;
-  const isRetyped = changes.tableType !== undefined && changes.tableType !== typeBefore;
-  return writeWalkIn(id, { ...(isRetyped && { tableNumbers: [] }), ...given(changes) }, false);
+  const isRetyped = changes.tableType && changes.tableType !== records?.shown(id)?.tableType;
+  const all: Partial<WalkInFields> = { ...(isRetyped && { tableNumbers: [] }), ...given(changes) };
+  return quickEdit({ records, id, changes: all, edit: walkInRequests.edit });
 }
 
 /** It has no Undo, since a walk-in that is entered again would start now. */
