@@ -4,7 +4,7 @@ import { boundsOfNight, nightAt, startOfMinute, type NightBounds } from "../nigh
 import { wallClockAt, type ZoneOffset } from "../venue-time";
 import type { TableType } from "../vocabulary";
 
-export const EXTENSION_MINUTES = 30;
+const EXTENSION_MINUTES = 30;
 
 export const STAY_FIELD = {
   normal: "stayNormal",

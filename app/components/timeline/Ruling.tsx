@@ -12,10 +12,15 @@ interface Times {
 
 const isFullHour = (time: string): boolean => time.endsWith(":00");
 
-export const HourLabels = memo(function HourLabels({ times }: Times): ReactNode {
+/** Leaves out an hour that is partly scrolled away, since "7:00" of 17:00 would be another time. */
+export const HourLabels = memo(function HourLabels({
+  times,
+  hidden,
+}: Times & { hidden: number }): ReactNode {
   const all = times.split(",");
   return all.map(
     (time, index) =>
+      index >= hidden &&
       isFullHour(time) && (
         <Box
           key={index}

@@ -44,16 +44,23 @@ export function TimelineGrid({ tables, shown, onOpen }: TimelineGridProps): Reac
   const quarterWidth = QUARTER_WIDTH[width >= WIDE_FROM ? "wide" : "phone"];
   const axis = useRef<ScrollView>(null);
   const tracks = useRef<ScrollView>(null);
+  const isLaidOut = useRef(false);
   const [opening] = useState(() => {
     const quarters = quartersIn({ from: shown.from, until: openingMoment(tables) });
-    return { x: Math.max(0, quarters - QUARTERS_BEFORE) * quarterWidth, y: 0 };
+    return { x: Math.max(0, quarters - QUARTERS_BEFORE) * quarterWidth, animated: false };
   });
   const [hiddenQuarters, setHiddenQuarters] = useState(0);
   const [topRow, setTopRow] = useState(0);
 
   useLayoutEffect(() => {
-    for (const view of [tracks, axis]) view.current?.scrollTo({ ...opening, animated: false });
+    for (const view of [tracks, axis]) view.current?.scrollTo(opening);
   }, [opening]);
+
+  // A browser can scroll before it first paints, and a phone only once the content has its size.
+  function openOnce(): void {
+    if (!isLaidOut.current) tracks.current?.scrollTo(opening);
+    isLaidOut.current = true;
+  }
 
   function followSideways(x: number): void {
     axis.current?.scrollTo({ x, animated: false });
@@ -79,13 +86,13 @@ export function TimelineGrid({ tables, shown, onOpen }: TimelineGridProps): Reac
         <Box className={LABELS} />
         <ScrollView
           ref={axis}
-          contentOffset={opening}
+
           {...SCROLLER}
           scrollEnabled={false}
           showsHorizontalScrollIndicator={false}
         >
           <Box className="relative grow" style={{ minWidth }}>
-            <HourLabels times={times} />
+            <HourLabels times={times} hidden={hiddenQuarters} />
           </Box>
         </ScrollView>
       </Box>
@@ -109,7 +116,7 @@ export function TimelineGrid({ tables, shown, onOpen }: TimelineGridProps): Reac
           aria-label={t("timelineScroll")}
           tabIndex={0}
           bounces={false}
-          contentOffset={opening}
+          onContentSizeChange={openOnce}
           scrollEventThrottle={1}
           onScroll={({ nativeEvent }) => followSideways(nativeEvent.contentOffset.x)}
         >

@@ -16,7 +16,6 @@ export const tables = {
   tableUsedNow: "jetzt: %{name}",
   tableNoRoom:
     "Für diesen Aufenthalt ist kein Tisch dieser Art frei. Leere Tische werden noch gebraucht.",
-  tablesUnknown: "Die Belegung dieser Nacht ist auf dem Gerät nicht bekannt.",
   tableNamesTitle: "Tischnamen",
   tableNamesHint: "Ein Tisch ohne Namen heißt nach seiner Nummer.",
   tablesShowMore: "Weitere anzeigen",
@@ -48,7 +47,6 @@ export const tables = {
   floorNext_soon: "Nächste Stunde",
   floorNobodyNext: "In der nächsten Stunde wird niemand erwartet.",
   floorPickFor: "Tisch für %{name} wählen",
-  floorSeat: "Platzieren",
   floorSeatParty: "%{name} platzieren",
   floorLeft: "Tisch frei",
   floorRelease: "Tisch freigeben",
