@@ -95,7 +95,12 @@ test("5: a co-admin sees no team, no capacities and no role", async ({ device, o
   const page = await device({ as: "deniz@example.com" });
   await expect(page.getByText("Die Tischkapazitäten sind noch nicht festgelegt")).toBeVisible();
   await openTab(page, "Einstellungen");
-  await expect(page.getByRole("switch")).toHaveText([/Neue/, /Storn/, /Erinnerungen/, /Bildschirm/]);
+  await expect(page.getByRole("switch")).toHaveText([
+    /Neue/,
+    /Storn/,
+    /Erinnerungen/,
+    /Bildschirm/,
+  ]);
   await expect(page.getByRole("textbox")).toHaveCount(0);
   await expect(page.locator("#root")).not.toContainText(
     /Team|Admin|Personal|Kapazitäten festlegen/

@@ -43,15 +43,14 @@ function onTravel(travel: PopStateEvent): void {
   travel.stopImmediatePropagation();
 }
 
-const LISTENERS = Object.entries({ popstate: onTravel, pointerdown: onInput, keydown: onInput });
+// As the file loads, since the window calls its listeners in order and the navigator must come last.
+addEventListener("popstate", onTravel);
+addEventListener("pointerdown", onInput, true);
+addEventListener("keydown", onInput, true);
 
-/** Call it once the navigator has named the first entry. */
-export function routeBackToSheets(): () => void {
+/** Call it once the navigator has named the entry that the app started on. */
+export function noteFirstEntry(): void {
   firstId = currentEntry().id;
-  for (const [event, listener] of LISTENERS) addEventListener(event, listener as () => void, true);
-  return () => {
-    for (const [event, listener] of LISTENERS) removeEventListener(event, listener as () => void, true);
-  };
 }
 
 export function takeBack(close: () => void): () => void {

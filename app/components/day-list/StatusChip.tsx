@@ -41,7 +41,9 @@ export function StatusChip({ status, isLate, isNightOver, isSaving }: StatusChip
   return (
     <Box className="relative">
       <Box className="opacity-40">{label}</Box>
-      <Box className="absolute inset-0 items-center justify-center"><Spinner isDue shade="ink" /></Box>
+      <Box className="absolute inset-0 items-center justify-center">
+        <Spinner isDue shade="ink" />
+      </Box>
     </Box>
   );
 }

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Box } from "@/components/common/Elements";
 import { useScheme } from "@/hooks/use-scheme";
 import { dressWindow } from "@/services/app-window";
-import { routeBackToSheets } from "@/services/back-button";
+import { noteFirstEntry } from "@/services/back-button";
 import { usePreferences } from "@/stores/preferences";
 import { SHADES } from "@/theme/tokens";
 import { reportFault } from "@/utils/faults";
@@ -25,7 +25,7 @@ export function AppFrame({ children }: PropsWithChildren): ReactNode {
     setBackgroundColorAsync(SHADES[scheme].floor).catch(reportFault);
   }, [language, theme, scheme]);
 
-  useEffect(routeBackToSheets, []);
+  useEffect(noteFirstEntry, []);
 
   return (
     <KeyboardAvoidingView
