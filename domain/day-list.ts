@@ -45,6 +45,13 @@ export function isRowEntry(entry: ListEntry): boolean {
   return entry.startsWith("reservation:") || entry.startsWith("walkIn:");
 }
 
+/** How many entries it takes to show this many rows, with the lines among them. */
+export function lengthOfRows(entries: readonly ListEntry[], rows: number): number {
+  let seen = 0;
+  const beyond = entries.findIndex((entry) => isRowEntry(entry) && ++seen > rows);
+  return beyond === -1 ? entries.length : beyond;
+}
+
 export function partsOf(entry: ListEntry): [EntryKind, string] {
   return entry.split(":") as [EntryKind, string];
 }

@@ -9,7 +9,9 @@ const bookMany = (client, count, fields) =>
 
 const spansOf = (meter) =>
   meter.evaluate((bar) =>
-    [...bar.children].map((span) => Math.round((100 * span.offsetWidth) / bar.offsetWidth))
+    [...bar.children].map((span) =>
+      Math.round((100 * span.getBoundingClientRect().width) / bar.getBoundingClientRect().width)
+    )
   );
 
 test("exactly full is not amber, and one more is, while the total stays low", async ({

@@ -2,6 +2,7 @@ import { useDeferredValue, useMemo } from "react";
 import { useShallow } from "zustand/shallow";
 import {
   isRowEntry,
+  lengthOfRows,
   listEntriesOf,
   type ListEntry,
   type ListSource,
@@ -54,9 +55,8 @@ export function useRowsInViewFirst(
   const drawnVisit = useDeferredValue(visit);
   const drawn = useDeferredValue(entries);
   if (drawnVisit === visit) return entries;
-  const rows = entries.filter(isRowEntry);
-  if (rows.length <= rowsInView) return entries;
-  const inView = entries.slice(0, entries.indexOf(rows[rowsInView]!));
+  const inView = entries.slice(0, lengthOfRows(entries, rowsInView));
+  if (inView.length === entries.length) return entries;
   const below = drawn.filter(isRowEntry).slice(rowsInView);
   return [...inView, ...below.filter((entry) => !inView.includes(entry))];
 }

@@ -1,7 +1,7 @@
 import { clsx } from "clsx";
 import { createContext, use, useRef, useState, type ReactNode, type Ref } from "react";
 import { FlatList, View, type CellRendererProps, type LayoutChangeEvent } from "react-native";
-import type { ListEntry, ListFilter } from "@domain/day-list";
+import { lengthOfRows, type ListEntry, type ListFilter } from "@domain/day-list";
 import { Box } from "@/components/common/Elements";
 import { useListEntries, useRowsInViewFirst } from "@/hooks/use-list-entries";
 import { useListScroll, type DayListHandle } from "@/hooks/use-list-scroll";
@@ -11,7 +11,7 @@ import { ListRuler } from "@/utils/list-ruler";
 import { EmptyDay } from "./EmptyDay";
 import { ListLine } from "./ListLine";
 
-const FIRST_SCREENFUL = 6;
+const FIRST_SCREENFUL = 5;
 
 const Ruler = createContext<ListRuler | null>(null);
 
@@ -59,6 +59,7 @@ export function DayList({
   const [isUnfolded, setUnfolded] = useVisitState(visit, false);
   const all = useListEntries({ date, filter, isUnfolded }, isOutOfSight);
   const entries = useRowsInViewFirst(all, `${visit} ${isOutOfSight}`, rowsInView);
+  const firstScreenful = lengthOfRows(entries, Math.max(FIRST_SCREENFUL, rowsInView));
   const keys = ruler.keysOf(entries);
   useListScroll({ list, ruler, entries, visit, handle: ref });
   const steady = useSteadyRows(list, entries);
@@ -82,7 +83,7 @@ export function DayList({
           <Box
             className={clsx(
               "overflow-hidden border-x border-b border-divider bg-panel",
-              index >= FIRST_SCREENFUL &&
+              index >= firstScreenful &&
                 "web:[contain-intrinsic-height:auto_82px] web:[content-visibility:auto]",
               index === 0 && "rounded-t-panel border-t",
               index === entries.length - 1 && "rounded-b-panel"
@@ -91,7 +92,7 @@ export function DayList({
             <ListLine entry={item} {...{ isUnfolded, toggleFold, onShowAll }} />
           </Box>
         )}
-        initialNumToRender={Math.max(FIRST_SCREENFUL, rowsInView)}
+        initialNumToRender={Math.max(FIRST_SCREENFUL, firstScreenful)}
         maxToRenderPerBatch={5}
         windowSize={5}
         onLayout={measure("view")}
