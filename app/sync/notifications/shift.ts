@@ -49,6 +49,8 @@ export function endShiftUntilOpened(): void {
 
 export function allowShift(): void {
   isOverUntilOpened = false;
+  // A phone that slept through 06:00 goes straight on to the new night's shift.
+  if (running) running = { endsAt: Infinity, words: "" };
 }
 
 /** Starts, updates or ends the service, as the setting and the clock say. */
