@@ -5,7 +5,10 @@ const NO_SHOWS_TO_WARN_OF = 2;
 
 export type GuestMark = "note" | "regular" | "noShows";
 
-export function marksOf({ note, visits, noShows }: Guest): GuestMark[] {
+/** What a host should know of a guest, beside who they are. */
+export type GuestStanding = Pick<Guest, "note" | "visits" | "noShows" | "cancellations">;
+
+export function marksOf({ note, visits, noShows }: GuestStanding): GuestMark[] {
   const marks: GuestMark[] = [];
   if (note) marks.push("note");
   if (visits >= VISITS_OF_A_REGULAR) marks.push("regular");

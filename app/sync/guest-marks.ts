@@ -9,13 +9,25 @@ import { coalesced } from "@/utils/coalesced";
 import { reportFault } from "@/utils/faults";
 import type { Session } from "./session";
 
-const storedDays = (): [string, readonly { guestId: string | null }[]][] =>
-  Object.entries(useReservations.getState().days);
+type Days = Record<string, readonly { id: string; guestId: string | null }[]>;
+
+const storedDays = (): [string, Days[string]][] => Object.entries(useReservations.getState().days);
 
 const guestIdsOn = (isWanted: (date: string) => boolean): Set<string | null> =>
   new Set(
     storedDays().flatMap(([date, day]) => (isWanted(date) ? day.map(({ guestId }) => guestId) : []))
   );
+
+/** A deletion's event doesn't say whose reservation it was, nor an edit's whose it was before. */
+function guestsWhoLostOne(before: Days, days: Days): (string | null)[] {
+  return Object.entries(before).flatMap(([date, earlier]) => {
+    if (!days[date] || days[date] === earlier) return [];
+    const guestIds = new Map(days[date].map(({ id, guestId }) => [id, guestId]));
+    return earlier
+      .filter(({ id, guestId }) => guestIds.get(id) !== guestId)
+      .map(({ guestId }) => guestId);
+  });
+}
 
 async function keep(byId: GuestsById): Promise<void> {
   if (shallow(byId, useGuests.getState().byId)) return;
@@ -32,9 +44,11 @@ async function readMarks(range: DayRange): Promise<void> {
   const booked = guestIdsOn((date) => covers(range, date));
   const { byId: before } = useGuests.getState();
   const byId = knownGuests((id) => !booked.has(id));
-  // A row is drawn again only if its guest is another object.
-  for (const guest of guests)
-    byId[guest.id] = shallow(guest, before[guest.id]) ? (before[guest.id] ?? guest) : guest;
+  for (const { id, note, visits, noShows, cancellations } of guests) {
+    const standing = { note, visits, noShows, cancellations };
+    // A row is drawn again only if its guest is another object.
+    byId[id] = shallow(standing, before[id]) ? before[id]! : standing;
+  }
   await keep(byId);
 }
 
@@ -72,6 +86,7 @@ export function startGuestMarks(session: Session): () => void {
       refreshGuest(reservation?.guestId);
     }),
     useReservations.subscribe(({ reads, days }, before) => {
+      if (days !== before.days) guestsWhoLostOne(before.days, days).forEach(refreshGuest);
       if (reads === before.reads) return;
       for (const [date, progress] of Object.entries(reads))
         if (progress === "done" && before.reads[date] !== "done" && days[date]) stale.add(date);

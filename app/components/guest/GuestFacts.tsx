@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
-import { marksOf } from "@domain/guest-marks";
-import type { Guest } from "@domain/schemas/guests";
+import { marksOf, type GuestStanding } from "@domain/guest-marks";
 import { AppText } from "@/components/common/AppText";
 import { Box } from "@/components/common/Elements";
 import { useTranslator } from "@/hooks/use-translator";
@@ -8,7 +7,13 @@ import { guestCountsText } from "@/i18n/guest-text";
 import { MarkIcon } from "./GuestMarks";
 
 /** The counts and the note, each behind the mark that stands for it on a row. */
-export function GuestFacts({ guest, noteLines }: { guest: Guest; noteLines?: 1 }): ReactNode {
+export function GuestFacts({
+  guest,
+  noteLines,
+}: {
+  guest: GuestStanding;
+  noteLines?: 1;
+}): ReactNode {
   const t = useTranslator();
   const marks = marksOf(guest).filter((mark) => mark !== "note");
   const counts = guestCountsText(t, guest);

@@ -90,6 +90,16 @@ test("offline, the marks stay and search looks through the stored days", async (
   ]);
 });
 
+test("a row's marks follow the deletion of another of the guest's bookings", async () => {
+  const { owner } = await venueWithRegular();
+  await launchAs(owner);
+  await waitFor(() => expect(marks()).toContain("guest-mark-regular"));
+  const [visit] = await owner.list();
+  await owner.remove(visit);
+  hear("reservation:changed", { id: visit.id, reservation: null });
+  await waitFor(() => expect([...new Set(marks())]).toEqual(["guest-mark-noShows"]));
+});
+
 test("a guest's page keeps a typed note through a colleague's change, and books again", async () => {
   const { owner, guestId } = await venueWithRegular();
   await launchAs(owner);
