@@ -42,6 +42,8 @@ export class StandInMachine {
     for (const command of this.linesOf(dockerfile, "RUN ")) {
       execFileSync("sh", ["-c", command.replace("-o node -g node", `-o ${uid} -g ${gid}`)], {
         cwd: this.root,
+        // Where npm has to compile SQLite, this saves most of the time.
+        env: { ...process.env, CFLAGS: "-O0", CXXFLAGS: "-O0" },
         stdio: ["ignore", "ignore", "inherit"],
       });
     }

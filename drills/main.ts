@@ -4,6 +4,7 @@ import { caddyDrill } from "./caddy";
 import { installDrill } from "./install";
 import { killDrill } from "./kill";
 import { damagedDrill, missingDrill } from "./lost-database";
+import { lostEventDrill } from "./lost-event";
 import { malformedDrill } from "./malformed";
 import { nginxDrill } from "./nginx";
 import { unreadDrill } from "./unread";
@@ -15,6 +16,7 @@ const DRILLS: Record<string, (isQuick: boolean) => Promise<string>> = {
   backup: (isQuick) => backupDrill(isQuick ? 1 : 5),
   damaged: (isQuick) => damagedDrill(isQuick ? 2 : 40),
   missing: missingDrill,
+  "lost-event": lostEventDrill,
   unread: (isQuick) => unreadDrill(isQuick ? 8 : 50),
   install: installDrill,
   caddy: caddyDrill,
