@@ -4,6 +4,9 @@ import { chmodSync, chownSync, copyFileSync, mkdirSync, readFileSync } from "nod
 import { basename, join } from "node:path";
 import { freePort, launchServer, throwawayFolder, type ServerProcess } from "@testing/processes";
 
+/** Where npm has to compile SQLite, this saves most of the time. */
+export const QUICK_COMPILE = { ...process.env, CFLAGS: "-O0", CXXFLAGS: "-O0" };
+
 const NOBODY = 65_534;
 const isRoot = process.getuid?.() === 0;
 const AS_SERVICE_USER = isRoot
@@ -42,8 +45,7 @@ export class StandInMachine {
     for (const command of this.linesOf(dockerfile, "RUN ")) {
       execFileSync("sh", ["-c", command.replace("-o node -g node", `-o ${uid} -g ${gid}`)], {
         cwd: this.root,
-        // Where npm has to compile SQLite, this saves most of the time.
-        env: { ...process.env, CFLAGS: "-O0", CXXFLAGS: "-O0" },
+        env: QUICK_COMPILE,
         stdio: ["ignore", "ignore", "inherit"],
       });
     }

@@ -6,7 +6,7 @@ import { pathToFileURL } from "node:url";
 import { startCaddy } from "@testing/caddy";
 import { openVenueAt } from "@testing/client";
 import { launchServer, throwawayFolder } from "@testing/processes";
-import { StandInMachine } from "./deployment";
+import { QUICK_COMPILE, StandInMachine } from "./deployment";
 import { takeFirstBooking } from "./first-booking";
 
 const BUILD_TOOL = /^(@?expo|react|metro|tsx|@?esbuild|typescript|@babel)/;
@@ -18,6 +18,7 @@ function npm(cwd: string, ...args: string[]): string {
   return execFileSync("npm", args, {
     cwd,
     encoding: "utf8",
+    env: QUICK_COMPILE,
     maxBuffer: Infinity,
     stdio: ["ignore", "pipe", "inherit"],
   });
@@ -46,7 +47,8 @@ async function installFromGit(): Promise<void> {
   const folder = throwawayFolder();
   writeFileSync(join(folder, "package.json"), "{}");
   npm(folder, "install", `git+${pathToFileURL(process.cwd())}`);
-  assertTestedVersions(folder);
+  // Outside a global install, npm picks the helpers that fetch the SQLite addon by their ranges.
+  assertTestedVersions(join(folder, "node_modules/lounge-reservations"));
   const server = await launchServer([join(folder, "node_modules/.bin/lounge")], {
     DATA_DIR: join(folder, "data"),
   });

@@ -6,13 +6,14 @@ import { refreshReads } from "@/sync/server-reads";
 import { launchAs, openVenue, tap } from "../support/phone";
 
 test("an admin sees the last backup's age in Settings, and a warning once backups fail", async () => {
+  const status = jest.spyOn(backupRequests, "status");
   await launchAs(await openVenue());
   await tap("Einstellungen", /tab|button/);
   expect(await screen.findByText(/^Letzte Sicherung: /)).toBeVisible();
   expect(screen.queryByText(/schlägt fehl/)).toBeNull();
 
   const lastAt = new Date(useClock.getState().minute - 5.5 * HOUR_MS).toISOString();
-  jest.spyOn(backupRequests, "status").mockResolvedValue({ state: "failing", lastAt });
+  status.mockResolvedValue({ state: "failing", lastAt });
   refreshReads(["backups"]);
   expect(await screen.findByText("Letzte Sicherung: vor 5 Stunden")).toBeVisible();
   expect(screen.getByText(/Die Sicherung schlägt fehl/)).toBeVisible();

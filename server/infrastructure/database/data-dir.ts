@@ -76,7 +76,7 @@ export function lockDataDir(dataDir: string): () => void {
     throw new OperatorError(
       codeOfError(error) === "SQLITE_BUSY"
         ? `A server is running on DATA_DIR ${dataDir}. Stop it first.`
-        : `DATA_DIR ${dataDir} cannot be used (${codeOfError(error)}).`
+        : `DATA_DIR ${dataDir} cannot be used (${codeOfError(error) || error}).`
     );
   }
 }
