@@ -14,6 +14,7 @@ const MEGABYTE = 1024 * 1024;
 const MEMORY_CAP_MB = 512;
 const ROWS = 6000;
 const DAYS = 92;
+const SILENCE_MS = 33_000;
 const DEAF_SOCKETS = 10;
 
 function repeat<Result>(
@@ -24,10 +25,16 @@ function repeat<Result>(
   return Promise.all(Array.from({ length: count }, (_, index) => inTurn(step, index)));
 }
 
-/** A paused socket learns of its end only when it writes. Blank lines are no request. */
-function isCut(socket: Socket): boolean {
-  if (!socket.destroyed) socket.write("\r\n");
-  return socket.destroyed;
+/** A paused socket learns of its end only by writing, which an open one counts as a sign of life. */
+async function assertCutInSilence(socket: Socket): Promise<void> {
+  for (let round = 0; round < 3 && !socket.destroyed; round++) {
+    await sleep(SILENCE_MS);
+    for (let probe = 0; probe < 5 && !socket.destroyed; probe++) {
+      socket.write("\r\n");
+      await sleep(100);
+    }
+  }
+  assert(socket.destroyed, "An unread reply was kept");
 }
 
 async function askForListsUnread(
@@ -68,9 +75,7 @@ export async function unreadDrill(rounds: number): Promise<string> {
   const list = await owner.ask<Reservation[]>(`GET ${path}`).catch(explain);
   assert.equal(list.length, ROWS);
 
-  const lone = await askWithoutReading(staff, path);
-  await sleep(31_000);
-  await until(() => isCut(lone));
+  await assertCutInSilence(await askWithoutReading(staff, path));
   await until(() => listeners.every(({ destroyed }) => destroyed));
 
   const status = readFileSync(`/proc/${server.child.pid}/status`, "utf8");

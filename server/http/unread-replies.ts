@@ -1,10 +1,13 @@
 import type { Socket } from "node:net";
 import { Readable } from "node:stream";
-import type { FastifyInstance } from "fastify";
+import type { FastifyInstance, FastifyReply } from "fastify";
+import { MINUTE_MS } from "@domain/days";
 
 export const UNREAD_REPLY_BYTES = 64 * 1024 * 1024;
 /** Node looks for progress this often, so a stalled reply is cut within twice the time. */
 const PROGRESS_EVERY_MS = 15_000;
+/** Node also counts what the client sends as progress, so there is a last moment too. */
+const LONGEST_REPLY_MS = 5 * MINUTE_MS;
 /** The system's own buffer takes a reply of this size at once. */
 const SMALL_REPLY_BYTES = 8 * 1024;
 
@@ -15,6 +18,11 @@ interface Backlog {
 
 function sizeOf(payload: unknown): number {
   return typeof payload === "string" || payload instanceof Uint8Array ? payload.length : 0;
+}
+
+function cutWhenStalled({ raw }: FastifyReply, socket: Socket): void {
+  const deadline = setTimeout(() => socket.destroy(), LONGEST_REPLY_MS).unref();
+  raw.setTimeout(PROGRESS_EVERY_MS).on("close", () => clearTimeout(deadline));
 }
 
 /** The longest waiting connection of the sign-in that holds most, so that it alone pays. */
@@ -80,7 +88,7 @@ export function boundUnreadReplies(app: FastifyInstance): void {
     const { socket } = request.raw;
     const bytes = sizeOf(payload);
     const isLarge = bytes > SMALL_REPLY_BYTES;
-    if (isLarge || payload instanceof Readable) reply.raw.setTimeout(PROGRESS_EVERY_MS);
+    if (isLarge || payload instanceof Readable) cutWhenStalled(reply, socket);
     if (isLarge && !socket.destroyed) {
       hold(socket, bytes, request.caller?.sessionId);
       reply.raw.on("close", () => release(socket, bytes));
