@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 import { AxeBuilder } from "@axe-core/playwright";
 import { HEADINGS, sendFile } from "@testing/files";
 import { FRIDAY, SATURDAY } from "@testing/fixtures";
-import { button, field, shown } from "@testing/screens";
+import { button, field, shown, submitAccount } from "@testing/screens";
 import { expect, expectFigures, test } from "./support/fixtures";
 
 const choose = (page, content, name = "Liste.csv") =>
@@ -85,8 +85,10 @@ test("a file is questioned, previewed, imported, corrected and undone", async ({
 
 test("a range is exported in the chosen language", async ({ device, owner }) => {
   await owner.book({ guestName: "Işık Müller" });
-  const page = await device();
+  // As a phone's app opens it: in a browser that has not signed in yet.
+  const page = await device({ as: null });
   await page.goto("/data/export");
+  await submitAccount(page);
   await field(page, "Bis einschließlich").fill("2026-12-31");
   await expect(page.getByText("Das Ende liegt vor dem Anfang.")).toBeVisible();
   await expect(button(page, "Herunterladen")).toBeDisabled();

@@ -31,6 +31,7 @@ export const PAPER_STYLE = `
 }
 @media screen and (max-width: 700px) {
   .paper { padding: 12px; }
+  .paper dl { grid-template-columns: repeat(3, 1fr); }
   .paper table, .paper tbody { display: block; }
   .paper thead, .paper td:empty { display: none; }
   .paper tr { display: flex; flex-wrap: wrap; gap: 0.15em 0.8em; padding: 0.6em 0; border-top: 1px solid #777; }
