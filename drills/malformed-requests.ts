@@ -91,7 +91,10 @@ export function spoiled(sound: SoundRequest): Arbitrary<RawRequest> {
 
   const wrongBody = fc.oneof(
     fc.tuple(anyText, wrongValue).map(([key, value]) => asBody({ ...fields, [key]: value })),
-    unreadableBody.map((body) => ({ body })),
+    // Seating needs no body, and takes null as none.
+    unreadableBody
+      .filter((body) => body !== "null" || !route.endsWith("/seat"))
+      .map((body) => ({ body })),
     fc.integer({ min: 1, max: json.length - 1 }).map((end) => ({ body: json.slice(0, end) })),
     fc
       .oneof(fc.string(), fc.constantFrom("text/plain", "multipart/form-data", "application/xml"))
