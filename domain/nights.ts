@@ -25,9 +25,10 @@ export interface Night extends NightBounds {
   quarters: readonly Quarter[];
 }
 
-const twoDigits = (value: number): string => String(value).padStart(2, "0");
+export const twoDigits = (value: number): string => String(value).padStart(2, "0");
 const minuteOfDay = (time: string): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-const timeOf = (minutes: number): string =>
+/** HH:mm of the minutes since a midnight, which may run past the next. */
+export const timeAt = (minutes: number): string =>
   `${twoDigits(Math.floor(minutes / 60) % 24)}:${twoDigits(minutes % 60)}`;
 
 const FIRST_MINUTE = minuteOfDay(NIGHT_STARTS_AT);
@@ -35,7 +36,7 @@ const FIRST_MINUTE = minuteOfDay(NIGHT_STARTS_AT);
 /** The quarter hours on the clock face, from 06:00 to 05:45. */
 export const NIGHT_TIMES: readonly string[] = Array.from(
   { length: DAY_MS / QUARTER_MS },
-  (_, step) => timeOf(FIRST_MINUTE + step * TIME_STEP_MINUTES)
+  (_, step) => timeAt(FIRST_MINUTE + step * TIME_STEP_MINUTES)
 );
 
 /** Such a time belongs to the night that began the evening before. */
@@ -118,7 +119,7 @@ export function quarterAt(night: Night, instant: number): Quarter | undefined {
 export function timeIn(night: Night, instant: number): string {
   const quarter = quarterAt(night, instant);
   if (!quarter) return NIGHT_STARTS_AT;
-  return timeOf(minuteOfDay(quarter.time) + Math.floor((instant - quarter.at) / MINUTE_MS));
+  return timeAt(minuteOfDay(quarter.time) + Math.floor((instant - quarter.at) / MINUTE_MS));
 }
 
 /**

@@ -1,12 +1,11 @@
 import { shiftDay } from "../days";
-import { isAfterMidnight, MINUTES_PER_DAY } from "../nights";
+import { isAfterMidnight, MINUTES_PER_DAY, timeAt } from "../nights";
 import type { ImportOptions, ImportQuestion } from "../schemas/data";
 import { STATUSES, type Status, type TableType } from "../vocabulary";
 import { provenOrder } from "./dates";
 import type { Table } from "./layout";
 import { asExample, EXAMPLES_SHOWN, FileQuestions } from "./questions";
 import { remembering, type RowTexts } from "./row-texts";
-import { timeAt } from "./times";
 import { DATE_ORDERS, type DateOrder } from "./vocabulary";
 import { plainWord, STATUS_WORDS, TYPE_WORDS } from "./words";
 

@@ -1,5 +1,6 @@
 import { DAY_MS, MINUTE_MS } from "../days";
-import { readTime, twoDigits } from "./times";
+import { readTime } from "./times";
+import { twoDigits } from "../nights";
 import type { DateOrder } from "./vocabulary";
 import { plainWord } from "./words";
 

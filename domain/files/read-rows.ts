@@ -2,18 +2,24 @@ import * as z from "zod";
 import { MINUTE_MS, shiftDay, shiftMonth } from "../days";
 import type { FieldProblems } from "../errors";
 import { YEARS_AHEAD } from "../limits";
-import { MINUTES_PER_DAY, nightOf, wallClockIn } from "../nights";
+import { MINUTES_PER_DAY, nightOf, wallClockIn, timeAt } from "../nights";
 import { check } from "../schemas/check";
 import type { FileLayout, ImportOptions, RowProblem } from "../schemas/data";
 import { idField, stayField, tableNumbersField } from "../schemas/fields";
 import type { Reservation } from "../schemas/records";
 import { reservationFields } from "../schemas/requests";
-import { instantOf, isoOf, isSkipped, wallClockAt } from "../venue-time";
-import type { WallClock, ZoneOffset } from "../venue-time";
+import {
+  instantOf,
+  isoOf,
+  isSkipped,
+  wallClockAt,
+  type WallClock,
+  type ZoneOffset,
+} from "../venue-time";
 import { conventionsOf, unknownWords, type Conventions } from "./ambiguities";
 import { tableOf, type Sheet } from "./layout";
 import { addToNote, headingOf, readTexts, remembering, type RowTexts } from "./row-texts";
-import { readTime, timeAt } from "./times";
+import { readTime } from "./times";
 import { EARLIEST_DATE, type ColumnField, type FileRow } from "./vocabulary";
 
 export interface VenueCalendar {

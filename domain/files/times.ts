@@ -10,12 +10,6 @@ const UHR_BETWEEN = /^(\d{1,2}) ?uhr (\d{2})$/;
 const LOST_ZERO = /^(\d{1,2})[.,]([03])$/;
 const DAY_FRACTION = /^0[.,](?!(?:00|15|30|45)$)\d+$/;
 
-export const twoDigits = (value: number): string => String(value).padStart(2, "0");
-
-export function timeAt(minutes: number): string {
-  return `${twoDigits(Math.floor(minutes / 60) % 24)}:${twoDigits(minutes % 60)}`;
-}
-
 /** Minutes from the start of the day, which may run past its end. Null if this is no time. */
 export function readTime(cell: string): number | null {
   const text = cell.toLowerCase().replace(UHR_BETWEEN, "$1:$2").replace(LOST_ZERO, "$1:$20");

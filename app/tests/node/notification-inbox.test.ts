@@ -45,4 +45,5 @@ test("a notification that the device failed to show comes again", async () => {
   device.reconnectNow();
   await allAcknowledged();
   expect(shown).toMatchObject([{ reservationId: id }]);
+  expect(device.faults.splice(0)).toEqual([new Error("Busy")]);
 });

@@ -55,7 +55,11 @@ for (const picker of ["Date", "Time", "MaterialDate", "MaterialTime"]) {
 NativeModules.NotifeeApiModule = {};
 
 // The presets put a fetch that reaches nothing in place of Node's.
-Object.assign(globalThis, runInThisContext("({ fetch, AbortController })"));
+const node = runInThisContext("({ fetch, AbortController })");
+globalThis.AbortController = node.AbortController;
+// Compiling a screen can block this thread for longer than the server keeps an idle connection.
+globalThis.fetch = (url, init) =>
+  node.fetch(url, { ...init, headers: { ...init?.headers, connection: "close" } });
 
 // Metro compiles the styles for a real build.
 injectData(cssToReactNativeRuntime(process.env[`STYLES_${Platform.OS}`], { inlineRem: 16 }));

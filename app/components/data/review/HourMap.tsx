@@ -1,7 +1,7 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { datesIn, weekOf } from "@domain/days";
-import { timeAt } from "@domain/files/times";
+import { timeAt } from "@domain/nights";
 import { hoursInUse } from "@domain/review";
 import type { ReviewHour } from "@domain/schemas/data";
 import { TABLE_TYPES, type TableType } from "@domain/vocabulary";
