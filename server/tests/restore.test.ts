@@ -3,13 +3,14 @@ import {
   copyFileSync,
   readdirSync,
   readFileSync,
+  rmSync,
   statSync,
   writeFileSync,
 } from "node:fs";
 import { join } from "node:path";
 import { describe, expect, test } from "vitest";
-import { backUpTo } from "@server/commands/maintenance";
 import { restoreFrom } from "@server/commands/restore";
+import { copyDatabase } from "@server/infrastructure/backups/copies";
 import { readSettings } from "@server/settings";
 import { damageTable, filesHolding } from "@testing/damage";
 import { OWNER, PASSWORD } from "@testing/fixtures";
@@ -40,12 +41,14 @@ describe.skipIf(POSTGRES_URL)("backup and restore", () => {
     });
     const team = await prepare?.(lounge.admin);
     const file = join(scratchFolder(), "friday.db");
-    await backUpTo(file, readSettings(lounge.database));
+    await copyDatabase(join(lounge.database.DATA_DIR, "lounge.db"), file);
     return { ...lounge, saved, code, team, file };
   }
 
   test("bring back the saved state once the server is stopped, and set the other aside", async () => {
     const { admin, database, saved, file, stop, startAgain } = await withBackup();
+    rmSync(file);
+    expect(await runLounge(["backup", file], database)).toMatchObject({ exitCode: 0 });
     await admin.book();
     expect(statSync(file).mode & 0o777).toBe(0o600);
     expect(await runLounge(["backup", file], database)).toEqual(failure("exists already"));
