@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { weekOf, withNeighbours } from "@domain/days";
+import { Box } from "@/components/common/Elements";
 import { DashboardBar } from "@/components/dashboard/DashboardBar";
 import { ListBoard } from "@/components/dashboard/ListBoard";
 import { TablesBoard } from "@/components/dashboard/TablesBoard";
@@ -10,6 +11,7 @@ import { useChosenDay } from "@/hooks/use-chosen-day";
 import { useWatchedDays } from "@/hooks/use-day";
 import type { DayListHandle } from "@/hooks/use-list-scroll";
 import { useIsRunningList } from "@/hooks/use-tonight";
+import { useWindowShape } from "@/hooks/use-window-shape";
 import type { TabRoutes } from "@/navigation/routes";
 import { guardAgainstDoubleTap } from "@/services/tap-guard";
 
@@ -27,6 +29,7 @@ export function DashboardScreen({
   const [chosenView, setView] = useState<DayView>("list");
   const views = useIsRunningList(date) ? TONIGHT_VIEWS : DAY_VIEWS;
   const view = views.includes(chosenView) ? chosenView : "list";
+  const isLow = useWindowShape() === "low";
   useWatchedDays(withNeighbours(weekOf(date)));
 
   const askedDate = route.params?.date;
@@ -52,7 +55,16 @@ export function DashboardScreen({
       {view !== "floor" && <WeekStrip date={date} onChoose={onChoose} />}
     </>
   );
-  const board = { head, date, view, views, onChooseView };
-  if (view !== "list") return <TablesBoard {...board} />;
-  return <ListBoard {...board} visit={visit} list={list} />;
+  // The head stays drawn from view to view, except on a phone on its side, where it is part of each.
+  const board = { head: isLow && head, date, view, views, onChooseView };
+  return (
+    <Box className="w-full max-w-page flex-1 self-center">
+      {!isLow && head}
+      {view === "list" ? (
+        <ListBoard {...board} visit={visit} list={list} />
+      ) : (
+        <TablesBoard {...board} />
+      )}
+    </Box>
+  );
 }

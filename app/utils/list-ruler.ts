@@ -10,6 +10,9 @@ export interface EntryLayout {
   length: number;
 }
 
+export const rowsIn = (height: number): number =>
+  Math.max(1, Math.ceil(height / TYPICAL_ROW_HEIGHT));
+
 /** Gives a FlatList keys that refill its rows, and a place for the rows that it has not drawn. */
 export class ListRuler {
   readonly frame = { header: 0, view: 0 };
@@ -48,10 +51,6 @@ export class ListRuler {
 
   scrolledTo(offset: number): void {
     this.offset = offset;
-  }
-
-  rowsInFirstView(): number {
-    return Math.max(1, Math.ceil((this.frame.view - this.frame.header) / TYPICAL_ROW_HEIGHT));
   }
 
   layoutOf(index: number): EntryLayout {

@@ -16,6 +16,7 @@ export interface AppButtonProps {
   /** Draws the icon alone, and leaves the label to screen readers. */
   iconOnly?: boolean;
   isBusy?: boolean;
+  isEager?: boolean;
   disabled?: boolean;
   testID?: string;
 }
@@ -28,6 +29,7 @@ export function AppButton({
   icon,
   iconOnly,
   isBusy,
+  isEager,
   disabled,
   testID,
 }: AppButtonProps): ReactNode {
@@ -37,6 +39,7 @@ export function AppButton({
     <Tappable
       testID={testID}
       aria-label={label}
+      isEager={isEager}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       onPress={() => onPress()}

@@ -39,6 +39,7 @@ export function DashboardBar({
         <AppButton
           testID="add-reservation"
           iconOnly
+          isEager
           icon="add"
           weight="filled"
           label={t("newReservation")}

@@ -6,12 +6,14 @@ import { Box } from "@/components/common/Elements";
 import { useListEntries, useRowsInViewFirst } from "@/hooks/use-list-entries";
 import { useListScroll, type DayListHandle } from "@/hooks/use-list-scroll";
 import { useSteadyRows } from "@/hooks/use-steady-rows";
+import { useIsRunningList } from "@/hooks/use-tonight";
 import { useVisitState } from "@/hooks/use-visit-state";
-import { ListRuler } from "@/utils/list-ruler";
+import { ListRuler, rowsIn } from "@/utils/list-ruler";
 import { EmptyDay } from "./EmptyDay";
 import { ListLine } from "./ListLine";
 
 const FIRST_SCREENFUL = 5;
+const SHORT_HEADER = 200;
 
 const Ruler = createContext<ListRuler | null>(null);
 
@@ -55,7 +57,10 @@ export function DayList({
 }: DayListProps): ReactNode {
   const list = useRef<FlatList<ListEntry>>(null);
   const [ruler] = useState(() => new ListRuler());
-  const [rowsInView, setRowsInView] = useState(FIRST_SCREENFUL);
+  const [frame, setFrame] = useState({ ...ruler.frame });
+  // The measured header is that of the day before, and only tonight's is sure to be no shorter.
+  const headerHeight = useIsRunningList(date) ? frame.header : Math.min(frame.header, SHORT_HEADER);
+  const rowsInView = frame.view > 0 ? rowsIn(frame.view - headerHeight) : FIRST_SCREENFUL;
   const [isUnfolded, setUnfolded] = useVisitState(visit, false);
   const all = useListEntries({ date, filter, isUnfolded }, isOutOfSight);
   const entries = useRowsInViewFirst(all, `${visit} ${isOutOfSight}`, rowsInView);
@@ -66,7 +71,7 @@ export function DayList({
 
   const measure = (part: "header" | "view") => (event: LayoutChangeEvent) => {
     ruler.measureFrame(part, event.nativeEvent.layout.height);
-    setRowsInView(ruler.rowsInFirstView());
+    setFrame({ ...ruler.frame });
   };
   const toggleFold = (): void => setUnfolded(!isUnfolded);
 

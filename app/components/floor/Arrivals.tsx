@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { clsx } from "clsx";
 import { memo, useState, type ReactNode } from "react";
-import { ScrollView } from "react-native";
+import { ScrollView, useWindowDimensions } from "react-native";
 import { arrivalsOf, URGENCIES, type Urgency } from "@domain/tables/floor";
 import { callGuest } from "@/actions/rows";
 import { AppButton } from "@/components/common/AppButton";
@@ -9,6 +9,7 @@ import { AppText } from "@/components/common/AppText";
 import { ClockTime } from "@/components/common/ClockTime";
 import { Box } from "@/components/common/Elements";
 import { Tappable } from "@/components/common/Tappable";
+import { useIsFirstDraw } from "@/hooks/use-first-draw";
 import type { NightParty, VenueTables } from "@/hooks/use-night-tables";
 import { useTranslator } from "@/hooks/use-translator";
 import { useWideWindow } from "@/hooks/use-wide-window";
@@ -17,6 +18,7 @@ import { WASHES, type Tone } from "@/theme/tones";
 
 const TONES: Record<Urgency, Tone> = { late: "alert", due: "accent", soon: "quiet" };
 const SHOWN_AT_FIRST = 8;
+const LEAST_WIDTH = 150;
 
 interface ArrivalProps {
   party: NightParty;
@@ -89,11 +91,14 @@ interface ArrivalsProps extends Pick<ArrivalProps, "onSeat"> {
 export function Arrivals({ tables, pickedId, onSeat }: ArrivalsProps): ReactNode {
   const t = useTranslator();
   const isWide = useWideWindow();
+  const { width } = useWindowDimensions();
   const [showsAll, setShowsAll] = useState(false);
   const arrivals = arrivalsOf(tables);
+  // Until the second drawing, a phone's line holds only what fits on it.
+  const limit = useIsFirstDraw() && !isWide ? Math.ceil(width / LEAST_WIDTH) : SHOWN_AT_FIRST;
   const groups = URGENCIES.filter((urgency) => arrivals[urgency].length > 0).map((urgency) => {
     const holds = arrivals[urgency];
-    const shown = showsAll ? holds : holds.slice(0, SHOWN_AT_FIRST);
+    const shown = showsAll ? holds : holds.slice(0, Math.min(limit, SHOWN_AT_FIRST));
     return (
       <Box key={urgency} className="gap-1">
         <AppText role="heading" aria-level={2} size="label" weight="strong" ink={TONES[urgency]}>

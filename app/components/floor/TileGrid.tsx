@@ -9,6 +9,7 @@ import { AppText } from "@/components/common/AppText";
 import { Box } from "@/components/common/Elements";
 import { Tile, TileLine } from "@/components/tables/Tile";
 import { fitFacts, presentFacts, type Table } from "@/components/tables/tile-facts";
+import { useBoardHeight } from "@/hooks/use-board-height";
 import type { VenueTables } from "@/hooks/use-night-tables";
 import { useTranslator } from "@/hooks/use-translator";
 import { typeSummaryText } from "@/i18n/floor-text";
@@ -19,8 +20,7 @@ const TILE_WIDTH = 86;
 const MARGINS = 18;
 /** What a tablet leaves the tiles, until the list is measured. */
 const LIKELY_WIDTH = 540;
-/** Enough for a room of about 40 tables to be drawn at once. */
-const FIRST_LINES = 14;
+const LINE_HEIGHT = 66;
 
 interface Line {
   type: TableType;
@@ -67,6 +67,7 @@ interface TileGridProps {
 export function TileGrid({ tables, placing, header, onPress }: TileGridProps): ReactNode {
   const t = useTranslator();
   const { width, fontScale } = useWindowDimensions();
+  const height = useBoardHeight();
   const columnsIn = (room: number): number =>
     Math.max(1, Math.floor((room - MARGINS) / TILE_WIDTH / fontScale));
   const [columns, setColumns] = useState(columnsIn(Math.min(width, LIKELY_WIDTH)));
@@ -88,7 +89,7 @@ export function TileGrid({ tables, placing, header, onPress }: TileGridProps): R
       ref={list}
       data={types.flatMap((type) => linesOf(tables, type, columns))}
       keyExtractor={({ type, tables: [first] }) => `${type}-${first?.number}`}
-      initialNumToRender={FIRST_LINES}
+      initialNumToRender={Math.ceil(height / LINE_HEIGHT)}
       windowSize={3}
       onLayout={({ nativeEvent: { layout } }) =>
         layout.width > 0 && setColumns(columnsIn(layout.width))

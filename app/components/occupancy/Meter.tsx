@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import type { TableLoad } from "@domain/occupancy";
 import { Box } from "@/components/common/Elements";
 import { MeterSpan } from "./MeterSpan";
+import { Stripes } from "./Stripes";
 
 const SIZES = {
   day: { height: "h-1", stripes: 6 },
@@ -36,9 +37,7 @@ export function Meter({ load, size }: { load: TableLoad; size: keyof typeof SIZE
         )}
         percent={percentOf(over)}
       >
-        {Array.from({ length: stripes }, (_, index) => (
-          <Box key={index} className="w-0.5 bg-on-over opacity-50" />
-        ))}
+        <Stripes count={stripes} />
       </MeterSpan>
     </Box>
   );

@@ -10,10 +10,12 @@ import { AppButton } from "@/components/common/AppButton";
 import { Callout } from "@/components/common/Callout";
 import { ScrollingPage } from "@/components/common/ScrollingPage";
 import { useIsDeleted } from "@/hooks/use-day";
+import { useIsFirstDraw } from "@/hooks/use-first-draw";
 import { useOffline } from "@/hooks/use-offline";
 import { useOpenedDraft, type OpenedDraft } from "@/hooks/use-opened-draft";
 import { useReservationForm } from "@/hooks/use-reservation-form";
 import { useTranslator } from "@/hooks/use-translator";
+import { useWindowShape } from "@/hooks/use-window-shape";
 import { guardAgainstDoubleTap } from "@/services/tap-guard";
 import { useSession } from "@/stores/session";
 import { showInList } from "@/stores/wanted-row";
@@ -45,6 +47,8 @@ function OpenForm(props: OpenFormProps): ReactNode {
   const t = useTranslator();
   const navigation = useNavigation();
   const offline = useOffline();
+  const isNarrow = useWindowShape() === "narrow";
+  const leavesOutExtras = useIsFirstDraw() && isNarrow;
   const page = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const hasSaved = useRef(false);
@@ -99,7 +103,7 @@ function OpenForm(props: OpenFormProps): ReactNode {
           )}
           <GuestFields stored={edited} />
           <PlaceFields venue={venue} stored={edited} reveal={reveal} />
-          <ExtraFields venue={venue} />
+          {!leavesOutExtras && <ExtraFields venue={venue} />}
           {isEdit && (
             <DeleteReservation
               id={id}

@@ -3,6 +3,7 @@ import { Dimensions, type ScrollView } from "react-native";
 import { isAfterMidnight, minuteOfNight, nightOf, type Quarter } from "@domain/nights";
 import type { WallClock } from "@domain/venue-time";
 import { Box } from "@/components/common/Elements";
+import { useIsFirstDraw } from "@/hooks/use-first-draw";
 import { useTranslator } from "@/hooks/use-translator";
 import { nightText } from "@/i18n/date-text";
 import { freeText } from "@/i18n/draft-text";
@@ -74,16 +75,19 @@ export function TimeChips({
   const columnWidth = useRef(USUAL_COLUMN_WIDTH);
   const tapped = useRef<string>(null);
   const columns = columnsOf(quarters);
+  const chosenColumn = columns.findLastIndex(
+    ([first]) => minuteOfNight(first!.time) <= minuteOfNight(time)
+  );
+  const reach = useIsFirstDraw() ? Dimensions.get("window").width / USUAL_COLUMN_WIDTH : Infinity;
 
   function showChosen(): void {
-    const before = columns.filter(([first]) => minuteOfNight(first!.time) <= minuteOfNight(time));
     const width = columnWidth.current;
     // Large text leaves less room before it.
     const lead = Math.min(
       COLUMNS_BEFORE_CHOSEN * width,
       (Dimensions.get("window").width - width) / 2
     );
-    const x = Math.max(0, (before.length - 1) * width - lead);
+    const x = Math.max(0, chosenColumn * width - lead);
     strip.current?.scrollTo({ x, animated: false });
   }
   function measure(width: number): void {
@@ -109,17 +113,18 @@ export function TimeChips({
             key={column[0]!.time}
             className={index === 0 ? "min-w-[4rem] justify-end gap-1.5" : "min-w-[4rem] gap-1.5"}
           >
-            {column.map((quarter) => (
-              <QuarterChip
-                key={quarter.time}
-                date={quarter.date}
-                time={quarter.time}
-                free={freeAt?.(quarter.at)}
-                isChosen={quarter.time === time}
-                disabled={disabled}
-                onChoose={choose}
-              />
-            ))}
+            {Math.abs(index - chosenColumn) < reach &&
+              column.map((quarter) => (
+                <QuarterChip
+                  key={quarter.time}
+                  date={quarter.date}
+                  time={quarter.time}
+                  free={freeAt?.(quarter.at)}
+                  isChosen={quarter.time === time}
+                  disabled={disabled}
+                  onChoose={choose}
+                />
+              ))}
           </Box>
         ))}
       </Box>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { NIGHT_TIMES } from "@domain/nights";
 import { fieldLook } from "@/components/common/TextField";
+import { useIsFirstDraw } from "@/hooks/use-first-draw";
 import type { WhenPickerProps } from "./WhenPickers";
 
 function controlOf({ label, value, onChange, problem, disabled }: WhenPickerProps): object {
@@ -20,9 +21,10 @@ export function DayField(field: WhenPickerProps): ReactNode {
 
 // A browser's time field follows the device's 12-hour setting, and most ignore the step.
 export function QuarterHourField(field: WhenPickerProps): ReactNode {
+  const times = useIsFirstDraw() ? [field.value] : NIGHT_TIMES;
   return (
     <select {...controlOf(field)}>
-      {NIGHT_TIMES.map((time) => (
+      {times.map((time) => (
         <option key={time}>{time}</option>
       ))}
     </select>

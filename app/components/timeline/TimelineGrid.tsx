@@ -4,6 +4,8 @@ import { isDuring, QUARTER_MS, startOfQuarter } from "@domain/nights";
 import { allHolds } from "@domain/tables/holds";
 import type { Period } from "@domain/tables/profile";
 import { Box } from "@/components/common/Elements";
+import { useBoardHeight } from "@/hooks/use-board-height";
+import { useIsFirstDraw } from "@/hooks/use-first-draw";
 import type { VenueTables } from "@/hooks/use-night-tables";
 import { useOffline } from "@/hooks/use-offline";
 import { usePermission } from "@/hooks/use-permission";
@@ -18,6 +20,7 @@ const QUARTER_WIDTH = { phone: 22, wide: 17 };
 const SPARE_ROWS = 4;
 const QUARTERS_BEFORE = 2;
 const EVENING = "18:00";
+const LABEL_WIDTH = 80;
 const LABELS = "w-[80px] shrink-0 border-r border-divider";
 const SCROLLER = { horizontal: true, contentContainerClassName: "grow" };
 
@@ -38,7 +41,9 @@ interface TimelineGridProps {
 
 export function TimelineGrid({ tables, shown, onOpen }: TimelineGridProps): ReactNode {
   const t = useTranslator();
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const height = useBoardHeight();
+  const isFirstDraw = useIsFirstDraw();
   const offline = useOffline();
   const mayBook = usePermission("editReservations") && !offline;
   const quarterWidth = QUARTER_WIDTH[width >= WIDE_FROM ? "wide" : "phone"];
@@ -49,7 +54,7 @@ export function TimelineGrid({ tables, shown, onOpen }: TimelineGridProps): Reac
     const quarters = quartersIn({ from: shown.from, until: openingMoment(tables) });
     return { x: Math.max(0, quarters - QUARTERS_BEFORE) * quarterWidth, animated: false };
   });
-  const [hiddenQuarters, setHiddenQuarters] = useState(0);
+  const [hiddenQuarters, setHiddenQuarters] = useState(opening.x / quarterWidth);
   const [topRow, setTopRow] = useState(0);
 
   useLayoutEffect(() => {
@@ -69,7 +74,15 @@ export function TimelineGrid({ tables, shown, onOpen }: TimelineGridProps): Reac
 
   const rows = rowsOf(tables);
   const first = Math.max(0, topRow - SPARE_ROWS);
-  const inView = rows.slice(first, topRow + Math.ceil(height / ROW_HEIGHT) + SPARE_ROWS);
+  const spare = isFirstDraw ? 0 : 2 * SPARE_ROWS;
+  const inView = rows.slice(first, topRow + Math.ceil(height / ROW_HEIGHT) + spare);
+  const leftEdge = shown.from + hiddenQuarters * QUARTER_MS;
+  // Near the end of the night the view can't scroll as far as it opens.
+  const span = (width / quarterWidth) * QUARTER_MS;
+  const from = Math.min(leftEdge, shown.until - span);
+  const drawn = isFirstDraw
+    ? { from, until: leftEdge + span - (LABEL_WIDTH / quarterWidth) * QUARTER_MS }
+    : undefined;
   const column = { height: rows.length * ROW_HEIGHT, paddingTop: first * ROW_HEIGHT };
   const minWidth = quartersIn(shown) * quarterWidth;
   const times = tables.night.quarters
@@ -128,7 +141,8 @@ export function TimelineGrid({ tables, shown, onOpen }: TimelineGridProps): Reac
                 tables={tables}
                 row={row}
                 shown={shown}
-                leftEdge={shown.from + hiddenQuarters * QUARTER_MS}
+                leftEdge={leftEdge}
+                drawn={drawn}
                 quarterWidth={quarterWidth}
                 mayBook={mayBook}
                 onOpen={onOpen}

@@ -5,7 +5,7 @@ import { isDuring, QUARTER_MS, quartersFrom, startOfQuarter } from "@domain/nigh
 import { stateOfHold } from "@domain/tables/floor";
 import { gapsBetween } from "@domain/tables/lanes";
 import { isAboveCapacity } from "@domain/tables/names";
-import type { Period } from "@domain/tables/profile";
+import { overlap, type Period } from "@domain/tables/profile";
 import { AppIcon } from "@/components/common/AppIcon";
 import { AppText } from "@/components/common/AppText";
 import { Box } from "@/components/common/Elements";
@@ -29,6 +29,8 @@ interface TrackProps extends RowProps {
   shown: Period;
   /** The instant at the left edge of what is in view. */
   leftEdge: number;
+  /** Leaves out the bars and gaps outside it. */
+  drawn?: Period;
   quarterWidth: number;
   mayBook: boolean;
   onOpen: (id: string) => void;
@@ -74,6 +76,7 @@ export function RowTrack({
   row,
   shown,
   leftEdge,
+  drawn,
   quarterWidth,
   mayBook,
   onOpen,
@@ -114,18 +117,21 @@ export function RowTrack({
 
   const table = `${t(`type_${row.type}`)}, ${labelOf(t, tables, row)}`;
   const ahead = { ...shown, from: Math.max(shown.from, startOfQuarter(now)) };
-  const gaps = (mayBook && row.taken ? gapsBetween(row.taken, ahead) : []).map((gap) => ({
-    from: gap.from,
-    element: (
-      <Gap
-        key={gap.until}
-        label={t("timelineGap", { table, period: periodText(t, night, gap.from, gap.until) })}
-        {...extentOf(gap, shown)}
-        onPress={(share) => book(gap, share)}
-      />
-    ),
-  }));
-  const bars = row.holds.map((hold) => {
+  const isDrawn = (part: Period): boolean => !drawn || overlap(part, drawn);
+  const gaps = (mayBook && row.taken ? gapsBetween(row.taken, ahead) : [])
+    .filter(isDrawn)
+    .map((gap) => ({
+      from: gap.from,
+      element: (
+        <Gap
+          key={gap.until}
+          label={t("timelineGap", { table, period: periodText(t, night, gap.from, gap.until) })}
+          {...extentOf(gap, shown)}
+          onPress={(share) => book(gap, share)}
+        />
+      ),
+    }));
+  const bars = row.holds.filter(isDrawn).map((hold) => {
     const { party } = hold;
     const warning = tableWarningText(t, tables, party, tables.clashes.get(party.id));
 
