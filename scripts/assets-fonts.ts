@@ -11,17 +11,17 @@ const subsetFont: (
 const IONICONS = "@expo/vector-icons/build/vendor/react-native-vector-icons";
 const INTER_WEIGHTS = ["400Regular", "600SemiBold", "800ExtraBold"];
 
-const ICONS = `add alert-circle arrow-down cafe-outline calendar-outline call checkmark chevron-back
-  chevron-forward close cloud-offline-outline copy-outline create-outline dice-outline
-  document-text-outline game-controller-outline grid-outline key-outline log-out-outline
-  moon-outline notifications-off-outline people-outline remove settings-outline speedometer-outline
-  swap-horizontal time-outline trash-outline warning alarm-outline arrow-forward arrow-undo-outline arrow-up
-  apps-outline bar-chart-outline business-outline checkmark-circle chevron-down chevron-up cloud-upload-outline
-  download-outline ellipse-outline exit-outline filter-outline globe-outline help-circle-outline hourglass-outline
-  information-circle-outline link-outline list-outline location-outline lock-closed-outline notifications-outline
-  open-outline person-add-outline person-circle-outline person-outline person-remove-outline phone-portrait-outline
-  print-outline qr-code-outline reorder-four-outline repeat search server-outline share-outline shield-checkmark-outline
-  star sunny-outline walk-outline`.split(/\s+/);
+const ICONS = `add alert-circle apps-outline arrow-down arrow-forward arrow-undo-outline arrow-up
+  bar-chart-outline cafe-outline calendar-outline call checkmark checkmark-circle chevron-back
+  chevron-down chevron-forward chevron-up close cloud-offline-outline cloud-upload-outline
+  copy-outline create-outline document-text-outline download-outline ellipse-outline exit-outline
+  filter-outline game-controller-outline globe-outline grid-outline help-circle-outline
+  hourglass-outline information-circle-outline key-outline link-outline list-outline
+  location-outline lock-closed-outline log-out-outline moon-outline notifications-off-outline
+  notifications-outline open-outline people-outline person-add-outline person-outline
+  person-remove-outline phone-portrait-outline print-outline remove repeat search server-outline
+  settings-outline share-outline shield-checkmark-outline speedometer-outline star sunny-outline
+  swap-horizontal time-outline trash-outline walk-outline warning`.split(/\s+/);
 
 const span = (first: number, last: number): string =>
   String.fromCodePoint(...Array.from({ length: last - first + 1 }, (_, index) => first + index));

@@ -24,19 +24,16 @@ async function buildSideScript(entry: string): Promise<string> {
 
 async function addSideScripts(): Promise<void> {
   const page = join(OUTPUT, "index.html");
-  const firstPaint = `<script src="${await buildSideScript("app/web/first-paint.ts")}"></script>`;
-  // Deferred scripts run in order, so this one comes before the app's bundle and holds up no paint.
-  const polyfills = `<script src="${await buildSideScript("app/web/polyfills.ts")}" defer></script>`;
-  await writeFile(
-    page,
-    (await readFile(page, "utf8")).replace("</title>", `</title>${firstPaint}${polyfills}`)
-  );
+  const polyfills = await buildSideScript("app/web/polyfills.ts");
+  const firstPaint = await buildSideScript("app/web/first-paint.ts");
+  const script = `<script src="${firstPaint}" data-polyfills="${polyfills}"></script>`;
+  await writeFile(page, (await readFile(page, "utf8")).replace("</title>", `</title>${script}`));
 }
 
 async function addServiceWorker(): Promise<void> {
   const { warnings } = await generateSW({
     globDirectory: OUTPUT,
-    globPatterns: ["**/*.{html,js,css,woff2}", "manifest.json", "icon-192.png"],
+    globPatterns: ["**/*.{html,js,css,woff2}", "manifest.json", "icon-{32,192}.png"],
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
     swDest: join(OUTPUT, "sw.js"),
     importScripts: [await buildSideScript("app/web/notification-click.ts")],

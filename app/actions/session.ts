@@ -1,6 +1,7 @@
 import type { SignedIn, SignInBody, SignUpBody } from "@domain/schemas/accounts";
 import { authRequests } from "@/api/auth";
 import { RequestFailure, setServerAccess } from "@/api/client";
+import { endHeadStart } from "@/services/head-start";
 import { onStoredElsewhere } from "@/services/other-tabs";
 import { readStored, removeStored, storageSettled, writeStored } from "@/services/storage";
 import { GUEST_DATA } from "@/services/storage-keys";
@@ -82,6 +83,7 @@ export function resumeSession(): Promise<void> {
   return inOrder(async () => {
     const session = await followStorage();
     if (session) session.isUnattended = false;
+    else endHeadStart();
   });
 }
 

@@ -1,6 +1,5 @@
 import { I18n } from "i18n-js";
-import { de } from "./de";
-import { tr } from "./tr";
+import { PHRASES } from "./phrases";
 import type { PhraseKey, PhraseValues } from "./types";
 
 export const LANGUAGES = ["de", "tr"] as const;
@@ -11,11 +10,18 @@ export interface Translator {
   language: Language;
 }
 
-const i18n = new I18n({ de, tr });
+const i18n = new I18n(PHRASES);
+
+// German and Turkish share this rule.
+i18n.pluralization.register("default", (_, count) => [Number(count) === 1 ? "one" : "other"]);
 
 // The library fills placeholders one after another, and so would fill one inside a guest's name.
 i18n.interpolate = (_, message, values) =>
   message.replace(/%\{(\w+)\}/g, (_match, name: string) => String(values[name]));
+
+export function addPhrases(phrases: Record<Language, object>): void {
+  i18n.store(phrases);
+}
 
 function translatorFor(language: Language): Translator {
   // A switch of day asks for a hundred phrases, most of them without values.

@@ -1,5 +1,7 @@
 // Everything but the Dashboard. On the web this is one file that loads later: of several, Metro
 // would move what they share into a file that loads first.
+import "@/i18n/later-phrases";
+
 export { CalendarScreen } from "@/screens/CalendarScreen";
 export { DetailScreen } from "@/screens/DetailScreen";
 export { EditReservationScreen } from "@/screens/EditReservationScreen";

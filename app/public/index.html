@@ -10,7 +10,7 @@
     <meta name="theme-color" content="#0a7ea4" />
     <title>Lounge</title>
     <link rel="manifest" href="/manifest.json" />
-    <link rel="icon" href="/icon-192.png" />
+    <link rel="icon" href="/icon-32.png" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
     <style>
       html,

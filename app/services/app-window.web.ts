@@ -2,6 +2,7 @@ import { colorScheme } from "nativewind";
 import { SHADES } from "@/theme/tokens";
 import { asExpected, reportFault } from "@/utils/faults";
 import type { WindowLook } from "./app-window";
+import { afterHeadStart } from "./head-start.web";
 
 export function holdSplash(): void {}
 
@@ -29,15 +30,10 @@ async function installForOfflineUse(workers: ServiceWorkerContainer): Promise<vo
   );
 }
 
-// Tonight's list has the wifi to itself at first.
-const HEAD_START_MS = 1000;
-
 export function finishLaunch(): void {
-  setTimeout(() => {
-    // Pages on plain HTTP have no service workers.
-    if (!__DEV__ && navigator.serviceWorker)
-      installForOfflineUse(navigator.serviceWorker).catch(reportFault);
-  }, HEAD_START_MS);
+  // Pages on plain HTTP have no service workers.
+  if (!__DEV__ && navigator.serviceWorker)
+    afterHeadStart.then(() => installForOfflineUse(navigator.serviceWorker)).catch(reportFault);
 }
 
 // On the web NativeWind reads "system" as light, so it gets the resolved scheme.

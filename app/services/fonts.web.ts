@@ -4,19 +4,20 @@ import heavy from "@/assets/fonts/Inter_800ExtraBold.woff2";
 import icon from "@/assets/fonts/Ionicons.woff2";
 import { TYPEFACES } from "@/theme/tokens";
 import { asExpected, reportFault } from "@/utils/faults";
+import { afterHeadStart } from "./head-start.web";
 
-const FACES: [family: string, address: string, display: FontDisplay][] = [
-  [TYPEFACES.regular, regular, "swap"],
-  [TYPEFACES.strong, strong, "swap"],
-  [TYPEFACES.heavy, heavy, "swap"],
-  [TYPEFACES.icon, icon, "block"],
-];
+function loadFace(family: string, address: string, display: FontDisplay): void {
+  const face = new FontFace(family, `url("${address}")`, { display });
+  document.fonts.add(face);
+  face.load().catch(asExpected).catch(reportFault);
+}
 
 /** Doesn't wait: on poor wifi the list shows in the system's font until Inter has come. */
 export async function loadTypefaces(): Promise<void> {
-  for (const [family, address, display] of FACES) {
-    const face = new FontFace(family, `url("${address}")`, { display });
-    document.fonts.add(face);
-    face.load().catch(asExpected).catch(reportFault);
-  }
+  loadFace(TYPEFACES.icon, icon, "block");
+  void afterHeadStart.then(() => {
+    loadFace(TYPEFACES.regular, regular, "swap");
+    loadFace(TYPEFACES.strong, strong, "swap");
+    loadFace(TYPEFACES.heavy, heavy, "swap");
+  });
 }

@@ -1,6 +1,7 @@
 import type { LiveEvents } from "@domain/events";
 import { failureCodeOf, setServerAccess, type FailureCode } from "@/api/client";
-import { openLiveSocket, type LiveSocket } from "@/api/socket";
+import { loadSocketCode } from "@/api/load-socket";
+import type { LiveSocket } from "@/api/socket";
 import { useConnection } from "@/stores/connection";
 import { reportFault } from "@/utils/faults";
 import { shortlyAfter } from "@/utils/shortly-after";
@@ -40,7 +41,7 @@ type Listener = (...payload: unknown[]) => void;
  * HTTP, so a network that blocks sockets still gets fresh lists on every retry.
  */
 export class Connection {
-  private readonly socket: LiveSocket;
+  private socket?: LiveSocket;
   private readonly listeners = new Set<{ event: string; listener: Listener }>();
   private readonly retry = shortlyAfter(
     () => this.backoffMs(),
@@ -54,21 +55,11 @@ export class Connection {
 
   constructor(
     private readonly address: string,
-    token: string,
+    private readonly token: string,
     private readonly readEverything: (hasSocket: boolean) => Promise<unknown>[]
   ) {
     setServerAccess({ address, token, onSend: () => this.noteRequest() });
-    const socket = (this.socket = openLiveSocket({ address, token }));
-    socket.on("connect", () => this.catchUp());
-    socket.on("connect_error", () => this.catchUp());
-    socket.on("disconnect", (reason) => {
-      this.emit("disconnected");
-      if (reason === "ping timeout") this.goOffline();
-      else this.retry.request();
-    });
-    socket.io.on("ping", () => this.emit("alive"));
-    for (const event of LIVE_EVENTS)
-      socket.on(event, (...payload: unknown[]) => this.emit(event, ...payload));
+    void this.openSocket();
   }
 
   on<Event extends keyof ConnectionEvents>(
@@ -83,7 +74,8 @@ export class Connection {
   /** A socket that slept or changed networks may look open and carry nothing. */
   reconnect(): void {
     this.attempt += 1;
-    this.socket.disconnect().connect();
+    if (this.socket) this.socket.disconnect().connect();
+    else void this.openSocket();
     this.retry.cancel();
     this.emit("connecting");
   }
@@ -91,7 +83,7 @@ export class Connection {
   async catchUp(): Promise<void> {
     const attempt = ++this.attempt;
     this.retry.cancel();
-    const results = await Promise.allSettled(this.readEverything(this.socket.connected));
+    const results = await Promise.allSettled(this.readEverything(this.socket?.connected === true));
     const failures = results.flatMap((result) =>
       result.status === "rejected" ? result.reason : []
     );
@@ -101,7 +93,7 @@ export class Connection {
     const offline = codes.includes("unreachable");
     // Whoever hears "ended" decides what that one means.
     if (!codes.includes("unauthenticated")) useConnection.setState({ offline });
-    if (failures.length > 0 || !this.socket.connected) this.retry.request();
+    if (failures.length > 0 || !this.socket?.connected) this.retry.request();
     else this.failures = 0;
     this.emit(useConnection.getState().offline ? "notCaughtUp" : "caughtUp");
   }
@@ -123,10 +115,30 @@ export class Connection {
     this.attempt += 1;
     this.isStopped = true;
     this.listeners.clear();
-    this.socket.off().disconnect();
+    this.socket?.off().disconnect();
     this.retry.stop();
     setServerAccess({ address: this.address });
     useConnection.setState({ offline: false });
+  }
+
+  private async openSocket(): Promise<void> {
+    const code = await loadSocketCode().catch(reportFault);
+    if (this.isStopped || this.socket) return;
+    if (!code) return this.catchUp();
+    const socket = (this.socket = code.openLiveSocket({
+      address: this.address,
+      token: this.token,
+    }));
+    socket.on("connect", () => this.catchUp());
+    socket.on("connect_error", () => this.catchUp());
+    socket.on("disconnect", (reason) => {
+      this.emit("disconnected");
+      if (reason === "ping timeout") this.goOffline();
+      else this.retry.request();
+    });
+    socket.io.on("ping", () => this.emit("alive"));
+    for (const event of LIVE_EVENTS)
+      socket.on(event, (...payload: unknown[]) => this.emit(event, ...payload));
   }
 
   private backoffMs(): number {

@@ -1,6 +1,8 @@
 import { shiftDay } from "@domain/days";
 import { nightAt, nightOf } from "@domain/nights";
 import { RequestFailure } from "@/api/client";
+import { afterFrame } from "@/services/after-frame";
+import { endHeadStart } from "@/services/head-start";
 import { updateStored } from "@/services/storage";
 import { onForeground, onNetworkChange } from "@/services/wake-ups";
 import { useClock } from "@/stores/clock";
@@ -70,7 +72,9 @@ export class Session {
     ]);
     this.followServer();
     this.followDevice();
-    this.readTonight();
+    const firstRows = this.readTonight().then(afterFrame);
+    if (this.reservations.replica.day(useClock.getState().today)) endHeadStart();
+    else void firstRows.then(endHeadStart);
   }
 
   /** Listens until the returned function is called, or the session ends. */
@@ -96,7 +100,7 @@ export class Session {
 
   private followServer(): void {
     const { connection, account, days, waiting } = this;
-    this.on("connecting", () => this.readTonight());
+    this.on("connecting", () => void this.readTonight());
     this.on("alive", () => days.confirmFollowed());
     this.on("disconnected", () => days.stopFollowing());
     this.on("caughtUp", () => this.writes.askAboutDoubts());
@@ -141,10 +145,10 @@ export class Session {
   }
 
   // Tonight's list doesn't wait for the socket, and its timeout finds a silent server.
-  private readTonight(): void {
+  private readTonight(): Promise<void> {
     const { today, time } = useClock.getState();
     const from = nightOf({ date: today, time });
-    this.days.read({ from, to: shiftDay(today, 1) }).catch(reportFault);
+    return this.days.read({ from, to: shiftDay(today, 1) }).catch(reportFault);
   }
 
   /** A waiting party's name and number leave with its night, on a device that is offline too. */

@@ -9,3 +9,8 @@ const { theme = "system" } = JSON.parse(
 const isDark =
   theme === "system" ? matchMedia("(prefers-color-scheme: dark)").matches : theme === "dark";
 document.documentElement.classList.toggle("dark", isDark);
+
+// `findLast` is the newest of the polyfilled built-ins. Only a script that the parser meets is sure
+// to run before the app's bundle.
+if (!("findLast" in Array.prototype))
+  document.write(`<script src="${document.currentScript!.dataset.polyfills}" defer></script>`);

@@ -7,7 +7,7 @@ import { NightSheetLink } from "@/components/day-list/NightSheetLink";
 import { QueueLine } from "@/components/floor/QueueLine";
 import { CapacityCard } from "@/components/occupancy/CapacityCard";
 import { OccupancyLine } from "@/components/occupancy/OccupancyLine";
-import { SetupChecklist } from "@/components/setup/SetupChecklist";
+import { laterPart } from "@/components/shell/later-part";
 import { ShiftOffer } from "@/components/shift/ShiftOffer";
 import type { DayListHandle } from "@/hooks/use-list-scroll";
 import { usePermission } from "@/hooks/use-permission";
@@ -19,6 +19,8 @@ import { useClock } from "@/stores/clock";
 import { useReservations } from "@/stores/reservations";
 import { ListTools } from "./ListTools";
 import type { ViewChoice } from "./ViewSwitch";
+
+const SetupChecklist = laterPart("SetupChecklist", { isUnasked: true });
 
 // The line takes over as the card's figures, which stand at its top, leave the screen.
 const FIGURES_GONE_AT = 48;

@@ -16,9 +16,9 @@ function Awaited(): ReactNode {
 }
 
 // React.lazy would suspend even for a file that is already here, and never retries a failed load.
-export function laterPart(name: string): ComponentType {
+export function laterPart(name: string, { isUnasked = false } = {}): ComponentType {
   return function Later(props): ReactNode {
     const Part = useLaterCode(({ components }) => components?.[name]) as ComponentType | undefined;
-    return Part ? <Part {...props} /> : <Awaited />;
+    return Part ? <Part {...props} /> : !isUnasked && <Awaited />;
   };
 }

@@ -19,7 +19,6 @@ export const account = {
   hidePassword: "Verbergen",
   pasteLink: "Einladungslink einfügen",
   noLinkCopied: "Kopiere zuerst den Link aus deiner Einladung.",
-  brokenLink: "Der Link ist unvollständig. Lass ihn dir noch einmal schicken.",
   welcome: "Willkommen",
   joinLead: "Nur noch ein Passwort, dann bist du drin.",
   joinNow: "Loslegen",

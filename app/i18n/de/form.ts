@@ -1,5 +1,4 @@
 export const form = {
-  newReservation: "Neue Reservierung",
   tableType: "Tischart",
   guestName: "Name des Gastes",
   phone: "Telefon",
@@ -22,10 +21,6 @@ export const form = {
   wasDeleted: "Diese Reservierung wurde gelöscht",
   history: "Statusverlauf",
   noHistory: "Der Status wurde noch nicht geändert.",
-  roundScopeDetail:
-    "Diese Reservierung gehört zu einer wöchentlichen Runde. Wofür soll das gelten?",
-  roundScopeOne: "Nur dieser Termin",
-  roundScopeLater: "Dieser und alle späteren",
   savedFor: "%{name}: Gespeichert für %{day}",
 
   knownGuests: "Bekannte Gäste",
@@ -59,8 +54,6 @@ export const form = {
   keepAsNew: "Als neue Reservierung weiterführen",
   deletedFor: "%{name}: Reservierung gelöscht",
 
-  draftWaits: "Ein Formular ist noch offen: %{name}",
-  resumeDraft: "Weiter",
   draftRestored: "Deine letzten Eingaben sind wieder da.",
   startOver: "Neu anfangen",
   draftUnsure:

@@ -1,9 +1,4 @@
 export const tables = {
-  tableNumbered: "Tisch %{number}",
-  unnamedWalkIn: "Laufkundschaft",
-  unnamedGuest: "Gelöschter Gast",
-  tableClash: "%{table} hat auch %{party}.",
-  tableGone: "%{table} gibt es nicht mehr.",
   tableGoneShort: "entfallen",
   tableShared: "doppelt vergeben",
   tableChoose: "Tisch wählen",
@@ -20,8 +15,6 @@ export const tables = {
   tableNamesHint: "Ein Tisch ohne Namen heißt nach seiner Nummer.",
   tablesShowMore: "Weitere anzeigen",
 
-  stayAllNight: "Rest der Nacht",
-  stayFrom: "ab %{time}",
   stayUsual: "Übliche Dauer",
   stayUsualOf: "%{table}: übliche Dauer",
   stayUsualHint: "Mit einer üblichen Dauer sagt dir die App, wann Tische wieder frei werden.",
@@ -56,20 +49,16 @@ export const tables = {
   floorNobodyHere: "Für diesen Tisch ist heute Nacht niemand mehr eingetragen.",
 
   waitlist: "Warteliste",
-  waitAdd: "Auf die Warteliste",
   waitNobody: "Niemand wartet.",
-  waitCount: { one: "%{count} Gruppe wartet", other: "%{count} Gruppen warten" },
   waitShowAll: "Alle %{count} anzeigen",
   waitSince: "wartet %{span}",
   waitReady: "Tisch ist frei",
-  waitReadyFor: "Tisch frei für %{name}",
   waitExpected: "Tisch gegen %{time}",
   waitNoTable: "Heute Nacht kein Tisch mehr",
   waitUnknown: "Wartezeit unbekannt",
   waitNeedsStay: "Ohne übliche Dauer für diese Tischart gibt es keine Wartezeit.",
   waitSetStay: "Übliche Dauer festlegen",
   waitRemove: "%{name} von der Warteliste nehmen",
-  waitSeatAnyway: "Trotzdem platzieren",
 
   timelineGap: "%{table}, %{period} nicht vergeben, reservieren",
   timelineUnassigned: "ohne Tisch",
@@ -84,7 +73,6 @@ export const tables = {
   hoursUnsetDetail:
     "Danach gilt jede Uhrzeit als geöffnet. Einzelne Tage und Schließzeiten bleiben.",
   hoursIsOpen: "Geöffnet",
-  hoursClosed: "Geschlossen",
   hoursOpens: "Öffnet",
   hoursCloses: "Schließt",
   hoursNightHint: "Zeiten bis 06:00 gehören zur Nacht davor.",

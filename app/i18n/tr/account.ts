@@ -21,7 +21,6 @@ export const account: TranslationOf<typeof german> = {
   hidePassword: "Gizle",
   pasteLink: "Davet bağlantısını yapıştır",
   noLinkCopied: "Önce davetindeki bağlantıyı kopyala.",
-  brokenLink: "Bağlantı eksik. Yeniden gönderilmesini iste.",
   welcome: "Hoş geldin",
   joinLead: "Bir şifre belirle, içeridesin.",
   joinNow: "Başla",

@@ -2,7 +2,6 @@ import type { form as german } from "../de/form";
 import type { TranslationOf } from "../types";
 
 export const form: TranslationOf<typeof german> = {
-  newReservation: "Yeni rezervasyon",
   tableType: "Masa türü",
   guestName: "Misafirin adı",
   phone: "Telefon",
@@ -25,9 +24,6 @@ export const form: TranslationOf<typeof german> = {
   wasDeleted: "Bu rezervasyon silindi",
   history: "Durum geçmişi",
   noHistory: "Durum henüz değiştirilmedi.",
-  roundScopeDetail: "Bu rezervasyon her hafta tekrarlanıyor. Hangileri için geçerli olsun?",
-  roundScopeOne: "Yalnızca bu tarih",
-  roundScopeLater: "Bu tarih ve sonrakiler",
   savedFor: "%{name}: %{day} için kaydedildi",
 
   knownGuests: "Tanıdık misafirler",
@@ -61,8 +57,6 @@ export const form: TranslationOf<typeof german> = {
   keepAsNew: "Yeni rezervasyon olarak devam et",
   deletedFor: "%{name}: rezervasyon silindi",
 
-  draftWaits: "Yarım kalan bir form var: %{name}",
-  resumeDraft: "Devam et",
   draftRestored: "Son girdiklerin geri geldi.",
   startOver: "Baştan başla",
   draftUnsure:

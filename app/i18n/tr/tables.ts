@@ -2,11 +2,6 @@ import type { tables as german } from "../de/tables";
 import type { TranslationOf } from "../types";
 
 export const tables: TranslationOf<typeof german> = {
-  tableNumbered: "Masa %{number}",
-  unnamedWalkIn: "Kapıdan gelen",
-  unnamedGuest: "Silinmiş misafir",
-  tableClash: "%{table} için başkası da var: %{party}.",
-  tableGone: "%{table} artık yok.",
   tableGoneShort: "kaldırıldı",
   tableShared: "iki kez verilmiş",
   tableChoose: "Masa seç",
@@ -22,8 +17,6 @@ export const tables: TranslationOf<typeof german> = {
   tableNamesHint: "Adı olmayan masa numarasıyla anılır.",
   tablesShowMore: "Daha fazla göster",
 
-  stayAllNight: "Gecenin sonuna kadar",
-  stayFrom: "%{time} sonrası",
   stayUsual: "Olağan süre",
   stayUsualOf: "%{table}: olağan süre",
   stayUsualHint: "Olağan süreyi belirlersen uygulama masaların ne zaman boşalacağını söyler.",
@@ -58,20 +51,16 @@ export const tables: TranslationOf<typeof german> = {
   floorNobodyHere: "Bu gece bu masaya kayıtlı başka kimse yok.",
 
   waitlist: "Bekleme listesi",
-  waitAdd: "Bekleme listesine ekle",
   waitNobody: "Bekleyen yok.",
-  waitCount: { one: "%{count} grup bekliyor", other: "%{count} grup bekliyor" },
   waitShowAll: "Tümünü göster (%{count})",
   waitSince: "%{span} bekledi",
   waitReady: "Masa hazır",
-  waitReadyFor: "Masa hazır: %{name}",
   waitExpected: "Masa tahminen %{time}",
   waitNoTable: "Bu gece masa kalmadı",
   waitUnknown: "Bekleme süresi belirsiz",
   waitNeedsStay: "Bu masa türü için olağan süre belirlenmeden bekleme süresi söylenemez.",
   waitSetStay: "Olağan süreyi belirle",
   waitRemove: "Bekleme listesinden çıkar: %{name}",
-  waitSeatAnyway: "Yine de oturt",
 
   timelineGap: "%{table}, %{period} verilmemiş, rezervasyon yap",
   timelineUnassigned: "masasız",
@@ -85,7 +74,6 @@ export const tables: TranslationOf<typeof german> = {
   hoursUnset: "Çalışma saatlerini kaldır",
   hoursUnsetDetail: "Bundan sonra her saat açık sayılır. Özel günler ve kapalı dönemler kalır.",
   hoursIsOpen: "Açık",
-  hoursClosed: "Kapalı",
   hoursOpens: "Açılış",
   hoursCloses: "Kapanış",
   hoursNightHint: "06:00’ya kadar olan saatler önceki geceye sayılır.",

@@ -1,0 +1,3 @@
+import * as code from "./socket";
+
+export const loadSocketCode = (): Promise<typeof code> => Promise.resolve(code);

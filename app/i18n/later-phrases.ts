@@ -1,0 +1,2 @@
+// A phone has every phrase from the start.
+export {};
