@@ -27,7 +27,9 @@ export async function serveWebApp(app: FastifyInstance, webRoot?: string): Promi
       },
     });
   }
-  app.setNotFoundHandler((request, reply) =>
-    webRoot && asksForPage(request) ? reply.sendFile("index.html") : refuse(reply, notFound())
-  );
+  // A reply that is returned gets awaited, which takes a file's listeners past Node's warning limit.
+  app.setNotFoundHandler((request, reply) => {
+    if (webRoot && asksForPage(request)) reply.sendFile("index.html");
+    else refuse(reply, notFound());
+  });
 }

@@ -3,7 +3,7 @@ import { connect } from "node:net";
 import { once } from "node:events";
 import { join } from "node:path";
 import { brotliCompressSync } from "node:zlib";
-import { describe, expect, test } from "vitest";
+import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { guest } from "@testing/fixtures";
 import { FRIDAY_LIST, openLounge, outcome, scratchFolder } from "@testing/vitest/lounge";
 
@@ -127,6 +127,14 @@ describe("the web app", () => {
     for (const path of ["/", "/sign-up", "/calendar", "/booking/17?edit=1"]) {
       expect(await get(path, "text/html,*/*")).toEqual(["page", "no-cache", "br"]);
     }
+  });
+
+  test("is served without a warning in the log", async () => {
+    const { get } = await withWebApp();
+    const warn = vi.spyOn(process, "emitWarning");
+    onTestFinished(() => warn.mockRestore());
+    await get("/calendar", "text/html");
+    expect(warn).not.toHaveBeenCalled();
   });
 
   test("has its hashed files cached for good, and its others checked each time", async () => {
