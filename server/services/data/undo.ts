@@ -18,7 +18,7 @@ const ENDS: Partial<Record<Import["state"], Import["state"]>> = {
 /** The imports that this process is adding. */
 export const runningHere = new Set<string>();
 
-/** Gives the row to go on after, or null at the end. A reservation changed since stays. */
+/** Gives the row to go on after, or null at the end. What a member has changed since stays. */
 async function removeSlice(work: Work, id: string, afterRow: number): Promise<number | null> {
   const { db, now, live } = work;
   const { venueId, state, from, to } = await db
@@ -32,15 +32,15 @@ async function removeSlice(work: Work, id: string, afterRow: number): Promise<nu
   const marks = await db
     .selectFrom("importedRows")
     .leftJoin("reservations", "id", "reservationId")
-    .select(["row", "reservationId", "version"])
+    .select(["row", "reservationId", "edited"])
     .where("importId", "=", id)
     .where("row", ">", afterRow)
     .orderBy("row")
     .limit(ROWS_PER_SLICE)
     .execute();
 
-  const untouched = marks.flatMap((mark) => (mark.version === 1 ? mark.reservationId : []));
-  const gone = marks.flatMap(({ row, version }) => ((version ?? 1) === 1 ? row : []));
+  const untouched = marks.flatMap((mark) => (mark.edited === 0 ? mark.reservationId : []));
+  const gone = marks.flatMap(({ row, edited }) => (edited ? [] : row));
   await deleteReservations(work, venueId, untouched);
   if (gone.length > 0) {
     await db
@@ -108,7 +108,8 @@ export async function settleImports(context: Context): Promise<void> {
     .where("state", "in", OPEN_STATES)
     .execute();
   for (const { id, venueId, touchedAt } of open) {
-    const mayRunElsewhere = store.isShared && clock.now() - Date.parse(touchedAt) < LEASE_MS;
+    const mayRunElsewhere =
+      store.isShared && Math.abs(clock.now() - Date.parse(touchedAt)) < LEASE_MS;
     if (!runningHere.has(id) && !mayRunElsewhere) await rollBack(context, venueId, id);
   }
 }

@@ -160,7 +160,7 @@ export async function reviseReservation(
   );
   await db
     .updateTable("reservations")
-    .set(Object.fromEntries(columns))
+    .set({ ...Object.fromEntries(columns), edited: 1 })
     .where("id", "=", stored.id)
     .execute();
   await recordHistory(work, byMemberId, stored, reservation);

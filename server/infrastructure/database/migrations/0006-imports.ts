@@ -1,5 +1,5 @@
 import type { Migration } from "kysely";
-import { key, ownedBy, required } from "./columns";
+import { key, ownedBy, required, startingAs } from "./columns";
 
 export const imports: Migration = {
   async up({ schema }) {
@@ -27,6 +27,8 @@ export const imports: Migration = {
       .addColumn("reservationId", "text", required)
       .addPrimaryKeyConstraint("oneReservationPerRow", ["importId", "row"])
       .execute();
+
+    await schema.alterTable("reservations").addColumn("edited", "integer", startingAs(0)).execute();
 
     // It holds all that the review counts, so a year is read without touching the table.
     await schema

@@ -33,6 +33,11 @@ export interface StoredReservation extends Stored<Reservation> {
   nameWords: string;
 }
 
+interface ReservationRow extends StoredReservation {
+  /** Whether a member has changed it. A change of zone and an erasure raise only its version. */
+  edited: Generated<0 | 1>;
+}
+
 interface WalkInRow extends Stored<WalkIn> {
   /** For a party from the waitlist, its phone or "". Its name goes with this at the night's end. */
   waitedAs: string | null;
@@ -59,7 +64,7 @@ interface EditRow extends Stored<Omit<ReservationEdit, "byName">> {
 
 export interface BookingTables {
   venues: VenueRow;
-  reservations: StoredReservation;
+  reservations: ReservationRow;
   statusChanges: StatusChangeRow;
   edits: EditRow;
   notifications: NotificationRow;
