@@ -16,20 +16,28 @@ export async function storedReservation(db: Db, venueId: string, id: string): Pr
 }
 
 /** In their order. */
-export async function laterInSeries(
+export async function reservationsInSeries(
   db: Db,
-  { venueId, seriesId, startsAt }: Reservation
+  venueId: string,
+  seriesId: string
 ): Promise<Reservation[]> {
-  if (!seriesId) return [];
   const rows = await db
     .selectFrom("reservations")
     .selectAll()
     .where("seriesId", "=", seriesId)
     .execute();
   return rows
-    .filter((row) => row.venueId === venueId && row.startsAt > startsAt)
+    .filter((row) => row.venueId === venueId)
     .map(reservationOf)
     .sort((a, b) => Date.parse(a.startsAt) - Date.parse(b.startsAt));
+}
+
+export async function laterInSeries(
+  db: Db,
+  { venueId, seriesId, startsAt }: Reservation
+): Promise<Reservation[]> {
+  const series = seriesId ? await reservationsInSeries(db, venueId, seriesId) : [];
+  return series.filter((each) => each.startsAt > startsAt);
 }
 
 /** From the venue's first reservation to its last. */

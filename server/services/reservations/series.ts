@@ -1,11 +1,11 @@
 import { hash, randomUUID } from "node:crypto";
 import type { Reservation } from "@domain/schemas/records";
 import type { SeriesBody } from "@domain/schemas/requests";
-import { reservationOf } from "@server/infrastructure/database/tables";
+import { reservationsInSeries } from "@server/queries/reservations";
 import { transactInVenue, type Actor, type Context } from "@server/services/context";
 import { notifyTeam } from "@server/services/notifications/notifications";
 import { wasDeleted } from "@server/services/tombstones";
-import { addReservation, draftReservation, refuseBadTime, reservationRowById } from "./writes";
+import { addReservation, draftReservation, refuseBadTime } from "./writes";
 
 /** The same for each try, so that a retry finds what an earlier one stored. */
 function idInSeries(...parts: string[]): string {
@@ -23,12 +23,22 @@ export function createSeries(
 ): Promise<{ reservations: Reservation[]; isNew: boolean }> {
   return transactInVenue(context, actor, async (work, venue) => {
     const reservations: Reservation[] = [];
+    const inOrder = [...new Set(dates)].sort();
+    const stored = await reservationsInSeries(work.db, venue.id, seriesId);
+    // A retry finds its own dates in the round. An extension may take one that the round gave up.
+    const isExtension =
+      stored.some(({ guestId }) => guestId) && stored.every(({ date }) => date < inOrder[0]!);
     let firstNew: Reservation | undefined;
-    for (const date of [...new Set(dates)].sort()) {
-      const wanted = { ...fields, id: idInSeries(venue.id, seriesId, date), date, seriesId };
-      const earlier = await reservationRowById(work, wanted.id);
-      if (earlier) reservations.push(reservationOf(earlier));
-      if (earlier || (await wasDeleted(work, wanted.id))) continue;
+    for (const date of inOrder) {
+      const id = idInSeries(venue.id, seriesId, date);
+      const withId = stored.find((each) => each.id === id);
+      const isUsed = withId !== undefined || (await wasDeleted(work, id));
+      const earlier = stored.find((each) => each.date === date) ?? withId;
+      if (!isExtension && (earlier || isUsed)) {
+        if (earlier) reservations.push(earlier);
+        continue;
+      }
+      const wanted = { ...fields, id: isUsed ? randomUUID() : id, date, seriesId };
       refuseBadTime(wanted, venue, work.now);
       reservations.push(
         await addReservation(work, draftReservation(wanted, venue, actor.memberId, work.now))
