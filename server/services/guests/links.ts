@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { sql } from "kysely";
 import type { Reservation } from "@domain/schemas/records";
 import { wordsOfName } from "@domain/search";
 import { preparedQuery } from "@server/infrastructure/database/prepared-read";
@@ -42,6 +41,33 @@ export async function linkGuest(
   return guestId;
 }
 
+/** Not in SQL, which tries each word on each name: a stand-in number may have thousands of both. */
+async function dropUnusedWords(db: Db, guestIds: string[]): Promise<void> {
+  const words = await db
+    .selectFrom("guestWords")
+    .select(["guestId", "word"])
+    .where("guestId", "in", guestIds)
+    .execute();
+  const names = await db
+    .selectFrom("reservations")
+    .select(["guestId", "nameWords"])
+    .where("guestId", "in", guestIds)
+    .execute();
+  const unused = new Map(guestIds.map((id) => [id, new Set<string>()]));
+  for (const { guestId, word } of words) unused.get(guestId)!.add(word);
+  for (const { guestId, nameWords } of names) {
+    for (const word of nameWords.split(" ")) unused.get(guestId!)!.delete(word);
+  }
+  for (const [guestId, left] of unused) {
+    if (left.size === 0) continue;
+    await db
+      .deleteFrom("guestWords")
+      .where("guestId", "=", guestId)
+      .where("word", "in", [...left])
+      .execute();
+  }
+}
+
 /**
  * After reservations have left these guests or changed their names. No word outlives its name, and
  * a guest with no reservation is gone: their ids are the result.
@@ -61,19 +87,6 @@ export async function tidyGuests(db: Db, guestIds: (string | null)[]): Promise<s
     )
     .returning("id")
     .execute();
-  await db
-    .deleteFrom("guestWords")
-    .where("guestId", "in", ids)
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom("reservations")
-            .select("id")
-            .whereRef("reservations.guestId", "=", "guestWords.guestId")
-            .where(sql<boolean>`"nameWords" || ' ' like '% ' || word || ' %'`)
-        )
-      )
-    )
-    .execute();
+  if (gone.length < ids.length) await dropUnusedWords(db, ids);
   return gone.map(({ id }) => id);
 }
