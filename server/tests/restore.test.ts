@@ -13,7 +13,7 @@ import { restoreFrom } from "@server/commands/restore";
 import { copyDatabase } from "@server/infrastructure/backups/copies";
 import { readSettings } from "@server/settings";
 import { damageTable, filesHolding } from "@testing/damage";
-import { OWNER, PASSWORD } from "@testing/fixtures";
+import { guest, OWNER, PASSWORD } from "@testing/fixtures";
 import { failure, runLounge } from "@testing/vitest/command";
 import {
   FRIDAY_LIST,
@@ -147,6 +147,26 @@ describe.skipIf(POSTGRES_URL)("backup and restore", () => {
     expect(holding.filter((name) => !name.startsWith("backups"))).toEqual([]);
     await startAgain();
     expect(await admin.ask(FRIDAY_LIST)).toEqual([]);
+  });
+
+  test("clear an erased guest's walk-in, and spare a booking that has had a new guest since", async () => {
+    const { admin, database, saved, team, file, stop, startAgain } = await withBackup(
+      async (admin) => {
+        const past = await admin.book({ phone: "0171 3920001", time: "10:00" });
+        await admin.ask(`DELETE /guests/${past.guestId}`);
+        const { guestName, phone, tableType, partySize } = guest();
+        const party = await admin.ask("POST /waiting", { guestName, phone, tableType, partySize });
+        await admin.ask(`POST /waiting/${party.id}/seat`);
+        return admin.edit(past, { guestName: "Can", phone: "0171 3920002" });
+      }
+    );
+    await admin.ask(`DELETE /guests/${saved.guestId}`);
+    await stop();
+    await runLounge(["restore", file], database);
+    const holding = filesHolding(database.DATA_DIR, [saved.guestName, saved.phone]);
+    expect(holding.filter((name) => !name.startsWith("backups"))).toEqual([]);
+    await startAgain();
+    expect(await admin.ask(FRIDAY_LIST)).toEqual([team]);
   });
 
   test("leave a venue its new admin when the backup's only one has gone", async () => {

@@ -95,9 +95,11 @@ export function eraseGuest(context: Context, actor: Actor, id: string): Promise<
 
 /** For a restore: erases in `db` what the replaced database had erased, and counts those guests. */
 export async function carryErasures(replaced: Db, db: Db, now: number): Promise<number> {
-  const erasedIds = (await replaced.selectFrom("erasedIds").select("id").execute()).map(
-    ({ id }) => id
-  );
+  const idsIn = async (source: Db): Promise<string[]> =>
+    (await source.selectFrom("erasedIds").select("id").execute()).map(({ id }) => id);
+  // A reservation that was erased before the backup may have been given another guest since.
+  const erasedBefore = new Set(await idsIn(db));
+  const erasedIds = (await idsIn(replaced)).filter((id) => !erasedBefore.has(id));
   const guests = new Set<string>();
   for (const ids of slicesOf(erasedIds)) {
     for (const column of ["guestId", "id"] as const) {
@@ -112,6 +114,13 @@ export async function carryErasures(replaced: Db, db: Db, now: number): Promise<
         .deleteFrom("waitingParties")
         .where(({ refTuple, eb }) =>
           eb(refTuple("venueId", "phone"), "in", phones.$asTuple("venueId", "phone"))
+        )
+        .execute();
+      await db
+        .updateTable("walkIns")
+        .set((eb) => ({ guestName: null, waitedAs: null, version: eb("version", "+", 1) }))
+        .where(({ refTuple, eb }) =>
+          eb(refTuple("venueId", "waitedAs"), "in", phones.$asTuple("venueId", "phone"))
         )
         .execute();
       await eraseReservations(db, now, found);
