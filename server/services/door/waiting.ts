@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { ExpressionOrFactory, SqlBool } from "kysely";
-import { MINUTE_MS } from "@domain/days";
+import { HOUR_MS, MINUTE_MS } from "@domain/days";
 import { WAITING_PARTIES } from "@domain/limits";
 import { boundsOfNight, nightAt } from "@domain/nights";
 import type { QueuedParty, Venue, WaitingParty, WalkIn } from "@domain/schemas/records";
@@ -83,9 +83,13 @@ export async function listWaiting(
   }));
 }
 
-/** Later than the last party's, so that two who join in one millisecond keep their order. */
+/**
+ * Later than the last party's, so that the order holds within a millisecond and when the clock is
+ * set back. A party that joined while the clock was far ahead passes its time on to nobody.
+ */
 function nextPlace(queue: WaitingParty[], now: number): string {
-  return isoOf(Math.max(now, ...queue.map(({ joinedAt }) => Date.parse(joinedAt) + 1)));
+  const places = queue.map(({ joinedAt }) => Date.parse(joinedAt) + 1);
+  return isoOf(Math.max(now, ...places.filter((place) => place < now + HOUR_MS)));
 }
 
 export function addWaitingParty(
@@ -103,7 +107,7 @@ export function addWaitingParty(
     if (queue.length >= WAITING_PARTIES)
       throw new Refusal("invalid", { fields: { body: "too_long" } });
     const joinedAt = wanted ? isoOf(Date.parse(wanted)) : nextPlace(queue, now);
-    if (joinedAt < startOfTonight(venue, now) || joinedAt > isoOf(now + MINUTE_MS)) {
+    if (wanted && (joinedAt < startOfTonight(venue, now) || joinedAt > isoOf(now + MINUTE_MS))) {
       throw new Refusal("invalid", { fields: { joinedAt: "out_of_range" } });
     }
     const party = {

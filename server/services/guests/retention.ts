@@ -65,15 +65,27 @@ async function forgetWalkInNames({ db }: Work, venueId: string, before: string):
   return named.map(({ date }) => date);
 }
 
+/** Null while an import is adding rows, since a guest's latest reservation may be still to come. */
+async function limitOf({ db, now }: Work, venue: Venue): Promise<string | null> {
+  const { erasedBefore } = await db
+    .selectFrom("venues")
+    .select("erasedBefore")
+    .where("id", "=", venue.id)
+    .executeTakeFirstOrThrow();
+  const adding = await db
+    .selectFrom("imports")
+    .select("id")
+    .where("venueId", "=", venue.id)
+    .where("state", "=", "adding")
+    .executeTakeFirst();
+  return erasedBefore && !adding ? [erasedBefore, keptFrom(venue, now)!].sort()[0]! : null;
+}
+
 export function erasePastGuests(context: Context, venueId: string): Promise<void> {
   const dates = new Set<string>();
   let lastPhone = "";
-  return inSlices(context, venueId, async (work) => {
-    const { erasedBefore } = await work.db
-      .selectFrom("venues")
-      .select("erasedBefore")
-      .where("id", "=", venueId)
-      .executeTakeFirstOrThrow();
+  return inSlices(context, venueId, async (work, venue) => {
+    const erasedBefore = await limitOf(work, venue);
     const guests = erasedBefore
       ? await guestsGoneSince(work.db, venueId, erasedBefore)
           .select(["id", "phone"])
@@ -99,7 +111,7 @@ export function erasePastGuests(context: Context, venueId: string): Promise<void
 
 /**
  * Each run moves the limit on by at most a day, so a clock that has jumped years ahead erases
- * next to nobody before it is set right.
+ * next to nobody before it is set right. It never moves back, or it would take years to return.
  */
 export async function applyPeriods(context: Context): Promise<void> {
   const { store, clock } = context;
@@ -109,18 +121,16 @@ export async function applyPeriods(context: Context): Promise<void> {
     .where("erasedBefore", "is not", null)
     .execute();
   for (const venue of venues) {
-    const erasedBefore = [
-      keptFrom(venue, clock.now())!,
-      shiftDay(venue.erasedBefore!, 1),
-    ].sort()[0]!;
-    await store.write((db) =>
-      db
-        .updateTable("venues")
-        .set({ erasedBefore })
-        .where("id", "=", venue.id)
-        .where("erasedBefore", "=", venue.erasedBefore)
-        .execute()
-    );
+    if (keptFrom(venue, clock.now())! > venue.erasedBefore!) {
+      await store.write((db) =>
+        db
+          .updateTable("venues")
+          .set({ erasedBefore: shiftDay(venue.erasedBefore!, 1) })
+          .where("id", "=", venue.id)
+          .where("erasedBefore", "=", venue.erasedBefore)
+          .execute()
+      );
+    }
     await erasePastGuests(context, venue.id);
   }
 }
