@@ -15,6 +15,7 @@ const ICONS = [
   { path: "app/assets/images/icon.png", pixels: 1024, reach: 38, ground: manifest.theme_color },
   { path: "app/assets/images/mark.png", pixels: 1024, reach: 54 },
   { path: "app/assets/images/notification.png", pixels: 96, reach: 28 },
+  { path: "app/public/icon-32.png", pixels: 32, reach: 30, ground: manifest.theme_color },
   { path: "app/public/icon-192.png", pixels: 192, reach: 38, ground: manifest.theme_color },
   { path: "app/public/icon-512.png", pixels: 512, reach: 38, ground: manifest.theme_color },
 ];

@@ -14,6 +14,8 @@ const USE_RECORDED_EVERY_MS = MINUTE_MS;
 
 export interface Caller extends Actor {
   role: MemberRole;
+  /** The venue's change counter as the request began. */
+  venueChanges: number;
 }
 
 export async function startSession({ db, now }: Work, member: MemberRow): Promise<SignedIn> {
@@ -102,7 +104,8 @@ const findSession = preparedRead<"sessionId", Omit<Caller, "sessionId"> & { last
     db
       .selectFrom("sessions")
       .innerJoin("members", "members.id", "sessions.memberId")
-      .select(["memberId", "venueId", "role", "lastUsedAt"])
+      .innerJoin("venues", "venues.id", "members.venueId")
+      .select(["memberId", "venueId", "role", "lastUsedAt", "changes as venueChanges"])
       .where("sessions.id", "=", argument("sessionId"))
       .where("status", "=", sql.lit("active" as const))
 );
@@ -115,5 +118,6 @@ export async function callerOf(context: Context, token: string): Promise<Caller 
   const unusedMs = now - Date.parse(found.lastUsedAt);
   if (unusedMs >= UNUSED_LIFETIME_MS) return null;
   if (unusedMs >= USE_RECORDED_EVERY_MS) recordUse(context, sessionId, now);
-  return { sessionId, memberId: found.memberId, venueId: found.venueId, role: found.role };
+  const { memberId, venueId, role, venueChanges } = found;
+  return { sessionId, memberId, venueId, role, venueChanges };
 }

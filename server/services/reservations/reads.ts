@@ -6,6 +6,7 @@ import { preparedRead } from "@server/infrastructure/database/prepared-read";
 import type { EncodedJson, Store } from "@server/infrastructure/database/store";
 import { columnsOf, editOf } from "@server/infrastructure/database/tables";
 import { laterInSeries, storedReservation } from "@server/queries/reservations";
+import type { Caller } from "@server/services/accounts/sessions";
 import type { Actor, Context } from "@server/services/context";
 
 // The database writes the JSON, which is several times faster than making an object of each row.
@@ -29,11 +30,7 @@ const encodeDays = preparedRead<"venueId" | keyof DayRange, { list: EncodedJson 
   }
 );
 
-const readCounter = preparedRead<"venueId", { changes: number }>(({ db }, argument) =>
-  db.selectFrom("venues").select("changes").where("id", "=", argument("venueId"))
-);
-
-const keptLists = new LRUCache<string, { store: Store; changes?: number; list: EncodedJson }>({
+const keptLists = new LRUCache<string, { store: Store; changes: number; list: EncodedJson }>({
   maxSize: 8_000_000,
   maxEntrySize: 1_000_000,
   sizeCalculation: ({ list }) => list.length + 200,
@@ -42,11 +39,10 @@ const keptLists = new LRUCache<string, { store: Store; changes?: number; list: E
 /** While the venue's change counter stands still, the last answer is still the right one. */
 export async function listReservations(
   { store }: Context,
-  { venueId }: Actor,
+  { venueId, venueChanges: changes }: Caller,
   { from, to }: DayRange
 ): Promise<EncodedJson> {
   const key = venueId + from + to;
-  const changes = (await readCounter(store, { venueId }))?.changes;
   const kept = keptLists.get(key);
   if (kept?.store === store && kept.changes === changes) return kept.list;
   const { list } = (await encodeDays(store, { venueId, from, to }))!;
