@@ -9,7 +9,6 @@
     <meta name="format-detection" content="telephone=no" />
     <meta name="theme-color" content="#0a7ea4" />
     <title>Lounge</title>
-    <link rel="manifest" href="/manifest.json" />
     <link rel="icon" href="/icon-32.png" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
     <style>

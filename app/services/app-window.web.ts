@@ -31,6 +31,10 @@ async function installForOfflineUse(workers: ServiceWorkerContainer): Promise<vo
 }
 
 export function finishLaunch(): void {
+  // The browser fetches the manifest and its icon as soon as the page names it.
+  void afterHeadStart.then(() =>
+    document.head.insertAdjacentHTML("beforeend", '<link rel="manifest" href="/manifest.json">')
+  );
   // Pages on plain HTTP have no service workers.
   if (!__DEV__ && navigator.serviceWorker)
     afterHeadStart.then(() => installForOfflineUse(navigator.serviceWorker)).catch(reportFault);
