@@ -7,6 +7,9 @@ const STRIPE =
 export function Stripes({ count }: { count: number }): ReactNode {
   if (count === 0) return null;
   return (
-    <div className="flex-1 opacity-50" style={{ background: `${STRIPE} 0 / ${100 / count}%` }} />
+    <div
+      className="flex-1 opacity-50"
+      style={{ background: `${STRIPE} 0 / max(5px, ${100 / count}%)` }}
+    />
   );
 }
