@@ -44,7 +44,7 @@ function leaveSession(wasEnded: boolean): void {
 function beginSession(signIn: StoredSession, cached?: CachedRecords): Session {
   const session = Session.start(signIn, cached);
   const endUnlessClockLeapt = coalesced(async () => {
-    const isLeap = await hasServerClockLeapt(session.address);
+    const isLeap = await hasServerClockLeapt(session);
     if (session !== currentSession()) return;
     if (isLeap) session.connection.goOffline();
     else await endSession(session, true);
