@@ -1,4 +1,4 @@
-import { MINUTE_MS, shiftDay } from "./days";
+import { ONE_MINUTE_MS, shiftDay } from "./days";
 import { isAfterMidnight, nightOf } from "./nights";
 import type { Reservation, WalkIn } from "./schemas/records";
 import { meaningOf } from "./statuses";
@@ -37,7 +37,7 @@ export interface ListView {
   isUnfolded?: boolean;
 }
 
-const JUST_CHANGED_MS = 2 * MINUTE_MS;
+const JUST_CHANGED_MS = 2 * ONE_MINUTE_MS;
 
 export const isReservation = (party: ListedParty): party is Reservation => "status" in party;
 

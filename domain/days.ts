@@ -3,9 +3,9 @@ import utc from "dayjs/plugin/utc.js";
 
 dayjs.extend(utc);
 
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+export const ONE_MINUTE_MS = 60_000;
+export const ONE_HOUR_MS = 60 * ONE_MINUTE_MS;
+export const ONE_DAY_MS = 24 * ONE_HOUR_MS;
 
 /** Both ends are YYYY-MM-DD and inclusive. */
 export interface DayRange {
@@ -16,7 +16,7 @@ export interface DayRange {
 const dateAt = (instant: number): string => new Date(instant).toISOString().slice(0, 10);
 
 export function shiftDay(date: string, days: number): string {
-  return dateAt(Date.parse(date) + days * DAY_MS);
+  return dateAt(Date.parse(date) + days * ONE_DAY_MS);
 }
 
 export function shiftMonth(date: string, months: number): string {
@@ -24,12 +24,12 @@ export function shiftMonth(date: string, months: number): string {
 }
 
 /** 0 is Monday and 6 is Sunday. */
-export function weekdayOf(date: string): number {
+export function weekdayIndexOf(date: string): number {
   return (new Date(date).getUTCDay() + 6) % 7;
 }
 
 export function weekOf(date: string): DayRange {
-  const monday = shiftDay(date, -weekdayOf(date));
+  const monday = shiftDay(date, -weekdayIndexOf(date));
   return { from: monday, to: shiftDay(monday, 6) };
 }
 
@@ -48,7 +48,7 @@ export function withNeighbours({ from, to }: DayRange): DayRange {
 }
 
 export function dayCountOf({ from, to }: DayRange): number {
-  return (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
+  return (Date.parse(to) - Date.parse(from)) / ONE_DAY_MS + 1;
 }
 
 export function datesIn(range: DayRange): string[] {

@@ -1,7 +1,7 @@
-import { covers, weekdayOf, type DayRange } from "./days";
+import { covers, weekdayIndexOf, type DayRange } from "./days";
 import {
   minuteOfNight,
-  MINUTES_PER_DAY,
+  DAY_IN_MINUTES,
   NIGHT_STARTS_AT,
   nightOf,
   type Night,
@@ -29,7 +29,7 @@ export interface OpeningTimes {
 
 export const ALL_NIGHT: Hours = { opens: NIGHT_STARTS_AT, closes: NIGHT_STARTS_AT };
 
-const closingMinute = (closes: string): number => minuteOfNight(closes) || MINUTES_PER_DAY;
+const closingMinute = (closes: string): number => minuteOfNight(closes) || DAY_IN_MINUTES;
 
 export function closesAfterOpening({ opens, closes }: Hours): boolean {
   return minuteOfNight(opens) < closingMinute(closes);
@@ -40,7 +40,7 @@ export function hoursOfNight(venue: OpeningTimes, night: string): Hours | null {
   const own = venue.hoursByDate.find(({ date }) => date === night);
   if (own) return own;
   if (venue.closures.some((closure) => covers(closure, night))) return null;
-  return venue.hoursByWeekday ? (venue.hoursByWeekday[weekdayOf(night)] ?? null) : ALL_NIGHT;
+  return venue.hoursByWeekday ? (venue.hoursByWeekday[weekdayIndexOf(night)] ?? null) : ALL_NIGHT;
 }
 
 export function isClosedNight(venue: OpeningTimes, night: string): boolean {

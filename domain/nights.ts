@@ -1,10 +1,10 @@
-import { DAY_MS, MINUTE_MS, shiftDay, type DayRange } from "./days";
+import { ONE_DAY_MS, ONE_MINUTE_MS, shiftDay, type DayRange } from "./days";
 import { TIME_STEP_MINUTES } from "./limits";
 import { instantOf, wallClockAt, type WallClock, type ZoneOffset } from "./venue-time";
 
 export const NIGHT_STARTS_AT = "06:00";
-export const QUARTER_MS = TIME_STEP_MINUTES * MINUTE_MS;
-export const MINUTES_PER_DAY = DAY_MS / MINUTE_MS;
+export const QUARTER_MS = TIME_STEP_MINUTES * ONE_MINUTE_MS;
+export const DAY_IN_MINUTES = ONE_DAY_MS / ONE_MINUTE_MS;
 
 /** Instants in milliseconds. `end` is the next night's `start`. */
 export interface NightBounds {
@@ -35,7 +35,7 @@ const FIRST_MINUTE = minuteOfDay(NIGHT_STARTS_AT);
 
 /** The quarter hours on the clock face, from 06:00 to 05:45. */
 export const NIGHT_TIMES: readonly string[] = Array.from(
-  { length: DAY_MS / QUARTER_MS },
+  { length: ONE_DAY_MS / QUARTER_MS },
   (_, step) => timeAt(FIRST_MINUTE + step * TIME_STEP_MINUTES)
 );
 
@@ -46,7 +46,7 @@ export function isAfterMidnight(time: string): boolean {
 
 /** Minutes on the clock face since 06:00, which orders the times of one night. */
 export function minuteOfNight(time: string): number {
-  return (minuteOfDay(time) - FIRST_MINUTE + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+  return (minuteOfDay(time) - FIRST_MINUTE + DAY_IN_MINUTES) % DAY_IN_MINUTES;
 }
 
 /** The date of the night's evening: Saturday 00:30 gives Friday. */
@@ -97,7 +97,7 @@ function changingQuarters({ start, end }: NightBounds, offsets: readonly ZoneOff
 export function nightOn(date: string, offsets: readonly ZoneOffset[]): Night {
   const bounds = boundsOfNight(date, offsets);
   const quarters =
-    bounds.end - bounds.start === DAY_MS
+    bounds.end - bounds.start === ONE_DAY_MS
       ? plainQuarters(date, bounds.start)
       : changingQuarters(bounds, offsets);
   return { date, ...bounds, quarters };
@@ -107,7 +107,7 @@ export function isDuring({ start, end }: NightBounds, instant: number): boolean 
   return instant >= start && instant < end;
 }
 
-export const startOfMinute = (instant: number): number => instant - (instant % MINUTE_MS);
+export const startOfMinute = (instant: number): number => instant - (instant % ONE_MINUTE_MS);
 export const startOfQuarter = (instant: number): number => instant - (instant % QUARTER_MS);
 
 /** The quarter hour that holds the instant, if the night does. */
@@ -119,7 +119,7 @@ export function quarterAt(night: Night, instant: number): Quarter | undefined {
 export function timeIn(night: Night, instant: number): string {
   const quarter = quarterAt(night, instant);
   if (!quarter) return NIGHT_STARTS_AT;
-  return timeAt(minuteOfDay(quarter.time) + Math.floor((instant - quarter.at) / MINUTE_MS));
+  return timeAt(minuteOfDay(quarter.time) + Math.floor((instant - quarter.at) / ONE_MINUTE_MS));
 }
 
 /**

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from "./days";
+import { ONE_MINUTE_MS } from "./days";
 import { meaningOf } from "./statuses";
 import type { Reservation } from "./schemas/records";
 import { REMINDER_KINDS, type ReminderKind } from "./vocabulary";
@@ -10,7 +10,7 @@ export type ReminderFlags = Pick<Reservation, "reminded30" | "reminded15">;
 type Remindable = ReminderFlags & Pick<Reservation, "startsAt" | "status">;
 
 export function reminderMoment(startsAt: string, kind: ReminderKind): number {
-  return Date.parse(startsAt) - REMINDER_LEAD_MINUTES[kind] * MINUTE_MS;
+  return Date.parse(startsAt) - REMINDER_LEAD_MINUTES[kind] * ONE_MINUTE_MS;
 }
 
 /**

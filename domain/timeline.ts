@@ -1,4 +1,4 @@
-import { MINUTE_MS } from "./days";
+import { ONE_MINUTE_MS } from "./days";
 import { isAfterMidnight, startOfMinute } from "./nights";
 import type { Reservation } from "./schemas/records";
 import { meaningOf } from "./statuses";
@@ -28,7 +28,7 @@ export function isExpected(reservation: Pick<Reservation, "status" | "leftAt">):
 
 /** Whole minutes on the clock face; negative once the start has passed. */
 export function minutesToStart({ startsAt }: Pick<Reservation, "startsAt">, now: number): number {
-  return Math.floor(Date.parse(startsAt) / MINUTE_MS) - Math.floor(now / MINUTE_MS);
+  return Math.floor(Date.parse(startsAt) / ONE_MINUTE_MS) - Math.floor(now / ONE_MINUTE_MS);
 }
 
 export function minutesOverdue(reservation: Reservation, now: number): number {

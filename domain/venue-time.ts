@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from "./days";
+import { ONE_DAY_MS, ONE_MINUTE_MS } from "./days";
 
 export const DEFAULT_VENUE_ZONE = "Europe/Berlin";
 
@@ -20,7 +20,7 @@ export const isoOf = (instant: number): string => new Date(instant).toISOString(
 function offsetMsAt(instant: number, offsets: readonly ZoneOffset[]): number {
   const iso = isoOf(instant);
   const inForce = offsets.findLast(({ from }) => from <= iso) ?? offsets[0];
-  return (inForce?.minutes ?? 0) * MINUTE_MS;
+  return (inForce?.minutes ?? 0) * ONE_MINUTE_MS;
 }
 
 export function wallClockAt(instant: number, offsets: readonly ZoneOffset[]): WallClock {
@@ -34,8 +34,8 @@ export function wallClockAt(instant: number, offsets: readonly ZoneOffset[]): Wa
  */
 export function instantOf({ date, time }: WallClock, offsets: readonly ZoneOffset[]): number {
   const asUtc = Date.parse(`${date}T${time}:00Z`);
-  const before = offsetMsAt(asUtc - DAY_MS, offsets);
-  const after = offsetMsAt(asUtc + DAY_MS, offsets);
+  const before = offsetMsAt(asUtc - ONE_DAY_MS, offsets);
+  const after = offsetMsAt(asUtc + ONE_DAY_MS, offsets);
   const fitting = [before, after].find((offset) => offsetMsAt(asUtc - offset, offsets) === offset);
   return asUtc - (fitting ?? before);
 }

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { readdirSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
-import { DAY_MS, HOUR_MS } from "@domain/days";
+import { ONE_DAY_MS, ONE_HOUR_MS } from "@domain/days";
 import type { Reservation } from "@domain/schemas/records";
 import { backupsFolderIn } from "@server/infrastructure/backups/folders";
 import { databaseFileIn } from "@server/infrastructure/database/data-dir";
@@ -35,7 +35,7 @@ async function backedUpVenue(): Promise<BackedUpVenue> {
   const owner = await openVenueAt(server.url);
   const booked = await owner.book({ date: realTomorrow(), status: "arrived" });
   await server.stop();
-  await (await serveLater(dataDir, HOUR_MS)).stop();
+  await (await serveLater(dataDir, ONE_HOUR_MS)).stop();
   return { dataDir, owner, booked };
 }
 
@@ -54,7 +54,7 @@ export async function damagedDrill(days: number): Promise<string> {
   damageTable(databaseFileIn(dataDir), "statusChanges");
   let log = "";
   for (let day = 1; day <= days; day++) {
-    const server = await serveLater(dataDir, day * DAY_MS);
+    const server = await serveLater(dataDir, day * ONE_DAY_MS);
     await until(() => server.output().includes("The database is damaged"));
     assert.equal((await fetch(`${server.url}/health`)).status, 503);
     await server.stop();

@@ -1,6 +1,6 @@
 import { isIPv6, type AddressInfo } from "node:net";
 import type { FastifyInstance } from "fastify";
-import { MINUTE_MS } from "@domain/days";
+import { ONE_MINUTE_MS } from "@domain/days";
 import { addRoutes, emptyApp } from "./app";
 import { trackConnections } from "./http/connections";
 import { boundUnreadReplies } from "./http/unread-replies";
@@ -21,7 +21,7 @@ import { venueJobs } from "./services/jobs";
 import { dropExpired } from "./services/upkeep";
 import type { Settings } from "./settings";
 
-const UPKEEP_EVERY_MS = 10 * MINUTE_MS;
+const UPKEEP_EVERY_MS = 10 * ONE_MINUTE_MS;
 export const EVERY_INTERFACE = ["0.0.0.0", "::"];
 
 export interface ServerOptions {

@@ -1,4 +1,4 @@
-import { DAY_MS } from "@domain/days";
+import { ONE_DAY_MS } from "@domain/days";
 import type { NewReservationBody } from "@domain/schemas/requests";
 import { isoOf } from "@domain/venue-time";
 
@@ -11,7 +11,7 @@ export const SATURDAY = "2027-01-16";
 export const fridayAt = (time: string): number => Date.parse(`${FRIDAY}T${time}+01:00`);
 
 /** For a server process, whose clock nobody can set. */
-export const realTomorrow = (): string => isoOf(Date.now() + DAY_MS).slice(0, 10);
+export const realTomorrow = (): string => isoOf(Date.now() + ONE_DAY_MS).slice(0, 10);
 
 export const guest = (changes: Partial<NewReservationBody> = {}): NewReservationBody => ({
   tableType: "normal",

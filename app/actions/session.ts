@@ -7,7 +7,7 @@ import { readStored, removeStored, storageSettled, writeStored } from "@/service
 import { GUEST_DATA } from "@/services/storage-keys";
 import { onForeground, onNetworkChange } from "@/services/wake-ups";
 import { useSession } from "@/stores/session";
-import { useToast } from "@/stores/toast";
+import { useShownToast } from "@/stores/toast";
 import { ClockKeeper, restoreClock } from "@/sync/clock";
 import { hasServerClockLeapt } from "@/sync/clock-leap";
 import { readCache, type CachedRecords } from "@/sync/day-cache";
@@ -37,7 +37,7 @@ async function wipeDevice(): Promise<void> {
 
 function leaveSession(wasEnded: boolean): void {
   currentSession()?.dispose();
-  useToast.setState(useToast.getInitialState());
+  useShownToast.setState(useShownToast.getInitialState());
   useSession.setState({ wasEnded }, true);
 }
 

@@ -12,6 +12,6 @@ export const authRequests = {
     askServer("GET", "/auth/options", undefined, { as: { address } }),
   signUp: (body: SignUpBody): Promise<SignedIn> => askServer("POST", "/auth/signup", body),
   signIn: (body: SignInBody): Promise<SignedIn> => askServer("POST", "/auth/signin", body),
-  changePassword: (body: PasswordChangeBody): Promise<void> =>
+  replaceOwnPassword: (body: PasswordChangeBody): Promise<void> =>
     askServer("POST", "/auth/password", body),
 };

@@ -19,7 +19,7 @@ export function setServerAccess(next: ServerAccess): void {
   access = next;
 }
 
-export interface RequestOptions {
+export interface AskOptions {
   timeoutMs?: number;
   reply?: "blob";
   /** For a request that belongs to no current sign-in. */
@@ -41,7 +41,7 @@ async function exchange(
   method: Method,
   path: string,
   body: object | undefined,
-  { as: { address, token } = access, timeoutMs = REQUEST_TIMEOUT_MS, reply }: RequestOptions
+  { as: { address, token } = access, timeoutMs = REQUEST_TIMEOUT_MS, reply }: AskOptions
 ): Promise<Answer | null> {
   const { type, content } = contentOf(body);
   const timeout = new AbortController();
@@ -70,7 +70,7 @@ export async function askServer<Reply>(
   method: Method,
   path: string,
   body?: object,
-  options: RequestOptions = {}
+  options: AskOptions = {}
 ): Promise<Reply> {
   const sender = options.as ?? access;
   const onOutcome = sender.onSend?.();

@@ -1,8 +1,8 @@
-import { MINUTE_MS, type DayRange } from "@domain/days";
+import { ONE_MINUTE_MS, type DayRange } from "@domain/days";
 import type { ExportQuery, Import, ImportResult, Review } from "@domain/schemas/data";
 import { askServer } from "./client";
 
-const slow = { timeoutMs: 3 * MINUTE_MS };
+const slow = { timeoutMs: 3 * ONE_MINUTE_MS };
 
 /** An import's options as they stand in the address. A list gives its option once for each entry. */
 export type ImportAnswers = Record<string, string | string[] | undefined>;

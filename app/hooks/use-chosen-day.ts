@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { listDateOf } from "@domain/day-list";
-import { HOUR_MS } from "@domain/days";
+import { ONE_HOUR_MS } from "@domain/days";
 import { onBackground, onForeground } from "@/services/wake-ups";
 import { serverNow, useClock } from "@/stores/clock";
 import { useWantedRow } from "@/stores/wanted-row";
@@ -22,7 +22,7 @@ function onReturnAfterAnHour(listener: () => void): () => void {
   const stops = [
     onBackground(() => (leftAt = serverNow())),
     onForeground(() => {
-      if (serverNow() - leftAt >= HOUR_MS) listener();
+      if (serverNow() - leftAt >= ONE_HOUR_MS) listener();
       leftAt = Infinity;
     }),
   ];

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { ScrollingPage } from "@/components/common/ScrollingPage";
 import { OutsideHours } from "@/components/hours/OutsideHours";
 import { Closures, DateHours } from "@/components/hours/SpecialNights";
-import { WeekHours } from "@/components/hours/WeekHours";
+import { HoursByWeekday } from "@/components/hours/HoursByWeekday";
 import { useTranslator } from "@/hooks/use-translator";
 import type { StackProps } from "@/navigation/routes";
 import { useSession } from "@/stores/session";
@@ -16,7 +16,7 @@ export function HoursScreen({ navigation }: StackProps<"Hours">): ReactNode {
   return (
     <ScrollingPage title={t("hoursTitle")} onBack={navigation.goBack}>
       {hasAny && <OutsideHours venue={venue} />}
-      <WeekHours week={hoursByWeekday} />
+      <HoursByWeekday week={hoursByWeekday} />
       <DateHours entries={hoursByDate} />
       <Closures entries={closures} />
     </ScrollingPage>

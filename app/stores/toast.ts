@@ -14,15 +14,15 @@ interface ToastState {
   waiting: ToastContent[];
 }
 
-export const useToast = create<ToastState>(() => ({ toast: null, waiting: [] }));
+export const useShownToast = create<ToastState>(() => ({ toast: null, waiting: [] }));
 
 export function dismissToast(): void {
-  useToast.setState(({ waiting: [toast = null, ...waiting] }) => ({ toast, waiting }));
+  useShownToast.setState(({ waiting: [toast = null, ...waiting] }) => ({ toast, waiting }));
 }
 
 /** Bad news is never displaced unread, except by later news of the same record. */
 export function showToast(next: ToastContent): void {
-  useToast.setState(({ toast, waiting }) => {
+  useShownToast.setState(({ toast, waiting }) => {
     const isStillNews = ({ tone, subject, text }: ToastContent): boolean =>
       tone !== undefined && (subject ? subject !== next.subject : text !== next.text);
     const [first = next, ...others] = [...[toast ?? [], waiting].flat().filter(isStillNews), next];

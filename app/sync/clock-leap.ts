@@ -1,11 +1,11 @@
-import { DAY_MS } from "@domain/days";
+import { ONE_DAY_MS } from "@domain/days";
 import { authRequests } from "@/api/auth";
 import type { ServerAccess } from "@/api/client";
 import { venueRequests } from "@/api/venue";
 import { serverNow } from "@/stores/clock";
 import { failureCodeOf } from "@/utils/request-failure";
 
-const LEAP_MS = 30 * DAY_MS;
+const LEAP_MS = 30 * ONE_DAY_MS;
 
 /**
  * A server whose clock has leapt ahead takes every sign-in for lapsed, until the clock is back.

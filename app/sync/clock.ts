@@ -1,4 +1,4 @@
-import { MINUTE_MS } from "@domain/days";
+import { ONE_MINUTE_MS } from "@domain/days";
 import type { ZoneOffset } from "@domain/venue-time";
 import { venueRequests } from "@/api/venue";
 import { readStored, writeStored } from "@/services/storage";
@@ -47,7 +47,7 @@ export class ClockKeeper {
     const { minute, skewMs, offsets } = useClock.getState();
     const now = serverNow();
     const wasSetBack = now - Date.now() - skewMs > TICK_MS;
-    if (wasSetBack || now - minute >= MINUTE_MS) setClock(now, offsets);
+    if (wasSetBack || now - minute >= ONE_MINUTE_MS) setClock(now, offsets);
     // Perhaps it was wrong before, and not now.
     if (wasSetBack) this.refresh().catch(reportFault);
   }

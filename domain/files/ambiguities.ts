@@ -1,5 +1,5 @@
 import { shiftDay } from "../days";
-import { isAfterMidnight, MINUTES_PER_DAY, timeAt } from "../nights";
+import { isAfterMidnight, DAY_IN_MINUTES, timeAt } from "../nights";
 import type { ImportOptions, ImportQuestion } from "../schemas/data";
 import { STATUSES, type Status, type TableType } from "../vocabulary";
 import { provenOrder } from "./dates";
@@ -49,7 +49,7 @@ function leavesNightOpen({ texts, day, minutes }: RowTexts): boolean {
   if (!texts.time || texts.night || typeof minutes !== "number" || day.minutes === minutes) {
     return false;
   }
-  return minutes < MINUTES_PER_DAY && isAfterMidnight(timeAt(minutes));
+  return minutes < DAY_IN_MINUTES && isAfterMidnight(timeAt(minutes));
 }
 
 function examplesOf(rows: RowTexts[]): ImportQuestion["examples"] {

@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from "../days";
+import { ONE_DAY_MS, ONE_MINUTE_MS } from "../days";
 import { readTime } from "./times";
 import { twoDigits } from "../nights";
 import type { DateOrder } from "./vocabulary";
@@ -90,8 +90,10 @@ export function readDate(cell: string): DateCell {
   if (cell.length > LONGEST_DATE) return certain(null);
   if (SERIAL.test(cell)) {
     const days = Number(cell.replace(",", "."));
-    const date = new Date(SPREADSHEET_EPOCH + Math.floor(days) * DAY_MS).toISOString().slice(0, 10);
-    const minutes = Math.round(((days % 1) * DAY_MS) / MINUTE_MS);
+    const date = new Date(SPREADSHEET_EPOCH + Math.floor(days) * ONE_DAY_MS)
+      .toISOString()
+      .slice(0, 10);
+    const minutes = Math.round(((days % 1) * ONE_DAY_MS) / ONE_MINUTE_MS);
     return { ...certain(date), minutes: minutes || undefined };
   }
   const [, day = cell, clock, zone] = CLOCK_AT_END.exec(cell) ?? [];

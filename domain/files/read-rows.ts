@@ -1,8 +1,8 @@
 import * as z from "zod";
-import { MINUTE_MS, shiftDay, shiftMonth } from "../days";
+import { ONE_MINUTE_MS, shiftDay, shiftMonth } from "../days";
 import type { FieldProblems } from "../errors";
 import { YEARS_AHEAD } from "../limits";
-import { MINUTES_PER_DAY, nightOf, wallClockIn, timeAt } from "../nights";
+import { DAY_IN_MINUTES, nightOf, wallClockIn, timeAt } from "../nights";
 import { check } from "../schemas/check";
 import type { FileLayout, ImportOptions, RowProblem } from "../schemas/data";
 import { idField, stayField, tableNumbersField } from "../schemas/fields";
@@ -67,9 +67,9 @@ function wallClockOf(
   if (typeof minutes !== "number") return { date: date ?? texts.date, time: texts.time };
   if (!date) return { date: texts.date, time: timeAt(minutes) };
   if (day.offset !== undefined && !texts.time) {
-    return wallClockAt(Date.parse(date) + (minutes - day.offset) * MINUTE_MS, offsets);
+    return wallClockAt(Date.parse(date) + (minutes - day.offset) * ONE_MINUTE_MS, offsets);
   }
-  const isNextDay = minutes >= MINUTES_PER_DAY || conventions.isNamedByEvening(row);
+  const isNextDay = minutes >= DAY_IN_MINUTES || conventions.isNamedByEvening(row);
   return { date: isNextDay ? shiftDay(date, 1) : date, time: timeAt(minutes) };
 }
 

@@ -1,4 +1,4 @@
-import { MINUTES_PER_DAY } from "../nights";
+import { DAY_IN_MINUTES } from "../nights";
 
 /** Some venues write the hours after midnight as 24:30 or 26:00. */
 export const LAST_HOUR = 29;
@@ -13,7 +13,7 @@ const DAY_FRACTION = /^0[.,](?!(?:00|15|30|45)$)\d+$/;
 /** Minutes from the start of the day, which may run past its end. Null if this is no time. */
 export function readTime(cell: string): number | null {
   const text = cell.toLowerCase().replace(UHR_BETWEEN, "$1:$2").replace(LOST_ZERO, "$1:$20");
-  if (DAY_FRACTION.test(text)) return Math.round(Number(text.replace(",", ".")) * MINUTES_PER_DAY);
+  if (DAY_FRACTION.test(text)) return Math.round(Number(text.replace(",", ".")) * DAY_IN_MINUTES);
   const match = CLOCK.exec(text);
   if (!match) return null;
   const [hour = 0, minute = 0, second = 0] = match.slice(1, 4).map((part) => Number(part ?? 0));

@@ -1,4 +1,4 @@
-import { HOUR_MS } from "../days";
+import { ONE_HOUR_MS } from "../days";
 import { QUARTER_MS } from "../nights";
 import { isoOf } from "../venue-time";
 import type { TableType } from "../vocabulary";
@@ -57,7 +57,7 @@ export function arrivalsOf<P extends Party>(tables: NightTables<P>): Record<Urge
   const { now } = tables;
   const arrivals: Record<Urgency, Hold<P>[]> = { late: [], due: [], soon: [] };
   const awaited = allHolds(tables).filter(
-    ({ party, start }) => meaningOfParty(party).isAwaited && start <= now + HOUR_MS
+    ({ party, start }) => meaningOfParty(party).isAwaited && start <= now + ONE_HOUR_MS
   );
   for (const hold of runningHolds(awaited, now)) {
     arrivals[hold.start < now ? "late" : isDue(hold, now) ? "due" : "soon"].push(hold);

@@ -1,4 +1,4 @@
-import { HOUR_MS } from "../days";
+import { ONE_HOUR_MS } from "../days";
 import { openQuarters, type OpeningTimes } from "../hours";
 import { QUARTER_MS, startOfQuarter } from "../nights";
 import { allHolds, type Hold, type NightTables, type Party } from "./holds";
@@ -39,7 +39,8 @@ export function shownPeriod(tables: NightTables, venue: OpeningTimes): Period | 
   let until = (open.at(-1)?.at ?? -Infinity) + QUARTER_MS;
   for (const hold of allHolds(tables)) {
     if (hold.from === hold.until) continue;
-    const end = hold.until === night.end ? Math.min(hold.start + HOUR_MS, night.end) : hold.until;
+    const end =
+      hold.until === night.end ? Math.min(hold.start + ONE_HOUR_MS, night.end) : hold.until;
     from = Math.min(from, startOfQuarter(hold.from));
     until = Math.max(until, endOfQuarter(end));
   }

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from "../days";
+import { ONE_MINUTE_MS } from "../days";
 import { STAY_MINUTES, TIME_STEP_MINUTES } from "../limits";
 import { boundsOfNight, nightAt, startOfMinute, type NightBounds } from "../nights";
 import { wallClockAt, type ZoneOffset } from "../venue-time";
@@ -38,7 +38,7 @@ export function startOf({ startsAt }: Pick<Staying, "startsAt">): number {
 }
 
 export function endOfStay(start: number, minutes: number | null, night: NightBounds): number {
-  return minutes === null ? night.end : Math.min(start + minutes * MINUTE_MS, night.end);
+  return minutes === null ? night.end : Math.min(start + minutes * ONE_MINUTE_MS, night.end);
 }
 
 /** HH:mm, or null for a party that has the rest of the night. */
@@ -65,7 +65,7 @@ export function extendedStay(
   const minutes = stayOf(party, venue);
   const start = startOf(party);
   if (minutes === null || endOfStay(start, minutes, night) === night.end) return null;
-  const elapsed = now < night.end ? (now - start) / MINUTE_MS : 0;
+  const elapsed = now < night.end ? (now - start) / ONE_MINUTE_MS : 0;
   const stayed = Math.max(minutes, elapsed - (elapsed % TIME_STEP_MINUTES));
   const longer = Math.min(stayed + EXTENSION_MINUTES, STAY_MINUTES.max);
   return longer > minutes ? longer : null;

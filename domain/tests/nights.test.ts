@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { MINUTE_MS, shiftDay } from "../days";
+import { ONE_MINUTE_MS, shiftDay } from "../days";
 import { closesAfterOpening, isClosedNight, isOpenAt, openQuarters } from "../hours";
 import { isDuring, nightAt, nightOf, nightOn, timeIn, wallClockIn } from "../nights";
 import { wallClockAt } from "../venue-time";
@@ -26,7 +26,7 @@ describe("nights", () => {
   test("every minute lies in its night, and reads as the wall clock does", () => {
     const evening = fc.constantFrom(FRIDAY, "2027-03-27", "2027-10-30");
     const readsAlike = (date, minute) => {
-      const instant = Date.parse(`${date}T18:00Z`) + minute * MINUTE_MS;
+      const instant = Date.parse(`${date}T18:00Z`) + minute * ONE_MINUTE_MS;
       const night = nightOn(nightAt(instant, BERLIN), BERLIN);
       expect(isDuring(night, instant)).toBe(true);
       expect(timeIn(night, instant)).toBe(wallClockAt(instant, BERLIN).time);

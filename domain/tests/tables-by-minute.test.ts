@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { MINUTE_MS } from "../days";
+import { ONE_MINUTE_MS } from "../days";
 import { nightOn } from "../nights";
 import { availabilityAt, peakOf } from "../tables/free";
 import { nightTablesOf } from "../tables/holds";
@@ -19,7 +19,7 @@ const range = (from, until) => Array.from({ length: until - from }, (_, index) =
 const anyStay = fc.integer({ min: 1, max: 20 }).map((steps) => steps * 15);
 
 describe.each(NIGHTS)("the night of %s", (date, startsAt, length) => {
-  const instant = (minute) => Date.parse(startsAt) + minute * MINUTE_MS;
+  const instant = (minute) => Date.parse(startsAt) + minute * ONE_MINUTE_MS;
   const lateMinute = fc.integer({ min: length - 8 * 60, max: length - 1 });
   const lateQuarter = lateMinute.map((minute) => minute - (minute % 15));
   const anyParty = fc.record({

@@ -1,6 +1,6 @@
 import { normalizeIP, type RateLimitOptions } from "@fastify/rate-limit";
 import type { FastifyInstance, FastifyRequest } from "fastify";
-import { HOUR_MS, MINUTE_MS } from "@domain/days";
+import { ONE_HOUR_MS, ONE_MINUTE_MS } from "@domain/days";
 import { Refusal } from "@server/refusal";
 import type { Settings } from "@server/settings";
 
@@ -30,12 +30,12 @@ export function requestLimit(api: FastifyInstance, { rateLimit }: Settings): Lim
   if (rateLimit === 0) return unlimited;
   return limitOf(api, {
     max: rateLimit,
-    timeWindow: MINUTE_MS,
+    timeWindow: ONE_MINUTE_MS,
     keyGenerator: (request) => request.caller?.sessionId ?? networkOf(request),
   });
 }
 
 export function signUpLimit(api: FastifyInstance, { rateLimit }: Settings): Limit {
   if (rateLimit === 0) return unlimited;
-  return limitOf(api, { max: SIGN_UPS_PER_HOUR, timeWindow: HOUR_MS });
+  return limitOf(api, { max: SIGN_UPS_PER_HOUR, timeWindow: ONE_HOUR_MS });
 }

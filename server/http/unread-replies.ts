@@ -1,13 +1,13 @@
 import type { Socket } from "node:net";
 import { Readable } from "node:stream";
 import type { FastifyInstance, FastifyReply } from "fastify";
-import { MINUTE_MS } from "@domain/days";
+import { ONE_MINUTE_MS } from "@domain/days";
 
 export const UNREAD_REPLY_BYTES = 64 * 1024 * 1024;
 /** Node looks for progress this often, so a stalled reply is cut within twice the time. */
 const PROGRESS_EVERY_MS = 15_000;
 /** Node also counts what the client sends as progress, so there is a last moment too. */
-const LONGEST_REPLY_MS = 5 * MINUTE_MS;
+const LONGEST_REPLY_MS = 5 * ONE_MINUTE_MS;
 /** The system's own buffer takes a reply of this size at once. */
 const SMALL_REPLY_BYTES = 8 * 1024;
 

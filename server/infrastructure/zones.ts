@@ -1,9 +1,9 @@
 import { LRUCache } from "lru-cache";
-import { DAY_MS } from "@domain/days";
+import { ONE_DAY_MS } from "@domain/days";
 import { QUARTER_MS } from "@domain/nights";
 import { isoOf, type ZoneOffset } from "@domain/venue-time";
 
-const WEEK_MS = 7 * DAY_MS;
+const WEEK_MS = 7 * ONE_DAY_MS;
 
 const offsetLists = new LRUCache<string, ZoneOffset[]>({ max: 1000 });
 

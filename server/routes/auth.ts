@@ -11,7 +11,7 @@ import { networkOf, signUpLimit } from "@server/http/limits";
 import { signUpRightOf } from "@server/http/sign-up-right";
 import { maySignUp, signUp } from "@server/services/accounts/accounts";
 import { guardedSignIn } from "@server/services/accounts/guarded-sign-in";
-import { changePassword } from "@server/services/accounts/passwords";
+import { replaceOwnPassword } from "@server/services/accounts/passwords";
 import { endOwnSession } from "@server/services/accounts/sessions";
 import type { Context } from "@server/services/context";
 import type { Settings } from "@server/settings";
@@ -72,7 +72,7 @@ export function accountRoutes(api: Api, context: Context, settings: Settings): v
       response: emptyReply,
     },
     async handler({ caller, body }, reply) {
-      await changePassword(context, caller, body);
+      await replaceOwnPassword(context, caller, body);
       return reply.code(204).send();
     },
   });

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from "@domain/days";
+import { ONE_HOUR_MS, ONE_MINUTE_MS } from "@domain/days";
 import type { RecurringJob } from "@server/infrastructure/scheduler";
 import type { Context } from "./context";
 import { settleImports } from "./data/undo";
@@ -12,8 +12,8 @@ export function venueJobs(context: Context): RecurringJob[] {
   return [
     { everyMs: 0, run: () => settleImports(context) },
     { everyMs: 0, run: reminderRun(context) },
-    { everyMs: MINUTE_MS, run: () => resumeRetimings(context) },
-    { everyMs: MINUTE_MS, run: () => forgetPastNights(context) },
-    { everyMs: HOUR_MS, run: () => applyPeriods(context) },
+    { everyMs: ONE_MINUTE_MS, run: () => resumeRetimings(context) },
+    { everyMs: ONE_MINUTE_MS, run: () => forgetPastNights(context) },
+    { everyMs: ONE_HOUR_MS, run: () => applyPeriods(context) },
   ];
 }

@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { DAY_MS } from "@domain/days";
+import { ONE_DAY_MS } from "@domain/days";
 import { fridayAt, OWNER, PASSWORD } from "@testing/fixtures";
 import { until } from "@testing/processes";
 import { FRIDAY_LIST, fieldsOf, listen, openLounge, outcome } from "@testing/vitest/lounge";
@@ -131,23 +131,23 @@ describe("signing in", () => {
   test("lasts until 90 days after its last use", async () => {
     const { admin, nobody, setClock, query } = await openLounge();
     const unused = await nobody.signIn(OWNER);
-    setClock(NOON + 90 * DAY_MS - 1);
+    setClock(NOON + 90 * ONE_DAY_MS - 1);
     expect(await outcome(admin.send("GET /venue"))).toBe("200");
     await until(
       async () => (await query(`select id from "sessions" where "lastUsedAt" > '2027-04'`)).length
     );
-    setClock(NOON + 90 * DAY_MS);
+    setClock(NOON + 90 * ONE_DAY_MS);
     expect(await outcome(unused.send("GET /venue"))).toBe("401 unauthenticated");
-    setClock(NOON + 179 * DAY_MS);
+    setClock(NOON + 179 * ONE_DAY_MS);
     expect(await outcome(admin.send("GET /venue"))).toBe("200");
     await until(
       async () => (await query(`select id from "sessions" where "lastUsedAt" > '2027-07'`)).length
     );
-    setClock(NOON + 181 * DAY_MS);
+    setClock(NOON + 181 * ONE_DAY_MS);
     expect(await outcome(admin.send("GET /venue"))).toBe("200");
     let days = 181;
     await until(async () => {
-      setClock(NOON + (days += 0.01) * DAY_MS);
+      setClock(NOON + (days += 0.01) * ONE_DAY_MS);
       return (await query(`select id from "sessions"`)).length === 1;
     });
   });
@@ -158,7 +158,7 @@ describe("signing in", () => {
       const { admin, nobody, setClock, stop, startAgain } = await openLounge();
       const resting = await admin.hire("staff");
       const { code } = await inviteIlker(admin);
-      setClock(NOON + 2 * DAY_MS + days * DAY_MS);
+      setClock(NOON + 2 * ONE_DAY_MS + days * ONE_DAY_MS);
       await admin.send("GET /venue");
       await (await nobody.signIn(OWNER)).ask("GET /venue");
       expect(await trySignIn(nobody, ILKER, { code })).toBe("401 wrong_code");
@@ -166,7 +166,7 @@ describe("signing in", () => {
       await stop();
       await startAgain();
       await stop();
-      setClock(NOON + 2 * DAY_MS);
+      setClock(NOON + 2 * ONE_DAY_MS);
       await startAgain();
       for (const member of [admin, resting])
         expect(await outcome(member.send("GET /venue"))).toBe("200");
@@ -227,8 +227,8 @@ describe("an invitation", () => {
   });
 
   test.each([
-    [7 * DAY_MS - 1, "200"],
-    [7 * DAY_MS, "401 wrong_code"],
+    [7 * ONE_DAY_MS - 1, "200"],
+    [7 * ONE_DAY_MS, "401 wrong_code"],
   ])("that is %i ms old gives %s", async (age, expected) => {
     const { admin, nobody, setClock } = await openLounge();
     const { code } = await inviteIlker(admin);

@@ -1,7 +1,7 @@
 import { readdirSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { describe, expect, onTestFinished, test } from "vitest";
-import { DAY_MS, HOUR_MS } from "@domain/days";
+import { ONE_DAY_MS, ONE_HOUR_MS } from "@domain/days";
 import { isoOf } from "@domain/venue-time";
 import { backupsIn } from "@server/infrastructure/backups/folders";
 import { surplusOf } from "@server/infrastructure/backups/retention";
@@ -18,10 +18,11 @@ import {
 } from "@testing/vitest/lounge";
 
 const NOON = fridayAt("12:00");
-const YEARS = 3650 * DAY_MS;
+const YEARS = 3650 * ONE_DAY_MS;
 
 describe("thinning out", () => {
-  const hours = (from, count) => Array.from({ length: count }, (_, hour) => from + hour * HOUR_MS);
+  const hours = (from, count) =>
+    Array.from({ length: count }, (_, hour) => from + hour * ONE_HOUR_MS);
 
   /** Makes a copy at each instant, and thins out after each. */
   function keptAfter(instants, earlier = []) {
@@ -44,10 +45,13 @@ describe("thinning out", () => {
   });
 
   test.each([YEARS, -YEARS])("loses nothing to a clock that leaps by %i ms and returns", (leap) => {
-    const before = keptAfter(hours(NOON - 20 * DAY_MS, 20 * 24));
-    const after = keptAfter([...hours(NOON + leap, 3), ...hours(NOON + 3 * HOUR_MS, 3)], before);
+    const before = keptAfter(hours(NOON - 20 * ONE_DAY_MS, 20 * 24));
+    const after = keptAfter(
+      [...hours(NOON + leap, 3), ...hours(NOON + 3 * ONE_HOUR_MS, 3)],
+      before
+    );
     expect(after).toEqual(expect.arrayContaining(before));
-    expect(keptAfter(hours(NOON + DAY_MS, 15 * 24), after)).toHaveLength(24 + 12);
+    expect(keptAfter(hours(NOON + ONE_DAY_MS, 15 * 24), after)).toHaveLength(24 + 12);
   });
 
   test("stays bounded under a clock that never settles", () => {
@@ -59,7 +63,7 @@ describe("thinning out", () => {
 test("a job still runs after the clock has leapt ahead and come back", async () => {
   let now = NOON + YEARS;
   const runs = [];
-  const job = { everyMs: HOUR_MS, run: async () => void runs.push(now) };
+  const job = { everyMs: ONE_HOUR_MS, run: async () => void runs.push(now) };
   onTestFinished(schedule(job, { now: () => now }, expect.unreachable));
   now = NOON;
   await until(() => runs.length === 2);
@@ -94,7 +98,7 @@ describe.skipIf(POSTGRES_URL)("automatic backups", () => {
     const coadmin = await admin.hire("coadmin");
     expect(await outcome(coadmin.send("GET /backups"))).toBe("403 forbidden");
     const { id } = await admin.book({ date: "2027-02-01" });
-    await backUpAt(NOON + HOUR_MS);
+    await backUpAt(NOON + ONE_HOUR_MS);
     expect(names()).toEqual(["2027-01-15T11-00-hourly-1.db", "2027-01-15T12-00-hourly-2.db"]);
     expect(querySqlite(join(folder, names()[1]), "select id from reservations")).toEqual([{ id }]);
 
@@ -103,7 +107,7 @@ describe.skipIf(POSTGRES_URL)("automatic backups", () => {
     const counts = [];
     for (const hour of [1, 2, 3]) {
       await stop();
-      setClock(NOON + hour * HOUR_MS);
+      setClock(NOON + hour * ONE_HOUR_MS);
       await startAgain();
       await stop();
       counts.push(names().length);
@@ -115,12 +119,12 @@ describe.skipIf(POSTGRES_URL)("automatic backups", () => {
     const { admin, folder, names, backUpAt } = await withFirstBackup();
     const old = Array.from(
       { length: 30 },
-      (_, day) => `${isoOf(NOON - (day + 1) * DAY_MS).slice(0, 10)}-daily.db`
+      (_, day) => `${isoOf(NOON - (day + 1) * ONE_DAY_MS).slice(0, 10)}-daily.db`
     );
     for (const name of [...old, "mine.db", `${old[0]}.partial`])
       writeFileSync(join(folder, name), "");
     await admin.book();
-    await backUpAt(NOON + HOUR_MS);
+    await backUpAt(NOON + ONE_HOUR_MS);
     expect(names()).toHaveLength(24 + 1);
     expect(names()).toEqual(expect.arrayContaining([...old.slice(0, 22), "mine.db"]));
   });
@@ -128,9 +132,9 @@ describe.skipIf(POSTGRES_URL)("automatic backups", () => {
   test("stay in the order of their making when the clock leaps", async () => {
     const { admin, folder, backUpAt } = await withFirstBackup();
     await admin.book();
-    await backUpAt(NOON + 60 * DAY_MS);
+    await backUpAt(NOON + 60 * ONE_DAY_MS);
     await admin.book({ date: "2027-06-01" });
-    await backUpAt(NOON + HOUR_MS);
+    await backUpAt(NOON + ONE_HOUR_MS);
     const dates = (await backupsIn(folder)).map(({ date }) => date);
     expect(dates).toEqual(["2027-01-15", "2027-03-16", "2027-01-15"]);
   });
@@ -141,7 +145,7 @@ describe.skipIf(POSTGRES_URL)("automatic backups", () => {
     await stop();
     const before = names();
     damageTable(join(database.DATA_DIR, "lounge.db"), "statusChanges");
-    setClock(NOON + DAY_MS);
+    setClock(NOON + ONE_DAY_MS);
     await startAgain();
     await stateBecomes("damaged");
     expect(await nobody.send("GET /health")).toMatchObject({
@@ -156,11 +160,11 @@ describe.skipIf(POSTGRES_URL)("automatic backups", () => {
     const { nobody, folder, setClock, stateBecomes, names } = await withFirstBackup();
     rmSync(folder, { recursive: true });
     writeFileSync(folder, "in the way");
-    setClock(NOON + HOUR_MS);
+    setClock(NOON + ONE_HOUR_MS);
     await stateBecomes("failing");
     expect(await nobody.ask("GET /health")).toEqual({ status: "ok" });
     rmSync(folder);
-    setClock(NOON + 1.25 * HOUR_MS);
+    setClock(NOON + 1.25 * ONE_HOUR_MS);
     await stateBecomes("ok");
     expect(names()).toHaveLength(1);
   });
@@ -172,10 +176,10 @@ describe.skipIf(POSTGRES_URL)("automatic backups", () => {
       await withFirstBackup({ BACKUP_DIR });
     await stateBecomes("second_folder_failing");
     await admin.book();
-    await backUpAt(NOON + HOUR_MS);
+    await backUpAt(NOON + ONE_HOUR_MS);
     rmSync(BACKUP_DIR);
     await admin.book();
-    await backUpAt(NOON + 2 * HOUR_MS);
+    await backUpAt(NOON + 2 * ONE_HOUR_MS);
     await until(async () => (await backupsIn(BACKUP_DIR)).length === 3);
     await stateBecomes("ok");
     expect(readdirSync(BACKUP_DIR).sort()).toEqual(names());

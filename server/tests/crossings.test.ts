@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { DAY_MS, MINUTE_MS } from "@domain/days";
+import { ONE_DAY_MS, ONE_MINUTE_MS } from "@domain/days";
 import { transactInVenue } from "@server/services/context";
 import { applyPeriods } from "@server/services/guests/retention";
 import { insertReservations } from "@server/services/reservations/many";
@@ -61,14 +61,14 @@ test("the waitlist takes parties after the clock was set back", async () => {
     admin.ask("POST /waiting", { tableType: "okey", partySize: 2, guestName });
   setClock(fridayAt("20:00"));
   await join("Can");
-  setClock(fridayAt("20:00") - 5 * MINUTE_MS);
+  setClock(fridayAt("20:00") - 5 * ONE_MINUTE_MS);
   await join("Ece");
   expect(await admin.ask("GET /waiting")).toMatchObject([
     { guestName: "Can" },
     { guestName: "Ece" },
   ]);
 
-  setClock(fridayAt("20:00") + 30 * DAY_MS);
+  setClock(fridayAt("20:00") + 30 * ONE_DAY_MS);
   await join("Mia");
   setClock(fridayAt("20:10"));
   expect(Date.parse((await join("Ali")).joinedAt)).toBe(fridayAt("20:10"));
@@ -77,13 +77,13 @@ test("the waitlist takes parties after the clock was set back", async () => {
 test("a period goes on erasing after a clock that started in 1970", async () => {
   const { context, actor, setClock } = await withoutTimers(fridayAt("12:00"));
   await createReservation(context, actor, guest());
-  setClock(fridayAt("12:00") + 31 * DAY_MS);
+  setClock(fridayAt("12:00") + 31 * ONE_DAY_MS);
   await editVenue(context, actor, { keepGuestsMonths: 1 });
   const guests = () => context.store.db.selectFrom("guests").select("id").execute();
-  setClock(DAY_MS);
+  setClock(ONE_DAY_MS);
   await applyPeriods(context);
   expect(await guests()).toHaveLength(1);
-  setClock(fridayAt("12:00") + 32 * DAY_MS);
+  setClock(fridayAt("12:00") + 32 * ONE_DAY_MS);
   await applyPeriods(context);
   expect(await guests()).toEqual([]);
 });

@@ -3,7 +3,7 @@ import { existsSync, utimesSync } from "node:fs";
 import { createServer } from "node:http";
 import { join } from "node:path";
 import { expect, onTestFinished, test } from "vitest";
-import { DAY_MS } from "@domain/days";
+import { ONE_DAY_MS } from "@domain/days";
 import { checkAddress } from "@server/commands/doctor/address";
 import { backupsIn } from "@server/infrastructure/backups/folders";
 import { damageTable } from "@testing/damage";
@@ -28,7 +28,7 @@ test("the doctor passes a running server, and advice alone exits 0", async () =>
 });
 
 test("the doctor finds a clock that is behind the data", async () => {
-  const { database } = await healthyLounge(Date.now() + 30 * DAY_MS);
+  const { database } = await healthyLounge(Date.now() + 30 * ONE_DAY_MS);
   expect(await runLounge(["doctor"], database)).toEqual({
     exitCode: 1,
     output: expect.stringMatching(/fault +Clock.*timedatectl/),
@@ -50,7 +50,7 @@ test.skipIf(POSTGRES_URL)(
     const { database, stop } = await healthyLounge();
     await stop();
     const [{ file }] = await backupsIn(join(database.DATA_DIR, "backups"));
-    utimesSync(file, 0, new Date(Date.now() - DAY_MS));
+    utimesSync(file, 0, new Date(Date.now() - ONE_DAY_MS));
     damageTable(join(database.DATA_DIR, "lounge.db"), "statusChanges");
     const { exitCode, output } = await runLounge(["doctor"], {
       ...database,

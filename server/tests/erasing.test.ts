@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { DAY_MS } from "@domain/days";
+import { ONE_DAY_MS } from "@domain/days";
 import { applyPeriods } from "@server/services/guests/retention";
 import { createReservation } from "@server/services/reservations/reservations";
 import { editVenue } from "@server/services/venues/venues";
@@ -88,7 +88,7 @@ test("a period erases as the days pass, and not for a clock that jumps ahead", a
   for (let hour = 0; hour < 5; hour++) await applyPeriods(context);
   for (let day = 1; day <= 32; day++) {
     expect(await guests(), `day ${day}`).toHaveLength(1);
-    setClock(fridayAt("12:00") + day * DAY_MS);
+    setClock(fridayAt("12:00") + day * ONE_DAY_MS);
     await applyPeriods(context);
   }
   expect(await guests()).toEqual([]);

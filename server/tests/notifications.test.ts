@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { HOUR_MS } from "@domain/days";
+import { ONE_HOUR_MS } from "@domain/days";
 import { notificationKey } from "@domain/notifications";
 import { fridayAt, OWNER } from "@testing/fixtures";
 import { until } from "@testing/processes";
@@ -137,11 +137,11 @@ describe("a device that was away", () => {
   test("gets a notification for 12 hours, after which it is pruned", async () => {
     const { admin, staff, setClock, allSettled } = await withColleague();
     await admin.book({ date: "2027-01-20" });
-    setClock(fridayAt("12:00") + 12 * HOUR_MS);
+    setClock(fridayAt("12:00") + 12 * ONE_HOUR_MS);
     await (await listen(staff, { acknowledge: false })).hears("notification");
-    setClock(fridayAt("12:00") + 12 * HOUR_MS + 1);
+    setClock(fridayAt("12:00") + 12 * ONE_HOUR_MS + 1);
     expect(await kindsOnReturn(staff)).toEqual([]);
-    setClock(fridayAt("12:00") + 13 * HOUR_MS);
+    setClock(fridayAt("12:00") + 13 * ONE_HOUR_MS);
     await allSettled();
   });
 });

@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { MINUTE_MS } from "@domain/days";
+import { ONE_MINUTE_MS } from "@domain/days";
 import { notificationKey } from "@domain/notifications";
 import { fridayAt, guest } from "@testing/fixtures";
 import { until } from "@testing/processes";
@@ -26,7 +26,7 @@ async function bookedAt(time, fields) {
     context,
     /** Runs the scheduler each minute, and gives all reminders so far as "19:30 reminder30". */
     async runUntil(end) {
-      for (let now = context.clock.now(); now <= instantOf(end); now += MINUTE_MS) {
+      for (let now = context.clock.now(); now <= instantOf(end); now += ONE_MINUTE_MS) {
         setClock(now);
         await sendDueReminders(context);
       }

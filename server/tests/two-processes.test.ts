@@ -1,5 +1,5 @@
 import { describe, expect, onTestFinished, test } from "vitest";
-import { MINUTE_MS } from "@domain/days";
+import { ONE_MINUTE_MS } from "@domain/days";
 import { isoOf } from "@domain/venue-time";
 import { SignedInClient } from "@testing/client";
 import { guest, OWNER, realTomorrow } from "@testing/fixtures";
@@ -63,7 +63,7 @@ describe.runIf(POSTGRES_URL)("two processes on one PostgreSQL", () => {
     const device = await listen(colleague);
     const booked = await Promise.all(Array.from({ length: 40 }, () => colleague.book(tomorrow)));
     // These processes run on the real clock, so the reservations are brought to it.
-    await query(`update reservations set "startsAt" = '${isoOf(Date.now() + 29 * MINUTE_MS)}'`);
+    await query(`update reservations set "startsAt" = '${isoOf(Date.now() + 29 * ONE_MINUTE_MS)}'`);
     await device.hears("notification", booked.length);
     await until(async () => (await query("select key from notifications")).length === 0);
     await device.catchUp();

@@ -20,14 +20,14 @@ function Fields({ email, onChanged }: { email: string; onChanged: () => void }):
   const { form, failure, ...progress } = useCheckedForm<PasswordChangeBody, PasswordChangeBody>({
     initial: { password: "", newPassword: "" },
     read: (typed) => check(passwordChangeBody, typed),
-    send: (body) => authRequests.changePassword(body).then(onChanged),
+    send: (body) => authRequests.replaceOwnPassword(body).then(onChanged),
   });
   const isUnsure = failureCodeOf(failure) === "unreachable";
   return (
     <FormProvider {...form}>
       <PasswordForm
         {...progress}
-        label={t("changePassword")}
+        label={t("replaceOwnPassword")}
         failure={isUnsure ? undefined : failure}
         disabled={offline}
       >

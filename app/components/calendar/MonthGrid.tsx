@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { covers, datesIn, monthOf, weekdayOf, weekOf, wholeWeeksOf } from "@domain/days";
+import { covers, datesIn, monthOf, weekdayIndexOf, weekOf, wholeWeeksOf } from "@domain/days";
 import { meaningOf } from "@domain/statuses";
 import { DayButton, type ChoosableDay } from "@/components/common/DayButton";
 import { Box } from "@/components/common/Elements";
@@ -42,7 +42,7 @@ function MonthDay({ date, isChosen, onChoose }: ChoosableDay): ReactNode {
 export function MonthGrid({ date, onChoose }: DayChoice): ReactNode {
   const t = useTranslator();
   const month = monthOf(date);
-  const mondays = datesIn(wholeWeeksOf(month)).filter((day) => weekdayOf(day) === 0);
+  const mondays = datesIn(wholeWeeksOf(month)).filter((day) => weekdayIndexOf(day) === 0);
   return (
     <Box className="-mx-2 rounded-panel border border-divider bg-panel py-2 min-[350px]:mx-0 min-[350px]:px-1.5">
       <Box aria-hidden className="flex-row pb-1">

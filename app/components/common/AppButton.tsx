@@ -1,6 +1,6 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { AppIcon, type IconName } from "./AppIcon";
+import { AppIcon, type AppIconName } from "./AppIcon";
 import { Spinner } from "./Spinner";
 import { FILLS } from "@/theme/tones";
 import { Tappable } from "./Tappable";
@@ -12,7 +12,7 @@ export interface AppButtonProps {
   /** How much it asks for the eye. A group has one filled button, placed last. */
   weight?: "filled" | "outlined" | "bare";
   tone?: "accent" | "alert";
-  icon?: IconName;
+  icon?: AppIconName;
   /** Draws the icon alone, and leaves the label to screen readers. */
   iconOnly?: boolean;
   isBusy?: boolean;

@@ -6,7 +6,7 @@ import { BareText } from "./Elements";
 import { OkeyRack } from "./OkeyRack";
 
 /** The Ionicons that the web's font subset holds (`npm run assets` makes both), and our own. */
-export type IconName = keyof typeof icons | "okey-rack";
+export type AppIconName = keyof typeof icons | "okey-rack";
 
 const SQUARES = {
   tiny: "size-[12px]",
@@ -23,7 +23,7 @@ const SIZES = {
 };
 
 interface AppIconProps {
-  name: IconName;
+  name: AppIconName;
   size?: keyof typeof SIZES;
   ink?: Ink;
 }

@@ -2,14 +2,14 @@ import { clsx } from "clsx";
 import type { PropsWithChildren, ReactNode } from "react";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { Box } from "./Elements";
-import { AppIcon, type IconName } from "./AppIcon";
+import { AppIcon, type AppIconName } from "./AppIcon";
 import { WASHES, type Tone } from "@/theme/tones";
 import { AppText } from "./AppText";
 
 interface CalloutProps extends PropsWithChildren {
   text: string;
   tone: Tone;
-  icon: IconName;
+  icon: AppIconName;
 }
 
 export function Callout({ text, tone, icon, children }: CalloutProps): ReactNode {

@@ -1,6 +1,6 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { AppIcon, type IconName } from "./AppIcon";
+import { AppIcon, type AppIconName } from "./AppIcon";
 import { AppText } from "./AppText";
 import { Box } from "./Elements";
 import { Tappable } from "./Tappable";
@@ -9,7 +9,7 @@ interface ChipProps {
   label: string;
   isOn: boolean;
   onPress: () => void;
-  icon?: IconName;
+  icon?: AppIconName;
   /** Draws the icon alone, and leaves the label to screen readers. */
   iconOnly?: boolean;
   testID?: string;

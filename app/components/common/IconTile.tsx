@@ -2,12 +2,12 @@ import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { WASHES, type Tone } from "@/theme/tones";
 import { Box } from "./Elements";
-import { AppIcon, type IconName } from "./AppIcon";
+import { AppIcon, type AppIconName } from "./AppIcon";
 
 const SHAPES = { small: "rounded-md p-1", medium: "rounded-field p-[5px]" };
 
 interface IconTileProps {
-  name: IconName;
+  name: AppIconName;
   tone?: Tone;
   size?: keyof typeof SHAPES;
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { Box } from "./Elements";
-import { AppIcon, type IconName } from "./AppIcon";
+import { AppIcon, type AppIconName } from "./AppIcon";
 import { IconTile } from "./IconTile";
 import { Tappable } from "./Tappable";
 import { AppText } from "./AppText";
@@ -8,7 +8,7 @@ import { AppText } from "./AppText";
 interface LinkLineProps {
   title: string;
   detail?: string;
-  icon?: IconName;
+  icon?: AppIconName;
   disabled?: boolean;
   onPress: () => void;
 }

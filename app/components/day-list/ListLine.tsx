@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { partsOf, type ListEntry } from "@domain/day-list";
 import { NIGHT_STARTS_AT } from "@domain/nights";
-import { AppIcon, type IconName } from "@/components/common/AppIcon";
+import { AppIcon, type AppIconName } from "@/components/common/AppIcon";
 import { AppText } from "@/components/common/AppText";
 import { Box } from "@/components/common/Elements";
 import { useReservation, useWalkIn } from "@/hooks/use-day";
@@ -23,7 +23,7 @@ function LiveWalkIn({ id }: { id: string }): ReactNode {
   return walkIn && <WalkInRow walkIn={walkIn} />;
 }
 
-function Divider(props: { testID: string; icon: IconName; text: string }): ReactNode {
+function Divider(props: { testID: string; icon: AppIconName; text: string }): ReactNode {
   return (
     <Box testID={props.testID} className="flex-row items-center gap-1.5 bg-well px-2.5 py-1">
       <AppIcon name={props.icon} size="small" />

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import { AppIcon, type IconName } from "@/components/common/AppIcon";
+import { AppIcon, type AppIconName } from "@/components/common/AppIcon";
 import { AppText } from "@/components/common/AppText";
 import { Tappable } from "@/components/common/Tappable";
 
 interface ListLinkProps {
   testID: string;
-  icon: IconName;
+  icon: AppIconName;
   label: string;
   isExpanded?: boolean;
   onPress: () => void;

@@ -1,6 +1,6 @@
 import { clsx } from "clsx";
 import { memo, type ReactNode } from "react";
-import { MINUTE_MS } from "@domain/days";
+import { ONE_MINUTE_MS } from "@domain/days";
 import { startOfMinute } from "@domain/nights";
 import type { WaitingParty } from "@domain/schemas/records";
 import { callGuest } from "@/actions/rows";
@@ -25,7 +25,7 @@ interface WaitingRowProps {
 function TimeWaited({ joinedAt }: Pick<WaitingParty, "joinedAt">): ReactNode {
   const t = useTranslator();
   const joined = startOfMinute(Date.parse(joinedAt));
-  const minutes = useClock(({ minute }) => Math.max(0, (minute - joined) / MINUTE_MS));
+  const minutes = useClock(({ minute }) => Math.max(0, (minute - joined) / ONE_MINUTE_MS));
   return t("waitSince", { span: t("minutes", { minutes }) });
 }
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { marksOf, type GuestMark } from "@domain/guest-marks";
-import { AppIcon, type IconName } from "@/components/common/AppIcon";
+import { AppIcon, type AppIconName } from "@/components/common/AppIcon";
 import { Box } from "@/components/common/Elements";
 import { useTranslator } from "@/hooks/use-translator";
 import { useKnownGuest } from "@/stores/guests";
 import type { Tone } from "@/theme/tones";
 
-const MARK_LOOKS: Record<GuestMark, { icon: IconName; tone: Tone }> = {
+const MARK_LOOKS: Record<GuestMark, { icon: AppIconName; tone: Tone }> = {
   note: { icon: "information-circle-outline", tone: "accent" },
   regular: { icon: "star", tone: "accent" },
   noShows: { icon: "person-remove-outline", tone: "alert" },

@@ -39,7 +39,7 @@ export function HoursFields({ value, onChange }: BoundField<Hours>): ReactNode {
   );
 }
 
-export function DateField(field: BoundField<string> & { label: string }): ReactNode {
+export function HoursDateField(field: BoundField<string> & { label: string }): ReactNode {
   return (
     <Labelled label={field.label} problem={field.problem}>
       <DayField {...field} />

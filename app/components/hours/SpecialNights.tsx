@@ -12,7 +12,7 @@ import { useRunningNight } from "@/hooks/use-night-tables";
 import { useTranslator } from "@/hooks/use-translator";
 import { dateText } from "@/i18n/date-text";
 import type { Translator } from "@/i18n/translator";
-import { DateField, EVENING_HOURS, HoursFields, hoursText } from "./HoursFields";
+import { HoursDateField, EVENING_HOURS, HoursFields, hoursText } from "./HoursFields";
 import { HoursLine } from "./HoursLine";
 import { SaveOrDelete } from "./SaveOrDelete";
 
@@ -47,7 +47,7 @@ function DateForm({
   const changed = [...others.filter((other) => other.date !== date), { ...hours, date }];
   return (
     <>
-      <DateField label={t("date")} value={date} onChange={setDate} problem={problem} />
+      <HoursDateField label={t("date")} value={date} onChange={setDate} problem={problem} />
       <HoursFields value={hours} onChange={setHours} />
       <SaveOrDelete
         {...saving}
@@ -74,13 +74,13 @@ function ClosureForm({
   const others = entries.filter((other) => other.from !== entry?.from || other.to !== entry.to);
   return (
     <>
-      <DateField
+      <HoursDateField
         label={t("hoursFirstDay")}
         value={from}
         onChange={(date) => setRange({ from: date, to: date > to ? date : to })}
         problem={fromProblem}
       />
-      <DateField
+      <HoursDateField
         label={t("hoursLastDay")}
         value={to}
         onChange={(date) => setRange({ from, to: date })}

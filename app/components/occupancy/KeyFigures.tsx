@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import type { DayOccupancy } from "@domain/occupancy";
 import { Box } from "@/components/common/Elements";
-import type { IconName } from "@/components/common/AppIcon";
+import type { AppIconName } from "@/components/common/AppIcon";
 import { IconTile } from "@/components/common/IconTile";
 import { AppText } from "@/components/common/AppText";
 import { useTranslator } from "@/hooks/use-translator";
@@ -9,7 +9,7 @@ import { percentText, tablesText } from "@/i18n/occupancy-text";
 
 interface FigureProps {
   testID: string;
-  icon: IconName;
+  icon: AppIconName;
   value: string;
   label: string;
   isOver?: boolean;

@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "@domain/days";
+import { ONE_DAY_MS, ONE_HOUR_MS, ONE_MINUTE_MS } from "@domain/days";
 import type { BackupStatus as Status } from "@domain/schemas/backups";
 import { backupRequests } from "@/api/backups";
 import { AppText } from "@/components/common/AppText";
@@ -14,7 +14,7 @@ import { useTranslator } from "@/hooks/use-translator";
 import type { Translator } from "@/i18n/translator";
 import { useClock } from "@/stores/clock";
 
-const READ_AGAIN_MS = 5 * MINUTE_MS;
+const READ_AGAIN_MS = 5 * ONE_MINUTE_MS;
 
 const WARNINGS = {
   ok: null,
@@ -27,9 +27,10 @@ const WARNINGS = {
 function ageText(t: Translator, { state, lastAt }: Status, now: number): string {
   if (!lastAt) return t(state === "off" ? "backupsOff" : "backupNoneYet");
   const ageMs = now - Date.parse(lastAt);
-  if (ageMs >= DAY_MS) return t("backupDaysAgo", { count: Math.floor(ageMs / DAY_MS) });
-  if (ageMs >= HOUR_MS) return t("backupHoursAgo", { count: Math.floor(ageMs / HOUR_MS) });
-  if (ageMs >= MINUTE_MS) return t("backupMinutesAgo", { count: Math.floor(ageMs / MINUTE_MS) });
+  if (ageMs >= ONE_DAY_MS) return t("backupDaysAgo", { count: Math.floor(ageMs / ONE_DAY_MS) });
+  if (ageMs >= ONE_HOUR_MS) return t("backupHoursAgo", { count: Math.floor(ageMs / ONE_HOUR_MS) });
+  if (ageMs >= ONE_MINUTE_MS)
+    return t("backupMinutesAgo", { count: Math.floor(ageMs / ONE_MINUTE_MS) });
   return t("backupJustNow");
 }
 

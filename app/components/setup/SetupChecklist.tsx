@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { DAY_MS } from "@domain/days";
+import { ONE_DAY_MS } from "@domain/days";
 import { totalCapacityOf } from "@domain/occupancy";
 import type { Venue } from "@domain/schemas/records";
 import { hasUsualStays } from "@domain/tables/stays";
@@ -19,7 +19,7 @@ import { readInstallation } from "@/services/installation";
 import { useClock } from "@/stores/clock";
 import { useSession } from "@/stores/session";
 
-const NEW_FOR_MS = 30 * DAY_MS;
+const NEW_FOR_MS = 30 * ONE_DAY_MS;
 
 interface Step {
   name: "capacities" | "stays" | "hours" | "import" | "team" | "install";

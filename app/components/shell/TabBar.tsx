@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { clsx } from "clsx";
 import { useEffect, useState, type ReactNode } from "react";
 import { Keyboard } from "react-native";
-import { AppIcon, type IconName } from "@/components/common/AppIcon";
+import { AppIcon, type AppIconName } from "@/components/common/AppIcon";
 import { AppText } from "@/components/common/AppText";
 import { Box } from "@/components/common/Elements";
 import { Tappable } from "@/components/common/Tappable";
@@ -24,7 +24,7 @@ const ITEM_LOOKS = {
 
 interface TabItemProps {
   label: string;
-  icon: IconName;
+  icon: AppIconName;
   /** Left out for a button that is no tab. */
   isOpen?: boolean;
   testID?: string;

@@ -5,7 +5,7 @@ import { AppText } from "@/components/common/AppText";
 import { Box } from "@/components/common/Elements";
 import { useTranslator } from "@/hooks/use-translator";
 import { guardAgainstDoubleTap } from "@/services/tap-guard";
-import { dismissToast, useToast } from "@/stores/toast";
+import { dismissToast, useShownToast } from "@/stores/toast";
 import { BORDERS, WASHES } from "@/theme/tones";
 
 function close(): void {
@@ -15,13 +15,13 @@ function close(): void {
 
 export function ToastBar({ className }: { className: string }): ReactNode {
   const t = useTranslator();
-  const toast = useToast((state) => state.toast);
+  const toast = useShownToast((state) => state.toast);
   if (!toast) return null;
   const { text, action, tone = "accent" } = toast;
   function act(): void {
     guardAgainstDoubleTap();
     action?.run();
-    if (useToast.getState().toast === toast) dismissToast();
+    if (useShownToast.getState().toast === toast) dismissToast();
   }
   return (
     <Box className={clsx("w-full max-w-form self-center px-3", className)}>

@@ -22,14 +22,14 @@ import { fitFacts } from "./tile-facts";
 
 const MOST_TILES_TO_A_LINE = 6;
 
-interface TableChoiceProps {
+interface TableChooserProps {
   /** It need not be saved, or saved like this. */
   party: Party;
   onChoose: (tableNumbers: number[]) => void;
 }
 
 /** One tap gives one table. The tables that stay clear come first, and the others say who has them. */
-export function TableChoice({ party, onChoose }: TableChoiceProps): ReactNode {
+export function TableChooser({ party, onChoose }: TableChooserProps): ReactNode {
   const t = useTranslator();
   const night = useClock(({ offsets }) => nightAt(startOf(party), offsets));
   useWatchedDays(daysOfNight(night));
@@ -100,7 +100,7 @@ export function TableSheet({
   party,
   onChoose,
   onClose,
-}: TableChoiceProps & { onClose: () => void }): ReactNode {
+}: TableChooserProps & { onClose: () => void }): ReactNode {
   const t = useTranslator();
   function choose(tableNumbers: number[]): void {
     onChoose(tableNumbers);
@@ -108,7 +108,7 @@ export function TableSheet({
   }
   return (
     <Sheet title={`${t("tableChoose")} · ${t(`type_${party.tableType}`)}`} onClose={onClose}>
-      <TableChoice party={party} onChoose={choose} />
+      <TableChooser party={party} onChoose={choose} />
     </Sheet>
   );
 }

@@ -9,7 +9,7 @@ import { Box } from "@/components/common/Elements";
 import { Sheet } from "@/components/common/Sheet";
 import { NoTables } from "@/components/tables/NoTables";
 import { PartyCard } from "@/components/tables/PartyCard";
-import { TableChoice } from "@/components/tables/TableSheet";
+import { TableChooser } from "@/components/tables/TableSheet";
 import { useWatchedDays } from "@/hooks/use-day";
 import { useNightTables, type VenueTables } from "@/hooks/use-night-tables";
 import { useTranslator } from "@/hooks/use-translator";
@@ -35,7 +35,7 @@ function BarSheet({ tables, id, onClose }: BarSheetProps): ReactNode {
   return (
     <Sheet title={t(isMoving ? "tableChoose" : `table_${hold.party.tableType}`)} onClose={onClose}>
       {isMoving ? (
-        <TableChoice party={hold.party} onChoose={move} />
+        <TableChooser party={hold.party} onChoose={move} />
       ) : (
         <PartyCard tables={tables} hold={hold} onMove={() => setMoving(true)} onDone={onClose} />
       )}

@@ -15,7 +15,7 @@ import { Segments } from "@/components/common/Segments";
 import { Sheet } from "@/components/common/Sheet";
 import { TextField } from "@/components/common/TextField";
 import { ExtendButton } from "@/components/tables/ExtendButton";
-import { TableChoice } from "@/components/tables/TableSheet";
+import { TableChooser } from "@/components/tables/TableSheet";
 import { useOffline } from "@/hooks/use-offline";
 import { usePermission } from "@/hooks/use-permission";
 import { useTranslator } from "@/hooks/use-translator";
@@ -74,7 +74,7 @@ export function WalkInDetails({ walkIn, onClose }: WalkInDetailsProps): ReactNod
           />
         )}
         {step === "table" && (
-          <TableChoice
+          <TableChooser
             party={walkIn}
             onChoose={(numbers) => {
               void assignTables(id, numbers);

@@ -36,7 +36,7 @@ export const account = {
     "Beim Abmelden werden Gäste und Entwürfe von diesem Gerät gelöscht. Dann kannst du es weitergeben.",
   presentPassword: "Bisheriges Passwort",
   newPassword: "Neues Passwort",
-  changePassword: "Passwort ändern",
+  replaceOwnPassword: "Passwort ändern",
   changePasswordHint: "Deine anderen Geräte werden dabei abgemeldet.",
   passwordChanged: "Dein Passwort ist geändert, und deine anderen Geräte sind abgemeldet.",
   passwordUnsure:

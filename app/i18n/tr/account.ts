@@ -35,7 +35,7 @@ export const account: TranslationOf<typeof german> = {
     "Çıkış yapınca misafirler ve taslaklar bu cihazdan silinir. Sonra cihazı devredebilirsin.",
   presentPassword: "Mevcut şifre",
   newPassword: "Yeni şifre",
-  changePassword: "Şifreyi değiştir",
+  replaceOwnPassword: "Şifreyi değiştir",
   changePasswordHint: "Diğer cihazlarındaki oturumlar kapanır.",
   passwordChanged: "Şifren değişti, diğer cihazlarındaki oturumlar kapandı.",
   passwordUnsure:

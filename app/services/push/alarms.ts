@@ -1,5 +1,5 @@
 import * as Notifications from "expo-notifications";
-import { HOUR_MS } from "@domain/days";
+import { ONE_HOUR_MS } from "@domain/days";
 import { readStored, writeStored } from "../storage";
 import { schedule } from "./requests";
 import { toldKeys } from "./told-keys";
@@ -10,13 +10,13 @@ const CLOCK_JITTER_MS = 2000;
 const OVERDUE_MS = 30_000;
 
 /** When each alarm rings or rang, and what it tells. The system forgets one once it has rung. */
-type Ledger = Record<string, { at: number; tells: string[] }>;
+type AlarmRecords = Record<string, { at: number; tells: string[] }>;
 
 const armed = new Map<string, PushAlarm>();
 
-async function readLedger(): Promise<Ledger> {
-  const stored = Object.entries((await readStored<Ledger>("alarms")) ?? {});
-  return Object.fromEntries(stored.filter(([, { at }]) => at > Date.now() - HOUR_MS));
+async function readAlarmRecords(): Promise<AlarmRecords> {
+  const stored = Object.entries((await readStored<AlarmRecords>("alarms")) ?? {});
+  return Object.fromEntries(stored.filter(([, { at }]) => at > Date.now() - ONE_HOUR_MS));
 }
 
 async function pendingKeys(): Promise<Set<string>> {
@@ -44,44 +44,51 @@ export function distrustAlarms(): void {
   armed.clear();
 }
 
-async function setAlarm(alarm: PushAlarm, ledger: Ledger, isPending: boolean): Promise<void> {
+async function setAlarm(
+  alarm: PushAlarm,
+  records: AlarmRecords,
+  isPending: boolean
+): Promise<void> {
   const { key, at } = alarm;
-  const lateMs = Date.now() - Math.min(at, ledger[key]?.at ?? at);
+  const lateMs = Date.now() - Math.min(at, records[key]?.at ?? at);
   if (lateMs < 0) {
     if (isArmed(alarm)) return;
     await schedule(alarm, at);
     armed.set(key, alarm);
-    ledger[key] = { at, tells: toldKeys(alarm) };
+    records[key] = { at, tells: toldKeys(alarm) };
   } else if (isPending && (lateMs > OVERDUE_MS || !isArmed(alarm))) {
     await disarm(key);
     await schedule(alarm);
-    ledger[key] = { at: Date.now(), tells: toldKeys(alarm) };
+    records[key] = { at: Date.now(), tells: toldKeys(alarm) };
   }
 }
 
 export async function setAlarms(alarms: PushAlarm[]): Promise<void> {
-  const ledger = await readLedger();
-  const before = JSON.stringify(ledger);
+  const records = await readAlarmRecords();
+  const before = JSON.stringify(records);
   const pending = await pendingKeys();
   const wanted = new Set(alarms.map(({ key }) => key));
   try {
     for (const key of [...pending].filter((each) => !wanted.has(each))) {
       await disarm(key);
-      delete ledger[key];
+      delete records[key];
     }
-    for (const alarm of alarms) await setAlarm(alarm, ledger, pending.has(alarm.key));
+    for (const alarm of alarms) await setAlarm(alarm, records, pending.has(alarm.key));
   } finally {
-    if (JSON.stringify(ledger) !== before) await writeStored("alarms", ledger);
+    if (JSON.stringify(records) !== before) await writeStored("alarms", records);
   }
 }
 
 export async function takeOverAlarm(key: string): Promise<string[]> {
-  const ledger = await readLedger();
-  const entry = ledger[key];
+  const records = await readAlarmRecords();
+  const entry = records[key];
   if (entry && entry.at <= Date.now() + CLOCK_JITTER_MS && !(await pendingKeys()).has(key))
     return entry.tells;
   await disarm(key);
-  await writeStored("alarms", { ...ledger, [key]: { at: Date.now(), tells: [] } } satisfies Ledger);
+  await writeStored("alarms", {
+    ...records,
+    [key]: { at: Date.now(), tells: [] },
+  } satisfies AlarmRecords);
   return [];
 }
 

@@ -1,4 +1,4 @@
-import { covers, HOUR_MS, runsOf } from "@domain/days";
+import { covers, ONE_HOUR_MS, runsOf } from "@domain/days";
 import { isOutdated, type Notice } from "@domain/notifications";
 import type { Channel, PushMessage } from "@/services/push/types";
 import { serverNow } from "@/stores/clock";
@@ -9,7 +9,7 @@ import { pushGateway } from "./registration";
 
 /** Android drops what comes after an app's fiftieth, and alarms must find room. */
 const MOST_MESSAGES = 25;
-const LIFETIME_MS = 12 * HOUR_MS;
+const LIFETIME_MS = 12 * ONE_HOUR_MS;
 
 /** Both systems show a message a little after they take it, so the tray may not list these yet. */
 const latest = new Map<Channel, PushMessage>();

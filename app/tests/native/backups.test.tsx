@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { HOUR_MS } from "@domain/days";
+import { ONE_HOUR_MS } from "@domain/days";
 import { backupRequests } from "@/api/backups";
 import { useClock } from "@/stores/clock";
 import { refreshReads } from "@/sync/server-reads";
@@ -12,7 +12,7 @@ test("an admin sees the last backup's age in Settings, and a warning once backup
   expect(await screen.findByText(/^Letzte Sicherung: /)).toBeVisible();
   expect(screen.queryByText(/schlägt fehl/)).toBeNull();
 
-  const lastAt = new Date(useClock.getState().minute - 5.5 * HOUR_MS).toISOString();
+  const lastAt = new Date(useClock.getState().minute - 5.5 * ONE_HOUR_MS).toISOString();
   status.mockResolvedValue({ state: "failing", lastAt });
   refreshReads(["backups"]);
   expect(await screen.findByText("Letzte Sicherung: vor 5 Stunden")).toBeVisible();

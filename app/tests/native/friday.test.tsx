@@ -1,4 +1,4 @@
-import { MINUTE_MS } from "@domain/days";
+import { ONE_MINUTE_MS } from "@domain/days";
 import { QUARTER_MS, startOfQuarter } from "@domain/nights";
 import { notificationKey } from "@domain/notifications";
 import { reminderMoment } from "@domain/reminders";
@@ -43,7 +43,7 @@ async function playFriday({ hearsReminders, alarmIsFirst }) {
 
   for (const [step, time] of MOMENTS.entries()) {
     const moment = fridayAt(time);
-    passTimeUntil(moment - 5 * MINUTE_MS);
+    passTimeUntil(moment - 5 * ONE_MINUTE_MS);
     await ringDueAlarms();
     const [in15, in30] = [STARTS[step - 1], STARTS[step]];
     if (in30) await change("new", book(in30, PARTIES_A_START));
@@ -80,7 +80,7 @@ test.each([
     0,
   ],
   ["the alarms alone", { hearsReminders: false, alarmIsFirst: () => true }, 0],
-  ["exact alarms denied", { hearsReminders: true, alarmIsFirst: () => true }, 40 * MINUTE_MS],
+  ["exact alarms denied", { hearsReminders: true, alarmIsFirst: () => true }, 40 * ONE_MINUTE_MS],
 ])("a Friday in a pocket rings for each moment once, with %s", async (_, script, inexactByMs) => {
   centre.inexactByMs = inexactByMs;
   const { owed, news } = await playFriday(script);

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { openSettings, sendIntent } from "expo-linking";
 import { Platform } from "react-native";
-import { MINUTE_MS } from "@domain/days";
+import { ONE_MINUTE_MS } from "@domain/days";
 import { NIGHT_TIMES } from "@domain/nights";
 import { navigationRoot } from "@/navigation/routes";
 import { createPushGateway } from "@/services/push/gateway";
@@ -64,7 +64,7 @@ describe("the phone's own reminders", () => {
 
   test.each([
     ["comes first", -1000, false],
-    ["comes while the phone's is late", 5 * MINUTE_MS, false],
+    ["comes while the phone's is late", 5 * ONE_MINUTE_MS, false],
     ["comes after the phone has rung", 1000, true],
   ])("ring once when the server's copy %s", async (_, afterMs, hasRung) => {
     const { party } = await withBookingAtEight();

@@ -1,6 +1,6 @@
 import { waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import { MINUTE_MS } from "@domain/days";
+import { ONE_MINUTE_MS } from "@domain/days";
 import { serverNow } from "@/stores/clock";
 import { settleDeviceDuties } from "@/sync/notifications/duties";
 import { SATURDAY } from "@testing/fixtures";
@@ -9,7 +9,7 @@ import { hear, hearOf, launchAs, moveApp, openVenue, storedText } from "../suppo
 import { expectAlarms, expectTray, notify, passTimeUntil } from "../support/pocket";
 
 const FACTS = "4 Personen · Normaler Tisch";
-const aMinuteLater = () => passTimeUntil(serverNow() + MINUTE_MS);
+const aMinuteLater = () => passTimeUntil(serverNow() + ONE_MINUTE_MS);
 
 async function inPocket() {
   const owner = await openVenue();
@@ -104,7 +104,7 @@ test("a full tray makes room for the newest, and nothing stays past twelve hours
   await settleDeviceDuties();
   expect([centre.alerts.length, centre.tray.size]).toEqual([55, 25]);
   expect(trayTexts().at(-1)).toContain("Gast 54");
-  passTimeUntil(serverNow() + 13 * 60 * MINUTE_MS);
+  passTimeUntil(serverNow() + 13 * 60 * ONE_MINUTE_MS);
   await settleDeviceDuties();
   expect(trayTexts().filter((text) => text.startsWith("Neue"))).toEqual([]);
 });

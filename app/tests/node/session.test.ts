@@ -1,5 +1,5 @@
 import { afterEach, expect, onTestFinished, test, vi } from "vitest";
-import { DAY_MS } from "@domain/days";
+import { ONE_DAY_MS } from "@domain/days";
 import { Client } from "@testing/client";
 import { FRIDAY, fridayAt } from "@testing/fixtures";
 import { until } from "@testing/processes";
@@ -43,12 +43,12 @@ test("a device clock that is set back moves neither now nor today, running or cl
   const disk = new Map(device.stored);
   const { skewMs } = device.useClock.getState();
   const realNow = Date.now;
-  vi.spyOn(Date, "now").mockImplementation(() => realNow() - 2 * DAY_MS);
+  vi.spyOn(Date, "now").mockImplementation(() => realNow() - 2 * ONE_DAY_MS);
 
   expect(device.serverNow()).toBeGreaterThanOrEqual(fridayAt("20:00"));
   await expect
     .poll(() => device.useClock.getState().skewMs - skewMs, { timeout: 20_000 })
-    .toBeGreaterThan(DAY_MS);
+    .toBeGreaterThan(ONE_DAY_MS);
   for (const { useClock } of [device, await launchedDevice(disk)])
     expect(useClock.getState()).toMatchObject({ today: FRIDAY, time: "20:00" });
 });
@@ -70,7 +70,7 @@ test("a server whose clock has leapt ahead reads as offline, and a removal signs
   await lounge.admin.book();
   const device = await signedInDevice(staff);
   const isOffline = () => device.useConnection.getState().offline;
-  lounge.setClock(fridayAt("12:00") + 400 * DAY_MS);
+  lounge.setClock(fridayAt("12:00") + 400 * ONE_DAY_MS);
   device.reconnectNow();
   await until(isOffline);
   expect(device.shown().days[FRIDAY]).toHaveLength(1);

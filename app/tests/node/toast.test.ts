@@ -1,9 +1,10 @@
 import { beforeEach, expect, test } from "vitest";
-import { dismissToast, showToast, useToast } from "@/stores/toast";
+import { dismissToast, showToast, useShownToast } from "@/stores/toast";
 
 function readAll() {
   const texts = [];
-  for (; useToast.getState().toast; dismissToast()) texts.push(useToast.getState().toast.text);
+  for (; useShownToast.getState().toast; dismissToast())
+    texts.push(useShownToast.getState().toast.text);
   return texts;
 }
 

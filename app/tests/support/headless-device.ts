@@ -86,7 +86,7 @@ export async function headlessDevice({ stored = new Map(), deliver = (hand) => h
     await import("@/stores/session")
   );
   // As a host who reads each toast at once.
-  device.useToast.subscribe(({ toast }) => {
+  device.useShownToast.subscribe(({ toast }) => {
     if (!toast) return;
     device.toasts.push(toast);
     device.dismissToast();

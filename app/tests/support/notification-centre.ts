@@ -4,7 +4,7 @@ import { AppState, Platform } from "react-native";
 const IS_ANDROID = Platform.OS === "android";
 const ANDROID_TRAY = 50;
 const ANDROID_ALARMS_AN_HOUR = 10;
-const HOUR_MS = 3_600_000;
+const ONE_HOUR_MS = 3_600_000;
 
 const freshCentre = () => ({
   userAllows: true,
@@ -52,7 +52,7 @@ export const pendingInOrder = () =>
 export async function ringDueAlarms() {
   const lateMs = IS_ANDROID ? centre.inexactByMs : 0;
   for (const request of pendingInOrder()) {
-    const firedThisHour = centre.alarmsFiredAt.filter((at) => at > Date.now() - HOUR_MS).length;
+    const firedThisHour = centre.alarmsFiredAt.filter((at) => at > Date.now() - ONE_HOUR_MS).length;
     if (request.trigger.date + lateMs > Date.now()) return;
     if (IS_ANDROID && firedThisHour >= ANDROID_ALARMS_AN_HOUR) return;
     centre.alarmsFiredAt.push(Date.now());

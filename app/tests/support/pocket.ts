@@ -1,6 +1,6 @@
 // For tests of what a phone does while nobody looks at it.
 import { waitFor } from "@testing-library/react-native";
-import { MINUTE_MS } from "@domain/days";
+import { ONE_MINUTE_MS } from "@domain/days";
 import { notificationKey } from "@domain/notifications";
 import { wallClockAt } from "@domain/venue-time";
 import { serverNow, useClock } from "@/stores/clock";
@@ -20,7 +20,7 @@ export function passTimeUntil(instant) {
 export function alarmTimes() {
   const { skewMs, offsets } = useClock.getState();
   const nearestMinute = ({ trigger }) =>
-    wallClockAt(trigger.date + skewMs + MINUTE_MS / 2, offsets);
+    wallClockAt(trigger.date + skewMs + ONE_MINUTE_MS / 2, offsets);
   return pendingInOrder().map((alarm) => nearestMinute(alarm).time);
 }
 

@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { DAY_MS } from "@domain/days";
+import { ONE_DAY_MS } from "@domain/days";
 import { isoOf } from "@domain/venue-time";
 import { machineClock } from "@server/infrastructure/clock";
 import { databaseFileIn, hasDatabase } from "@server/infrastructure/database/data-dir";
@@ -53,8 +53,8 @@ async function checkClock(settings: Settings): Promise<Finding> {
   const gapMs = entry ? now - Date.parse(entry) : 0;
   const seen = `It says ${isoOf(now)}`;
   const mend = "If it is wrong, turn time synchronisation on: timedatectl set-ntp true";
-  if (gapMs < -DAY_MS) return fault(`${seen}, but the data has an entry of ${entry}. ${mend}`);
-  if (gapMs > 90 * DAY_MS) return advice(`${seen}, long after the entry of ${entry}. ${mend}`);
+  if (gapMs < -ONE_DAY_MS) return fault(`${seen}, but the data has an entry of ${entry}. ${mend}`);
+  if (gapMs > 90 * ONE_DAY_MS) return advice(`${seen}, long after the entry of ${entry}. ${mend}`);
   return ok(`${seen}, which fits the data`);
 }
 

@@ -1,6 +1,6 @@
 import { accessSync, constants, existsSync, readdirSync, statfsSync, statSync } from "node:fs";
 import { join } from "node:path";
-import { HOUR_MS } from "@domain/days";
+import { ONE_HOUR_MS } from "@domain/days";
 import { checkDatabase, isDamage } from "@server/infrastructure/backups/copies";
 import {
   backupsFolderIn,
@@ -15,7 +15,7 @@ import { advice, fault, ok, type Finding } from "./findings";
 
 const MEGABYTE = 1024 * 1024;
 const SPARE_BYTES = 50 * MEGABYTE;
-const BACKUP_LAG_MS = 3 * HOUR_MS;
+const BACKUP_LAG_MS = 3 * ONE_HOUR_MS;
 /** A backup, and a rewrite of the database with its journal. */
 const COPIES_AT_ONCE = 3;
 const COPIES_IN_TIME = 40;
@@ -63,7 +63,7 @@ export async function checkLastBackup({ dataDir }: BackupPlace): Promise<Finding
   const changedAt = hasDatabase(dataDir) ? statSync(databaseFileIn(dataDir)).mtimeMs : 0;
   const lagMs = changedAt - mtime.getTime();
   if (lagMs > BACKUP_LAG_MS) {
-    const hours = Math.floor(lagMs / HOUR_MS);
+    const hours = Math.floor(lagMs / ONE_HOUR_MS);
     return fault(`${newest.name} is ${hours} hours behind the data. The server's log says why.`);
   }
   return ok(`${newest.name} is sound, and was current at ${mtime.toISOString()}`);

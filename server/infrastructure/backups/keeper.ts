@@ -1,5 +1,5 @@
 import { stat } from "node:fs/promises";
-import { MINUTE_MS } from "@domain/days";
+import { ONE_MINUTE_MS } from "@domain/days";
 import type { BackupStatus } from "@domain/schemas/backups";
 import { isoOf } from "@domain/venue-time";
 import type { Clock } from "../clock";
@@ -15,7 +15,7 @@ import {
   type BackupPlace,
 } from "./folders";
 
-const RETRY_MS = 10 * MINUTE_MS;
+const RETRY_MS = 10 * ONE_MINUTE_MS;
 
 export interface BackupKeeper {
   jobs: RecurringJob[];

@@ -1,4 +1,4 @@
-import { DAY_MS } from "@domain/days";
+import { ONE_DAY_MS } from "@domain/days";
 
 export const HOURLY_KEPT = 24;
 export const DAILY_KEPT = 14;
@@ -10,7 +10,7 @@ export interface DatedCopy {
 }
 
 function spansClockLeap(newestFirst: DatedCopy[]): boolean {
-  const days = newestFirst.map(({ date }) => Date.parse(date) / DAY_MS);
+  const days = newestFirst.map(({ date }) => Date.parse(date) / ONE_DAY_MS);
   return days.some((day, index) => {
     const step = day - (days[index + 1] ?? day);
     return step < 0 || step > DAILY_KEPT;

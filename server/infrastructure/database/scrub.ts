@@ -1,6 +1,6 @@
 import { stat } from "node:fs/promises";
 import { sql } from "kysely";
-import { HOUR_MS } from "@domain/days";
+import { ONE_HOUR_MS } from "@domain/days";
 import type { Clock } from "../clock";
 import { inSqliteThread } from "./sqlite-thread";
 import type { Db } from "./tables";
@@ -46,7 +46,7 @@ export function scrubber(db: Db, file: string, clock: Clock): Scrubber {
   async function rewriteIfDue(now: number): Promise<void> {
     if (Math.abs(now - changedAt) < QUIET_BEFORE_REWRITE_MS) return;
     if (rewritten?.changes === seenChanges) return;
-    if (rewritten && Math.abs(now - rewritten.at) < HOUR_MS) return;
+    if (rewritten && Math.abs(now - rewritten.at) < ONE_HOUR_MS) return;
     if ((await stat(file)).size > REWRITTEN_WHILE_SERVING_BYTES) return;
     rewritten = { changes: seenChanges, at: now };
     await rewriteFile(file);

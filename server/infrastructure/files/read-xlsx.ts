@@ -1,6 +1,6 @@
 import { unzipSync } from "fflate";
 import readWorkbook, { type SheetData } from "read-excel-file/universal";
-import { DAY_MS, MINUTE_MS } from "@domain/days";
+import { ONE_DAY_MS, ONE_MINUTE_MS } from "@domain/days";
 import { SPREADSHEET_EPOCH } from "@domain/files/dates";
 import type { Sheet } from "@domain/files/layout";
 import { remembering } from "@domain/files/row-texts";
@@ -28,13 +28,13 @@ function checkUnpackedSize(bytes: Uint8Array): void {
 
 /** The wall clock is in the UTC fields, and may be a millisecond early. */
 function textOfDate(cell: number): string {
-  const instant = Math.round(cell / MINUTE_MS) * MINUTE_MS;
+  const instant = Math.round(cell / ONE_MINUTE_MS) * ONE_MINUTE_MS;
   if (Number.isNaN(new Date(instant).getTime())) return "#VALUE!";
-  if (instant >= MAC_EPOCH + 2 * DAY_MS) {
+  if (instant >= MAC_EPOCH + 2 * ONE_DAY_MS) {
     return new Date(instant).toISOString().slice(0, 16).replace("T", " ");
   }
   // A time alone stands on day 0, and a typed 24:30 on day 1.
-  const minutes = (instant - (instant < MAC_EPOCH ? SPREADSHEET_EPOCH : MAC_EPOCH)) / MINUTE_MS;
+  const minutes = (instant - (instant < MAC_EPOCH ? SPREADSHEET_EPOCH : MAC_EPOCH)) / ONE_MINUTE_MS;
   const hour = Math.floor(minutes / 60);
   const time = new Date(instant).toISOString().slice(11, 16);
   return hour >= 24 && hour <= LAST_HOUR ? hour + time.slice(2) : time;

@@ -1,7 +1,7 @@
 // Written as a stream, since a library that builds the workbook first needs 3 kB for each row.
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { strToU8, Zip, ZipDeflate } from "fflate";
-import { DAY_MS } from "@domain/days";
+import { ONE_DAY_MS } from "@domain/days";
 import { SPREADSHEET_EPOCH } from "@domain/files/dates";
 import type { ExportCell } from "@domain/files/export-table";
 
@@ -86,7 +86,7 @@ function rowXml(cells: ExportCell[], number: number, shared: Map<string, number>
     } else if (typeof cell === "number") {
       xml += `><v>${cell}</v></c>`;
     } else {
-      xml += ` s="${STYLE.date}"><v>${(Date.parse(cell.date) - SPREADSHEET_EPOCH) / DAY_MS}</v></c>`;
+      xml += ` s="${STYLE.date}"><v>${(Date.parse(cell.date) - SPREADSHEET_EPOCH) / ONE_DAY_MS}</v></c>`;
     }
   });
   return `${xml}</row>`;

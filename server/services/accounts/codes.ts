@@ -1,4 +1,4 @@
-import { DAY_MS } from "@domain/days";
+import { ONE_DAY_MS } from "@domain/days";
 import { CODE_VALID_DAYS } from "@domain/limits";
 import type { IssuedCode } from "@domain/schemas/accounts";
 import { isoOf } from "@domain/venue-time";
@@ -20,7 +20,7 @@ export async function freshCode(
 ): Promise<IssuedCode & { columns: CodeColumns }> {
   const code = randomCode();
   const codeHash = await hashOfCode(code, email);
-  const codeExpiresAt = isoOf(now + CODE_VALID_DAYS * DAY_MS);
+  const codeExpiresAt = isoOf(now + CODE_VALID_DAYS * ONE_DAY_MS);
   return { code, columns: { codeHash, codeExpiresAt, codeIssuedBy } };
 }
 

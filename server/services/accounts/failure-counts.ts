@@ -1,12 +1,12 @@
 import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from "kysely";
-import { MINUTE_MS } from "@domain/days";
+import { ONE_MINUTE_MS } from "@domain/days";
 import { isoOf } from "@domain/venue-time";
 import type { Tables } from "@server/infrastructure/database/tables";
 import { hashOfToken } from "@server/infrastructure/secrets";
 import { Refusal } from "@server/refusal";
 import type { Context, Work } from "@server/services/context";
 
-const WINDOW_MS = 15 * MINUTE_MS;
+const WINDOW_MS = 15 * ONE_MINUTE_MS;
 const TRIES_PER_SECRET = 10;
 
 export interface FailureCount {

@@ -48,7 +48,7 @@ export async function provenHash(
 const wrongPassword = (): Refusal => new Refusal("invalid", { fields: { password: "invalid" } });
 
 /** Every other way into the account ends with the old password: sign-ins, and an open code. */
-export async function changePassword(
+export async function replaceOwnPassword(
   context: Context,
   actor: Actor,
   { password, newPassword }: PasswordChangeBody

@@ -1,5 +1,5 @@
 import { sql, type ExpressionOrFactory, type SqlBool } from "kysely";
-import { DAY_MS, MINUTE_MS } from "@domain/days";
+import { ONE_DAY_MS, ONE_MINUTE_MS } from "@domain/days";
 import type { SignedIn } from "@domain/schemas/accounts";
 import { isoOf } from "@domain/venue-time";
 import type { MemberRole } from "@domain/vocabulary";
@@ -9,8 +9,8 @@ import { hashOfToken, randomToken } from "@server/infrastructure/secrets";
 import { transactInVenue, type Actor, type Context, type Work } from "@server/services/context";
 import { venueById } from "@server/queries/venues";
 
-const UNUSED_LIFETIME_MS = 90 * DAY_MS;
-const USE_RECORDED_EVERY_MS = MINUTE_MS;
+const UNUSED_LIFETIME_MS = 90 * ONE_DAY_MS;
+const USE_RECORDED_EVERY_MS = ONE_MINUTE_MS;
 
 export interface Caller extends Actor {
   role: MemberRole;

@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from "kysely";
-import { datesIn, shiftDay, weekdayOf, type DayRange } from "@domain/days";
+import { datesIn, shiftDay, weekdayIndexOf, type DayRange } from "@domain/days";
 import { isAfterMidnight, nightAt } from "@domain/nights";
 import type { Review, ReviewDay, ReviewHour } from "@domain/schemas/data";
 import { meaningOf, statusesThat } from "@domain/statuses";
@@ -78,7 +78,7 @@ async function countHours(db: Db, venueId: string, range: DayRange): Promise<Rev
       .groupBy(["hour", "tableType"])
       .execute();
     for (const { tableType, hour, parties } of counts) {
-      const weekday = weekdayOf(shiftDay(firstDate, isAfterMidnight(`${hour}:00`) ? -1 : 0));
+      const weekday = weekdayIndexOf(shiftDay(firstDate, isAfterMidnight(`${hour}:00`) ? -1 : 0));
       hours.push({ tableType, weekday, hour: Number(hour), parties });
     }
   }

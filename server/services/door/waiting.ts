@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { ExpressionOrFactory, SqlBool } from "kysely";
-import { HOUR_MS, MINUTE_MS } from "@domain/days";
+import { ONE_HOUR_MS, ONE_MINUTE_MS } from "@domain/days";
 import { WAITING_PARTIES } from "@domain/limits";
 import { boundsOfNight, nightAt } from "@domain/nights";
 import type { QueuedParty, Venue, WaitingParty, WalkIn } from "@domain/schemas/records";
@@ -89,7 +89,7 @@ export async function listWaiting(
  */
 function nextPlace(queue: WaitingParty[], now: number): string {
   const places = queue.map(({ joinedAt }) => Date.parse(joinedAt) + 1);
-  return isoOf(Math.max(now, ...places.filter((place) => place < now + HOUR_MS)));
+  return isoOf(Math.max(now, ...places.filter((place) => place < now + ONE_HOUR_MS)));
 }
 
 export function addWaitingParty(
@@ -107,7 +107,10 @@ export function addWaitingParty(
     if (queue.length >= WAITING_PARTIES)
       throw new Refusal("invalid", { fields: { body: "too_long" } });
     const joinedAt = wanted ? isoOf(Date.parse(wanted)) : nextPlace(queue, now);
-    if (wanted && (joinedAt < startOfTonight(venue, now) || joinedAt > isoOf(now + MINUTE_MS))) {
+    if (
+      wanted &&
+      (joinedAt < startOfTonight(venue, now) || joinedAt > isoOf(now + ONE_MINUTE_MS))
+    ) {
       throw new Refusal("invalid", { fields: { joinedAt: "out_of_range" } });
     }
     const party = {

@@ -1,4 +1,4 @@
-import { HOUR_MS } from "@domain/days";
+import { ONE_HOUR_MS } from "@domain/days";
 import {
   isStillTrue,
   notificationKey,
@@ -13,7 +13,7 @@ import { reservationOf, type MemberRow } from "@server/infrastructure/database/t
 import type { Actor, Context, Work } from "@server/services/context";
 import { teamMember } from "@server/queries/members";
 
-const NOTIFICATION_LIFETIME_MS = 12 * HOUR_MS;
+const NOTIFICATION_LIFETIME_MS = 12 * ONE_HOUR_MS;
 
 /** The waiting notifications of the same reservation that a new one takes the place of. */
 const SUPERSEDES: Partial<Record<NotificationKind, readonly NotificationKind[]>> = {

@@ -1,7 +1,7 @@
 import { randomInt } from "node:crypto";
 import { sql, type ExpressionBuilder, type Expression, type SqlBool } from "kysely";
 import pLimit from "p-limit";
-import { DAY_MS, MINUTE_MS } from "@domain/days";
+import { ONE_DAY_MS, ONE_MINUTE_MS } from "@domain/days";
 import { dueReminder, REMINDER_FLAG, REMINDER_LEAD_MINUTES } from "@domain/reminders";
 import type { Reservation } from "@domain/schemas/records";
 import { isoOf } from "@domain/venue-time";
@@ -14,13 +14,13 @@ import { notifyTeam } from "./notifications";
 
 // Well under the connections of the PostgreSQL pool, so requests get through on the quarter hour.
 const CLAIMS_AT_ONCE = 4;
-const CLOCK_SLACK_MS = MINUTE_MS;
+const CLOCK_SLACK_MS = ONE_MINUTE_MS;
 
 type Candidate = Pick<Reservation, "id" | "venueId">;
 type Flagged = (kind: ReminderKind, horizon: string) => Expression<SqlBool>;
 
 const horizonOf = (kind: ReminderKind, now: number): string =>
-  isoOf(now + REMINDER_LEAD_MINUTES[kind] * MINUTE_MS);
+  isoOf(now + REMINDER_LEAD_MINUTES[kind] * ONE_MINUTE_MS);
 
 function forEitherKind(
   eb: ExpressionBuilder<Tables, "reservations">,
@@ -102,7 +102,7 @@ export async function sendDueReminders(context: Context): Promise<void> {
 /** A flag that is up before its moment was raised by a clock that ran ahead. */
 async function lowerEarlyFlags(context: Context): Promise<void> {
   const now = context.clock.now() + CLOCK_SLACK_MS;
-  const yesterday = isoOf(now - DAY_MS).slice(0, 10);
+  const yesterday = isoOf(now - ONE_DAY_MS).slice(0, 10);
   const early = await context.store.db
     .selectFrom("reservations")
     .select("venueId")

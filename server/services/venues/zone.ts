@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { DAY_MS } from "@domain/days";
+import { ONE_DAY_MS } from "@domain/days";
 import { flagsOnScheduling } from "@domain/reminders";
 import type { Reservation, Venue } from "@domain/schemas/records";
 import { instantOf, isoOf, wallClockAt } from "@domain/venue-time";
@@ -77,7 +77,7 @@ async function relabelWalkIns(work: Work, venue: Venue): Promise<void> {
     .selectFrom("walkIns")
     .selectAll()
     .where("venueId", "=", venue.id)
-    .where("date", ">=", isoOf(work.now - 2 * DAY_MS).slice(0, 10))
+    .where("date", ">=", isoOf(work.now - 2 * ONE_DAY_MS).slice(0, 10))
     .execute();
   const offsets = offsetsOfVenue(venue, work.now);
   for (const walkIn of recent.map(walkInOf)) {

@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { LRUCache } from "lru-cache";
-import { MINUTE_MS } from "@domain/days";
+import { ONE_MINUTE_MS } from "@domain/days";
 import { QUARTER_MS } from "@domain/nights";
 import type { Zone } from "@domain/schemas/zones";
 import { zoneNames } from "@server/infrastructure/zones";
@@ -33,7 +33,7 @@ function countriesByZone(): Map<string, Zone["country"]> {
 
 function minutesAhead(timeZone: string, instant: number): number {
   const wallClock = new Date(instant).toLocaleString("sv", { timeZone });
-  return (Date.parse(`${wallClock.replace(" ", "T")}Z`) - instant) / MINUTE_MS;
+  return (Date.parse(`${wallClock.replace(" ", "T")}Z`) - instant) / ONE_MINUTE_MS;
 }
 
 async function describeZones(instant: number): Promise<Zone[]> {

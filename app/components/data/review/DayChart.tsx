@@ -1,6 +1,13 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { datesIn, shiftDay, weekdayOf, weekOf, wholeWeeksOf, type DayRange } from "@domain/days";
+import {
+  datesIn,
+  shiftDay,
+  weekdayIndexOf,
+  weekOf,
+  wholeWeeksOf,
+  type DayRange,
+} from "@domain/days";
 import type { Figure } from "@domain/review";
 import { AppText } from "@/components/common/AppText";
 import { Box } from "@/components/common/Elements";
@@ -28,7 +35,7 @@ export function DayChart({ range, figure, values, weekBefore, onOpen }: DayChart
   const today = useClock((clock) => clock.today);
   const all = [...values.values(), ...(weekBefore?.values() ?? [])].map((value) => value ?? 0);
   const scale = { most: Math.max(...all), height: BAR_HEIGHTS[weekBefore ? "week" : "month"] };
-  const mondays = datesIn(wholeWeeksOf(range)).filter((date) => weekdayOf(date) === 0);
+  const mondays = datesIn(wholeWeeksOf(range)).filter((date) => weekdayIndexOf(date) === 0);
 
   function dayOf(date: string): ReactNode {
     const value = values.get(date);

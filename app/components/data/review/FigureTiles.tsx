@@ -2,7 +2,7 @@ import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { FIGURES, figureOf, type Figure } from "@domain/review";
 import type { ReviewDay } from "@domain/schemas/data";
-import { AppIcon, type IconName } from "@/components/common/AppIcon";
+import { AppIcon, type AppIconName } from "@/components/common/AppIcon";
 import { AppText } from "@/components/common/AppText";
 import { Box } from "@/components/common/Elements";
 import { IconTile } from "@/components/common/IconTile";
@@ -10,7 +10,7 @@ import { Tappable } from "@/components/common/Tappable";
 import { useTranslator } from "@/hooks/use-translator";
 import { figureText } from "@/i18n/data-text";
 
-const ICONS: Record<Figure, IconName> = {
+const ICONS: Record<Figure, AppIconName> = {
   reservations: "calendar-outline",
   guests: "people-outline",
   occupancy: "speedometer-outline",

@@ -49,7 +49,7 @@ interface StatusChangeRow extends Omit<StatusChange, "byName"> {
 }
 
 /** A notification that one device has not acknowledged yet. */
-interface NotificationRow {
+interface WaitingNotificationRow {
   sessionId: string;
   key: string;
   kind: NotificationKind;
@@ -67,7 +67,7 @@ export interface BookingTables {
   reservations: ReservationRow;
   statusChanges: StatusChangeRow;
   edits: EditRow;
-  notifications: NotificationRow;
+  notifications: WaitingNotificationRow;
   walkIns: WalkInRow;
   waitingParties: Stored<WaitingParty>;
   /** Of every kind of record, so that a late retry does not create one again. */

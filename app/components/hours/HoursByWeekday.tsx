@@ -66,7 +66,7 @@ function WeekdayForm({ week, weekdays, save, ...saving }: WeekdayFormProps): Rea
   );
 }
 
-export function WeekHours({ week }: { week: Venue["hoursByWeekday"] }): ReactNode {
+export function HoursByWeekday({ week }: { week: Venue["hoursByWeekday"] }): ReactNode {
   const t = useTranslator();
   const [weekdays, setWeekdays] = useState<number[] | null>(null);
   const [isUnsetting, setUnsetting] = useState(false);
