@@ -1,3 +1,4 @@
 import { v4 } from "uuid";
+import { timeOrdered } from "@domain/ids";
 
-export const randomId = (): string => v4();
+export const randomId = (): string => timeOrdered(v4(), Date.now());

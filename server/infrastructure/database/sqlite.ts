@@ -56,6 +56,8 @@ export function openSqlite(file: string): Store {
   const connection = new Sqlite(file);
   connection.pragma("journal_mode = WAL");
   connection.pragma("synchronous = FULL");
+  // Eight times the default: a page that many commits change then goes into the file once.
+  connection.pragma("wal_autocheckpoint = 8000");
   connection.pragma("foreign_keys = ON");
   connection.pragma("secure_delete = ON");
   connection.pragma("temp_store = MEMORY");

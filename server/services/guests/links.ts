@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { timeOrdered } from "@domain/ids";
 import type { Reservation } from "@domain/schemas/records";
 import { wordsOfName } from "@domain/search";
 import { preparedQuery } from "@server/infrastructure/database/prepared-read";
@@ -35,7 +36,7 @@ export async function linkGuest(
 ): Promise<string | null> {
   if (!phone) return null;
   const [known] = await findGuest(work, { venueId, phone });
-  const guestId = known?.id ?? randomUUID();
+  const guestId = known?.id ?? timeOrdered(randomUUID(), work.now);
   if (!known) await addGuest(work, { id: guestId, venueId, phone });
   for (const word of wordsOfName(guestName)) await addWord(work, { venueId, word, guestId });
   return guestId;

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { timeOrdered } from "@domain/ids";
 import type { Venue } from "@domain/schemas/records";
 import { reservationRowOf } from "@server/infrastructure/database/tables";
 import type { Work } from "@server/services/context";
@@ -24,7 +25,7 @@ async function guestIdsByPhone(
   const ids = new Map(known.map(({ phone, id }) => [phone, id]));
   const added = [...new Set(phones)]
     .filter((phone) => phone && !ids.has(phone))
-    .map((phone) => ({ id: randomUUID(), venueId, phone }));
+    .map((phone) => ({ id: timeOrdered(randomUUID(), work.now), venueId, phone }));
   await insertAll(work, "guests", added);
   for (const { phone, id } of added) ids.set(phone, id);
   return ids;

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { bookingProblems } from "@domain/booking-window";
+import { timeOrdered } from "@domain/ids";
 import { flagsOnScheduling, type ReminderFlags } from "@domain/reminders";
 import {
   reservationRecord,
@@ -92,7 +93,7 @@ export function draftReservation(
   return {
     ...UNSET,
     ...fields,
-    id: fields.id ?? randomUUID(),
+    id: fields.id ?? timeOrdered(randomUUID(), now),
     venueId: venue.id,
     tableNumbers: fields.tableNumbers ?? [],
     status: fields.status ?? "not_arrived",
