@@ -29,11 +29,15 @@ test("an owner signs up with the phone's zone and sets capacities", async () => 
   await type("Normaler Tisch", "10");
   await tap("OKEY-Tisch: mehr");
   await screen.findByText("Gespeichert");
-  expect((await new Client(SERVER).signIn(email)).venue).toMatchObject({
-    timezone: "Europe/Istanbul",
-    capacityNormal: 10,
-    capacityOkey: 1,
-  });
+  const owner = await new Client(SERVER).signIn(email);
+  // The first field may be saved, and say so, before the second is.
+  await waitFor(async () =>
+    expect(await owner.ask("GET /venue")).toMatchObject({
+      timezone: "Europe/Istanbul",
+      capacityNormal: 10,
+      capacityOkey: 1,
+    })
+  );
 });
 
 test("the sign-in screen starts with the built-in server, and takes a pasted page address", async () => {
@@ -62,6 +66,7 @@ test("an admin invites with a code to copy, and can't step down as the last one"
   await type("E-Mail", email);
   await tap("Einladen");
   await tap("Kopieren");
+  await waitFor(() => expect(setStringAsync).toHaveBeenCalled());
   const [code] = setStringAsync.mock.lastCall;
   expect((await owner.signIn(email, { code })).member.role).toBe("staff");
 
