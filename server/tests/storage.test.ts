@@ -15,6 +15,9 @@ import {
   POSTGRES_URL,
 } from "@testing/vitest/lounge";
 
+const firstBackup = ({ DATA_DIR }) =>
+  until(async () => (await backupsIn(join(DATA_DIR, "backups"))).length);
+
 describe.skipIf(POSTGRES_URL)("on SQLite", () => {
   test("a locked database gives 503 for writes, still reads, and recovers by itself", async () => {
     const { admin, database } = await openLounge();
@@ -28,7 +31,7 @@ describe.skipIf(POSTGRES_URL)("on SQLite", () => {
 
   test("data and backups are readable by their owner alone", async () => {
     const { database } = await openLounge();
-    await until(async () => (await backupsIn(join(database.DATA_DIR, "backups"))).length);
+    await firstBackup(database);
     const names = [".", ...readdirSync(database.DATA_DIR, { recursive: true })];
     expect(names).toContain("lounge.db-wal");
     expect(names.filter((name) => statSync(join(database.DATA_DIR, name)).mode & 0o077)).toEqual(
@@ -59,6 +62,8 @@ describe.skipIf(POSTGRES_URL)("on SQLite", () => {
   test("deleted guests leave the journal while serving, and the whole file at a stop", async () => {
     const database = await ownDatabase();
     const server = await serveLounge({ ...database, RATE_LIMIT: "0" });
+    // It runs beside the first requests, and rightly keeps whoever is booked at its moment.
+    await firstBackup(database);
     const admin = await server.nobody.signUp(OWNER);
     const book = (number) =>
       admin.book({
