@@ -16,5 +16,6 @@ export default defineConfig({
     include: ["{domain,server}/tests/**/*.test.ts", "app/tests/node/**/*.test.ts"],
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    expect: { poll: { timeout: 30_000 } },
   },
 });

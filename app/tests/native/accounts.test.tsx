@@ -3,6 +3,7 @@ import { setStringAsync } from "expo-clipboard";
 import { Client } from "@testing/client";
 import { PASSWORD } from "@testing/fixtures";
 import {
+  expectText,
   expectTexts,
   hear,
   launch,
@@ -48,10 +49,10 @@ test("the sign-in screen starts with the built-in server, and takes a pasted pag
   await type("Passwort", "falsch");
   await type("Server-Adresse", "not an address");
   await tap("Anmelden");
-  expect(await screen.findByText("Diese Eingabe ist ungültig.")).toBeVisible();
+  await expectText("Diese Eingabe ist ungültig.");
   await type("Server-Adresse", ` ${SERVER.toUpperCase()}/calendar `);
   await tap("Anmelden");
-  expect(await screen.findByText("E-Mail oder Passwort ist falsch.")).toBeVisible();
+  await expectText("E-Mail oder Passwort ist falsch.");
   await type("Passwort", PASSWORD);
   await tap("Anmelden");
   await expectTexts("occupancy-tables", "0 / 14");
@@ -74,7 +75,7 @@ test("an admin invites with a code to copy, and can't step down as the last one"
   await tap(/\(du\)/);
   await tap("Personal", "radio");
   await tap("Speichern");
-  expect(await screen.findByText("Mindestens ein Admin ist erforderlich.")).toBeVisible();
+  await expectText("Mindestens ein Admin ist erforderlich.");
 });
 
 test("staff only call, gain controls with a new role, and lose the guests when removed", async () => {
@@ -94,6 +95,6 @@ test("staff only call, gain controls with a new role, and lose the guests when r
   await waitFor(async () => expect(await storedText()).toContain("Ayşe"));
   await owner.ask(`DELETE /members/${staff.member.id}`);
   moveApp("active");
-  expect(await screen.findByText("Du wurdest abgemeldet.")).toBeVisible();
+  await expectText("Du wurdest abgemeldet.");
   await waitFor(async () => expect(await storedText()).not.toMatch(/Ayşe|3920012|token/));
 });

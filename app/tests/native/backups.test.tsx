@@ -3,18 +3,18 @@ import { ONE_HOUR_MS } from "@domain/days";
 import { backupRequests } from "@/api/backups";
 import { useClock } from "@/stores/clock";
 import { refreshReads } from "@/sync/server-reads";
-import { launchAs, openVenue, tap } from "../support/phone";
+import { expectText, launchAs, openVenue, tap } from "../support/phone";
 
 test("an admin sees the last backup's age in Settings, and a warning once backups fail", async () => {
   const status = jest.spyOn(backupRequests, "status");
   await launchAs(await openVenue());
   await tap("Einstellungen", /tab|button/);
-  expect(await screen.findByText(/^Letzte Sicherung: /)).toBeVisible();
+  await expectText(/^Letzte Sicherung: /);
   expect(screen.queryByText(/schlägt fehl/)).toBeNull();
 
   const lastAt = new Date(useClock.getState().minute - 5.5 * ONE_HOUR_MS).toISOString();
   status.mockResolvedValue({ state: "failing", lastAt });
   refreshReads(["backups"]);
-  expect(await screen.findByText("Letzte Sicherung: vor 5 Stunden")).toBeVisible();
+  await expectText("Letzte Sicherung: vor 5 Stunden");
   expect(screen.getByText(/Die Sicherung schlägt fehl/)).toBeVisible();
 });

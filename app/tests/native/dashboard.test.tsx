@@ -12,11 +12,13 @@ import { SATURDAY } from "@testing/fixtures";
 import {
   cutNetwork,
   DRAWN,
+  expectText,
   expectTexts,
   hear,
   hearOf,
   launchAs,
   openVenue,
+  restartMinute,
   tap,
   textsOf,
 } from "../support/phone";
@@ -42,14 +44,14 @@ test("the card and the list follow the server's events", async () => {
   hear("reservation:changed", { id: early.id, reservation: null });
   expect(textsOf("occupancy-percent")).toEqual(["14 %"]);
   fireEvent.press(screen.getByTestId(`day-${SATURDAY}`));
-  expect(await screen.findByText("Keine Reservierungen für diesen Tag")).toBeVisible();
+  await expectText("Keine Reservierungen für diesen Tag");
 });
 
 test("nothing around a time has a size that the phone's font scaling could outgrow", async () => {
   const owner = await openVenue();
   await owner.book({ guestName: "W".repeat(60) });
   await launchAs(owner);
-  const time = screen.getByTestId("reservation-time", DRAWN);
+  const time = await screen.findByTestId("reservation-time", DRAWN);
   expect(time).toHaveStyle({ fontSize: 16, fontVariant: ["tabular-nums"], flexShrink: 0 });
   expect(time).toHaveStyle({ fontFamily: "Inter_800ExtraBold" });
   for (const limit of ["numberOfLines", "adjustsFontSizeToFit", "maxFontSizeMultiplier"]) {
@@ -68,6 +70,7 @@ test("a status buzzes, shows at once, and renders its own row and not the list",
   await launchAs(owner);
   await screen.findByTestId(`calendar-${SATURDAY}`, DRAWN);
   await tap(/Status von Bora/);
+  restartMinute();
   const rows = jest.spyOn(timing, "useTiming");
   const lists = jest.spyOn(listEntries, "useListEntries");
 
@@ -117,7 +120,7 @@ test("the dialer opens though canOpenURL says no, and without one Copy is offere
   openURL.mockRejectedValueOnce(new Error("No activity found"));
   await tap("Ayşe Öz anrufen");
   await tap("Kopieren");
-  expect(await screen.findByText("Kopiert")).toBeVisible();
+  await expectText("Kopiert");
   expect(setStringAsync).toHaveBeenCalledWith("+491713920012");
 });
 
@@ -129,7 +132,7 @@ test("a render error offers a retry, which brings the Dashboard back", async () 
     throw new Error("Broken");
   });
   hearOf(await owner.book());
-  expect(await screen.findByText("Da ist etwas schiefgelaufen")).toBeVisible();
+  await expectText("Da ist etwas schiefgelaufen");
   broken.mockRestore();
   log.mockRestore();
   await tap("Erneut versuchen");

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
 import { navigationRoot } from "@/navigation/routes";
 import { FRIDAY } from "@testing/fixtures";
-import { launchAs, openVenue, SERVER, tap } from "../support/phone";
+import { expectText, launchAs, openVenue, SERVER, tap } from "../support/phone";
 
 const open = (...route) => act(() => navigationRoot.navigate(...route));
 
@@ -29,7 +29,7 @@ test("files and printing open the same page of the web app", async () => {
 
   openURL.mockRejectedValueOnce(new Error("No browser"));
   open("NightSheet", { date: FRIDAY });
-  expect(await screen.findByText(new RegExp(`${SERVER}/print/${FRIDAY}`))).toBeVisible();
+  await expectText(new RegExp(`${SERVER}/print/${FRIDAY}`));
   await tap("Im Browser öffnen");
   expect(screen.queryByText(/ließ sich nicht öffnen/)).toBeNull();
 });

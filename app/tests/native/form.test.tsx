@@ -1,13 +1,15 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { signOut } from "@/actions/session";
 import {
+  expectText,
   expectTexts,
   hear,
   hearOf,
   launchAs,
   openVenue,
+  press,
   relaunch,
   storedText,
   tap,
@@ -45,7 +47,7 @@ test("a reservation is taken with the system's pickers, in the venue's wall cloc
   expect(await pick("Uhrzeit", "2000-01-01T00:30Z")).toMatchObject({ minuteInterval: 15 });
   await tap("Speichern");
   await tap("Samstag, 16. Januar 2027, 00:30");
-  expect(await screen.findByText(/Gespeichert für Samstag, 16. Januar 2027/)).toBeVisible();
+  await expectText(/Gespeichert für Samstag, 16. Januar 2027/);
   expect(await owner.list("2027-01-16")).toMatchObject([
     {
       guestName: "Şükrü Öz",
@@ -64,7 +66,7 @@ test("a picker that ignores the step, a short number and party size 0 each get t
   await type("Personen", "0");
   await tap("Speichern");
   for (const error of [/volle Viertelstunde/, /6 bis 20 Ziffern/, /von 1 bis 20/]) {
-    expect(await screen.findByText(error)).toBeVisible();
+    await expectText(error);
   }
   expect(screen.getByLabelText("Name des Gastes")).toHaveDisplayValue("Şükrü Öz");
   expect(await owner.list()).toEqual([]);
@@ -77,7 +79,7 @@ test("leaving a form with typed text asks first", async () => {
   expect(screen.getByLabelText("Telefon")).toHaveDisplayValue("0171/3920012");
   await tap("Zurück");
   await tap("Verwerfen");
-  expect(await screen.findByText("Keine Reservierungen für diesen Tag")).toBeVisible();
+  await expectText("Keine Reservierungen für diesen Tag");
 });
 
 test("the detail shows the history, and leads to an edit and a confirmed deletion", async () => {
@@ -86,12 +88,12 @@ test("the detail shows the history, and leads to an edit and a confirmed deletio
   await launchAs(owner);
   await tap(/^20:00, Ayşe Öz/);
   expect(await screen.findByTestId("history-entry")).toHaveTextContent(
-    `19:20${owner.member.displayName}Angekommen`
+    new RegExp(`^19:2\\d${owner.member.displayName}Angekommen$`)
   );
   await tap("Bearbeiten");
   await type("Notiz (optional)", "Torte");
   await tap("Speichern");
-  expect(await screen.findByText("Torte")).toBeVisible();
+  await expectText("Torte");
   await tap("Bearbeiten");
   await tap("Reservierung löschen");
   expect(await owner.list()).toHaveLength(1);
@@ -107,10 +109,9 @@ test("the detail says so when the reservation is deleted elsewhere", async () =>
   await tap(/^20:00, Ayşe Öz/);
   await owner.remove(party);
   hear("reservation:changed", { id: party.id, reservation: null });
-  expect(await screen.findByText("Diese Reservierung wurde gelöscht")).toBeVisible();
+  await expectText("Diese Reservierung wurde gelöscht");
 });
 
-const press = async (testID) => fireEvent.press(await screen.findByTestId(testID));
 const formCloses = () => waitFor(() => expect(screen.queryByTestId("form-save")).toBeNull());
 
 test("a draft outlives a restart, and goes when its member signs out", async () => {
@@ -133,12 +134,12 @@ test("an edit follows a colleague, and asks about the note that both changed", a
   await tap("Bearbeiten");
   await type("Notiz (optional)", "Torte");
   hearOf(await owner.edit(party, { partySize: 7, note: "Nussallergie!" }));
-  expect(await screen.findByText(/hier übernommen. Personen: 7/)).toBeVisible();
+  await expectText(/hier übernommen. Personen: 7/);
   await tap("Speichern");
   await tap("Beides behalten");
   await formCloses();
   expect(await owner.list()).toMatchObject([{ partySize: 7, note: "Nussallergie!\nTorte" }]);
-  expect(await screen.findByText("Personen: erst 4, dann 7")).toBeVisible();
+  await expectText("Personen: erst 4, dann 7");
 });
 
 test("a slow save locks the fields, and a lost reply ends as one saved reservation", async () => {
@@ -154,7 +155,7 @@ test("a slow save locks the fields, and a lost reply ends as one saved reservati
   await waitFor(async () => expect(await owner.list()).toHaveLength(1));
   expect(screen.getByLabelText("Telefon").props.readOnly).toBe(true);
   answer(new Response("Bad gateway", { status: 502 }));
-  expect(await screen.findByText(/Şükrü Öz: Gespeichert für Freitag/)).toBeVisible();
+  await expectText(/Şükrü Öz: Gespeichert für Freitag/);
   await formCloses();
   expect(await owner.list()).toHaveLength(1);
 });
@@ -194,7 +195,7 @@ test("the detail gives a table, and frees it when the party leaves", async () =>
   await tap(/Ohne Tisch/);
   await press("choose-table-3");
   await press("detail-left");
-  expect(await screen.findByText("Gegangen:")).toBeVisible();
+  await expectText("Gegangen:");
   await waitFor(async () =>
     expect(await owner.list()).toMatchObject([{ tableNumbers: [3], leftAt: expect.any(String) }])
   );

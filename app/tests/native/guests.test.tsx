@@ -5,6 +5,7 @@ import { SATURDAY } from "@testing/fixtures";
 import {
   cutNetwork,
   DRAWN,
+  expectText,
   expectTexts,
   hear,
   launchAs,
@@ -67,7 +68,7 @@ test("search finds coming bookings, the guest and the past, and a result takes a
   await waitFor(async () => expect((await owner.list()).at(-1).status).toBe("arrived"));
 
   await type("Name oder Nummer", "100%");
-  expect(await screen.findByText("Nichts gefunden für „100%“")).toBeVisible();
+  await expectText("Nichts gefunden für „100%“");
 });
 
 test("offline, the marks stay and search looks through the stored days", async () => {
@@ -108,9 +109,9 @@ test("a guest's page keeps a typed note through a colleague's change, and books 
   await type("Notiz zum Gast", "Immer Tisch 4");
   await owner.ask(`PATCH /guests/${guestId}`, { note: "Nussallergie" });
   hear("guest:changed", { id: guestId });
-  expect(await screen.findByText(/die Notiz geändert: „Nussallergie“/)).toBeVisible();
+  await expectText(/die Notiz geändert: „Nussallergie“/);
   await tap("Zurück");
-  expect(await screen.findByText(/noch nicht gespeichert/)).toBeVisible();
+  await expectText(/noch nicht gespeichert/);
   await tap("Abbrechen");
 
   await type("Notiz zum Gast", "x".repeat(501));
@@ -130,7 +131,7 @@ test("staff read a guest's page, and can change nothing", async () => {
   await owner.ask(`PATCH /guests/${guestId}`, { note: "Nussallergie" });
   await launchAs(await owner.hire("staff", newEmail()));
   await openGuest(guestId);
-  expect(await screen.findByText("Nussallergie")).toBeVisible();
+  await expectText("Nussallergie");
   expect(
     screen.queryByRole("button", { name: /Erneut reservieren|Gast löschen|ändern/ })
   ).toBeNull();
@@ -144,9 +145,7 @@ test("erasing says what goes, and takes the guest off the device", async () => {
   await waitFor(async () => expect(await storedText()).toMatch(/Nussallergie/));
   await openGuest(guestId);
   await tap("Gast löschen");
-  expect(
-    await screen.findByText(/2 kommende Reservierungen werden gelöscht\.\s+5 frühere/)
-  ).toBeVisible();
+  await expectText(/2 kommende Reservierungen werden gelöscht\.\s+5 frühere/);
   await tap("Endgültig löschen");
   await screen.findByText("Der Gast wurde gelöscht.");
   expect(navigationRoot.getCurrentRoute().name).toBe("Dashboard");
@@ -156,7 +155,7 @@ test("erasing says what goes, and takes the guest off the device", async () => {
   hear("days:changed", { from: "2027-01-15", to: "2027-05-01" });
   await waitFor(async () => expect(await storedText()).not.toMatch(/Yılmaz|3920012|Nussallergie/));
   await openGuest(guestId);
-  expect(await screen.findByText("Diesen Gast gibt es nicht mehr.")).toBeVisible();
+  await expectText("Diesen Gast gibt es nicht mehr.");
 });
 
 test("the period is saved only after its count has shown", async () => {

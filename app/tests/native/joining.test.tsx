@@ -5,6 +5,7 @@ import { readJoinLink, writeJoinLink } from "@domain/join-link";
 import { closeJoinLink } from "@/actions/join-link";
 import { PASSWORD } from "@testing/fixtures";
 import {
+  expectText,
   expectTexts,
   launch,
   launchAs,
@@ -31,12 +32,12 @@ test("a link that starts the app names its server, and asks only for a password"
   const link = await invitationOf(await openVenue());
   Linking.getInitialURL.mockResolvedValue(`lounge://open/${link}`);
   launch();
-  expect(await screen.findByText(SERVER)).toBeVisible();
+  await expectText(SERVER);
   expect(screen.getByText("Lale Lounge")).toBeVisible();
   expect(screen.getByLabelText("E-Mail")).toHaveDisplayValue(readJoinLink(link).email);
   await type("Passwort", "kurz");
   await tap("Loslegen");
-  expect(await screen.findByText("Mindestens 8 Zeichen.")).toBeVisible();
+  await expectText("Mindestens 8 Zeichen.");
   await type("Passwort", PASSWORD);
   fireEvent(screen.getByLabelText("Passwort"), "submitEditing");
   await expectTexts("occupancy-tables", "0 / 14");
@@ -53,15 +54,15 @@ test("a pasted link is taken from the clipboard or from a field, and can be left
   launch();
   getStringAsync.mockResolvedValueOnce("Einkaufsliste");
   await tap("Einladungslink einfügen");
-  expect(await screen.findByText(/^Kopiere zuerst den Link/)).toBeVisible();
+  await expectText(/^Kopiere zuerst den Link/);
   getStringAsync.mockResolvedValueOnce(`Hallo Mia! ${link} Bis Freitag`);
   await tap("Einladungslink einfügen");
-  expect(await screen.findByText("https://lounge.example.com")).toBeVisible();
+  await expectText("https://lounge.example.com");
 
   await tap("Zurück");
   await screen.findByText("Ich habe einen Code");
   await type("Server-Adresse", link);
-  expect(await screen.findByText("https://lounge.example.com")).toBeVisible();
+  await expectText("https://lounge.example.com");
 });
 
 test("an admin sends a link, which on the same phone first asks them to sign out", async () => {

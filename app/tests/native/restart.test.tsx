@@ -6,6 +6,7 @@ import { SHADES } from "@/theme/tokens";
 import { FRIDAY } from "@testing/fixtures";
 import {
   cutNetwork,
+  expectText,
   expectTexts,
   launchAs,
   moveApp,
@@ -54,7 +55,7 @@ test("a cached day that can't be read loses neither sign-in nor language, and is
     key.endsWith(FRIDAY) ? Promise.reject(new Error("Row too big")) : read(key)
   );
   await relaunch();
-  expect(await screen.findByText(TRANSLATORS.tr("dayNotCached"))).toBeVisible();
+  await expectText(TRANSLATORS.tr("dayNotCached"));
   expect(screen.queryByTestId("occupancy-percent")).toBeNull();
   AsyncStorage.getItem.mockImplementation(read);
 });

@@ -1,12 +1,14 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import {
   cutNetwork,
+  expectText,
   expectTexts,
   hear,
   hearOf,
   launchAs,
   moveApp,
   openVenue,
+  press,
   storedText,
   tap,
 } from "../support/phone";
@@ -32,17 +34,17 @@ test("a status whose reply is lost is not sure, then saved, and can be undone", 
   await launchAs(owner);
   await expectTexts("occupancy-percent", "7 %");
   const letAsk = loseReply();
-  fireEvent.press(await screen.findByTestId("reservation-status"));
-  fireEvent.press(await screen.findByTestId("status-cancelled"));
-  expect(await screen.findByText(/Ayşe Öz: Nicht sicher/)).toBeVisible();
+  await press("reservation-status");
+  await press("status-cancelled");
+  await expectText(/Ayşe Öz: Nicht sicher/);
   expect(await storedText()).not.toContain("cancelled");
 
   letAsk();
-  expect(await screen.findByText("Ayşe Öz: „Storniert“ ist gespeichert.")).toBeVisible();
+  await expectText("Ayşe Öz: „Storniert“ ist gespeichert.");
   await expectTexts("occupancy-percent", "0 %");
   await waitFor(() => expect(screen.queryAllByTestId("offline-banner").length).toBe(0));
   await tap("Rückgängig");
-  expect(await screen.findByText("Ayşe Öz: Noch nicht da")).toBeVisible();
+  await expectText("Ayşe Öz: Noch nicht da");
   expect(await owner.list()).toMatchObject([{ status: "not_arrived" }]);
 });
 

@@ -119,9 +119,7 @@ test("storage written by 0.1.0 opens whole, and heals once the server is there",
   expect(reservationRecord.parse(row)).toMatchObject({ guestName: "Ayşe Öz", status: "cancelled" });
 
   await lounge.startAgain();
-  await expect
-    .poll(() => device.shown().days[FRIDAY], { timeout: 20_000 })
-    .toEqual(await lounge.admin.list());
+  await expect.poll(() => device.shown().days[FRIDAY]).toEqual(await lounge.admin.list());
   await until(() => !storedText(device).includes("cancelled"));
 });
 

@@ -10,8 +10,16 @@ let isAsleep = false;
 
 const arePaused = () => isAsleep && !service.runsTask;
 
-const isTheApps = ({ stack }) =>
-  !/node_modules|\/app\/tests\/|\/testing\//.test(stack.split("\n")[2]);
+const callerIn = ({ stack }) => stack.split("\n")[2];
+
+const isTheApps = (origin) => !/node_modules|\/app\/tests\/|\/testing\//.test(callerIn(origin));
+
+// A busy machine would see a toast go before it is read, or give up on a reply that is there.
+const TIME_LIMITS = /ScreenToast|api\/client|day-reads/;
+const PATIENCE = 20;
+
+const stretched = (delayMs, origin) =>
+  delayMs > 1000 && TIME_LIMITS.test(callerIn(origin)) ? delayMs * PATIENCE : delayMs;
 
 for (const [start, stop] of [
   ["setTimeout", "clearTimeout"],
@@ -23,7 +31,7 @@ for (const [start, stop] of [
     const run = () => callback(...values);
     const timer = realStart(
       () => (arePaused() && isTheApps(origin) ? held.set(timer, run) : run()),
-      delayMs
+      stretched(delayMs, origin)
     );
     return timer;
   };

@@ -64,4 +64,5 @@ globalThis.fetch = (url, init) =>
 // Metro compiles the styles for a real build.
 injectData(cssToReactNativeRuntime(process.env[`STYLES_${Platform.OS}`], { inlineRem: 16 }));
 
-configure({ asyncUtilTimeout: 20_000 });
+// With no cache, a wait also covers compiling what a screen needs.
+configure({ asyncUtilTimeout: 90_000 });

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { LoungeApp } from "@/App";
+import { clockAt, useClock } from "@/stores/clock";
 import { usePreferences } from "@/stores/preferences";
 import { useSession } from "@/stores/session";
 import { signIn, signOut } from "@/actions/session";
@@ -42,8 +43,10 @@ afterEach(async () => {
   );
 });
 
+/** The first catch-up is over, so no reply of it can come between a test's steps. */
 export async function launchAs({ member }) {
   await signIn(SERVER, { email: member.email, password: PASSWORD });
+  await new Promise((resolve) => currentSession().on("caughtUp", resolve));
   launch();
   await screen.findByTestId("capacity-card");
 }
@@ -72,19 +75,38 @@ export function cutNetwork() {
   return () => (globalThis.fetch = realFetch);
 }
 
-export const moveApp = (state) => act(() => setAppState(state));
+// What `act` gives must not be awaited after a synchronous step, so these give nothing.
+export const moveApp = (state) => void act(() => setAppState(state));
 
-export const hear = (event, ...payload) => act(() => void socket.emit(event, ...payload));
+export const hear = (event, ...payload) => void act(() => void socket.emit(event, ...payload));
 
 export const hearOf = (reservation) =>
   hear("reservation:changed", { id: reservation.id, reservation });
 
-export async function tap(name, role = "button") {
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
-}
+/** Finds and acts in one step: after an `await`, a reply may have replaced or locked the control. */
+const onceEnabled = (find, use) =>
+  waitFor(() => {
+    const control = find();
+    expect(control).toBeEnabled();
+    use(control);
+  });
 
-export async function type(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+export const tap = (name, role = "button") =>
+  onceEnabled(() => screen.getAllByRole(role, { name }).at(-1), fireEvent.press);
+
+export const press = (testID) => onceEnabled(() => screen.getByTestId(testID), fireEvent.press);
+
+export const type = (label, text) =>
+  onceEnabled(
+    () => screen.getByLabelText(label),
+    (field) => fireEvent.changeText(field, text)
+  );
+
+export const expectText = (text) => waitFor(() => expect(screen.getByText(text)).toBeVisible());
+
+/** For a test that counts renders, which the turn of a minute adds to. */
+export function restartMinute() {
+  useClock.setState(({ minute, offsets }) => clockAt(minute, offsets));
 }
 
 export const textsOf = (testID) =>
