@@ -28,7 +28,7 @@ export function guardRoutes(api: FastifyInstance, context: Context, settings: Se
     if (permission === "public") return countRequest(request);
     const token = BEARER.exec(request.headers.authorization ?? "")?.[1];
     const caller = token && (await callerOf(context, token));
-    if (caller) request.caller = { ...caller, permission };
+    if (caller) request.caller = { permission, ...caller };
     await countRequest(request);
     if (!caller) throw new Refusal("unauthenticated");
     if (!permission || !may(caller.role, permission)) throw new Refusal("forbidden");

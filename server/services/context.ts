@@ -8,7 +8,7 @@ import { venueOf, type Db, type Tables } from "@server/infrastructure/database/t
 import type { FaultReporter } from "@server/infrastructure/faults";
 import type { LiveChannel, NotificationSender } from "@server/infrastructure/realtime/channels";
 import { Outbox } from "@server/infrastructure/realtime/outbox";
-import { roleOfSession } from "@server/queries/roles";
+import { roleOfSession } from "@server/queries/sessions";
 import { notFound, Refusal } from "@server/refusal";
 
 export interface Context {

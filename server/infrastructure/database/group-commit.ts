@@ -5,6 +5,7 @@ import type { Store } from "./store";
 import type { Db } from "./tables";
 
 const WRITES_PER_COMMIT = 128;
+const LONGEST_GATHERING_MS = 10;
 const LOCK_PATIENCE_MS = 2000;
 const LOCK_RETRY_MS = 50;
 
@@ -22,7 +23,7 @@ interface WaitingWrite {
 }
 
 /**
- * Writes that arrive in one turn of the event loop share a transaction, and so one sync to disk.
+ * Writes that arrive with no pause between them share a transaction, and so one sync to disk.
  * Each has its own savepoint, so one that throws takes no other with it.
  */
 export function groupCommits(pool: Db, isInTransaction: () => boolean): Store["write"] {
@@ -66,10 +67,20 @@ export function groupCommits(pool: Db, isInTransaction: () => boolean): Store["w
     }
   }
 
+  async function gather(): Promise<void> {
+    const lastAt = performance.now() + LONGEST_GATHERING_MS;
+    for (let known = 0; known < waiting.length && performance.now() < lastAt;) {
+      known = waiting.length;
+      // A request takes one turn to be read, and one for its sign-in.
+      await nextTurn();
+      await nextTurn();
+    }
+  }
+
   async function drain(): Promise<void> {
     isDraining = true;
     while (waiting.length > 0) {
-      await nextTurn();
+      await gather();
       const group = waiting.splice(0, WRITES_PER_COMMIT);
       await commitOnceUnlocked(group).catch((error: unknown) => {
         for (const write of group) write.reject(error);

@@ -13,7 +13,8 @@ const OUTAGE_MESSAGE = /Connection terminated|not queryable|timeout exceeded|Que
 const json: JsonSyntax = {
   boolean: (bit) => sql`${bit} = 1`,
   nested: (text) => sql`${text}::json`,
-  textsIn: (array) => sql`(select unnest(array(select json_array_elements_text(${array}::json))))`,
+  textsIn: (array) =>
+    sql`(select unnest(array(select json_array_elements_text(${array}::json))) as value)`,
   insertAll(table, rows) {
     const columns = Object.keys(rows[0]!);
     const names = sql.join(columns.map((name) => sql.id(name)));

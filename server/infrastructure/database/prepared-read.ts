@@ -35,11 +35,3 @@ export function preparedQuery<Values extends object, Row = unknown>(
     return (await db.executeQuery<Row>({ ...query, parameters })).rows;
   };
 }
-
-/** The same for one row, outside a write. */
-export function preparedRead<Name extends string, Row>(
-  build: (store: Store, argument: (name: Name) => string) => Compilable<Row>
-): (store: Store, values: Record<Name, string>) => Promise<Row | undefined> {
-  const rowsOf = preparedQuery<Record<Name, string>, Row>(build);
-  return async (store, values) => (await rowsOf({ store }, values))[0];
-}

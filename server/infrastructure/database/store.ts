@@ -7,7 +7,7 @@ export type EncodedJson = string | Buffer;
 export interface JsonSyntax {
   boolean(bit: Expression<unknown>): Expression<unknown>;
   nested(text: Expression<unknown>): Expression<unknown>;
-  /** A subquery over a JSON array of texts, which unlike a list of values is always the same SQL. */
+  /** A JSON array of texts as rows of one `value`. Unlike a list, it is always the same SQL. */
   textsIn(array: string): Expression<string>;
   /** Inserts rows that all have the same columns, and passes over one that is there already. */
   insertAll(table: string, rows: object[]): RawBuilder<unknown>;

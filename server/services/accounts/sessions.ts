@@ -1,12 +1,12 @@
-import { sql, type ExpressionOrFactory, type SqlBool } from "kysely";
+import type { ExpressionOrFactory, SqlBool } from "kysely";
 import { ONE_DAY_MS, ONE_MINUTE_MS } from "@domain/days";
 import type { SignedIn } from "@domain/schemas/accounts";
 import { isoOf } from "@domain/venue-time";
 import type { MemberRole } from "@domain/vocabulary";
-import { preparedRead } from "@server/infrastructure/database/prepared-read";
 import { memberOf, type MemberRow, type Tables } from "@server/infrastructure/database/tables";
 import { hashOfToken, randomToken } from "@server/infrastructure/secrets";
 import { transactInVenue, type Actor, type Context, type Work } from "@server/services/context";
+import { activeSession } from "@server/queries/sessions";
 import { venueById } from "@server/queries/venues";
 
 const UNUSED_LIFETIME_MS = 90 * ONE_DAY_MS;
@@ -99,20 +99,9 @@ function recordUse({ store, report }: Context, sessionId: string, now: number): 
     .catch(report);
 }
 
-const findSession = preparedRead<"sessionId", Omit<Caller, "sessionId"> & { lastUsedAt: string }>(
-  ({ db }, argument) =>
-    db
-      .selectFrom("sessions")
-      .innerJoin("members", "members.id", "sessions.memberId")
-      .innerJoin("venues", "venues.id", "members.venueId")
-      .select(["memberId", "venueId", "role", "lastUsedAt", "changes as venueChanges"])
-      .where("sessions.id", "=", argument("sessionId"))
-      .where("status", "=", sql.lit("active" as const))
-);
-
 export async function callerOf(context: Context, token: string): Promise<Caller | null> {
   const sessionId = hashOfToken(token);
-  const found = await findSession(context.store, { sessionId });
+  const found = await activeSession(context.store, sessionId);
   if (!found) return null;
   const now = context.clock.now();
   const unusedMs = now - Date.parse(found.lastUsedAt);

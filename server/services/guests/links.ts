@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
+import { sql } from "kysely";
 import { timeOrdered } from "@domain/ids";
 import type { Reservation } from "@domain/schemas/records";
-import { wordsOfName } from "@domain/search";
 import { preparedQuery } from "@server/infrastructure/database/prepared-read";
-import type { Db, Tables } from "@server/infrastructure/database/tables";
+import type { Db, StoredReservation } from "@server/infrastructure/database/tables";
 import type { Work } from "@server/services/context";
 
 type GuestKey = Pick<Reservation, "venueId" | "phone">;
@@ -22,23 +22,26 @@ const addGuest = preparedQuery<GuestKey & { id: string }>(({ db }, argument) =>
     .values({ id: argument("id"), venueId: argument("venueId"), phone: argument("phone") })
 );
 
-const addWord = preparedQuery<Tables["guestWords"]>(({ db }, argument) =>
-  db
-    .insertInto("guestWords")
-    .values({ venueId: argument("venueId"), word: argument("word"), guestId: argument("guestId") })
-    .onConflict((conflict) => conflict.doNothing())
+const addWords = preparedQuery<Record<"venueId" | "guestId" | "words", string>>(
+  ({ db, json }, argument) => ({
+    compile: () =>
+      sql`insert into "guestWords" ("venueId", "guestId", word)
+        select ${argument("venueId")}, ${argument("guestId")}, value
+        from ${json.textsIn(argument("words"))} as words
+        where value != '' on conflict do nothing`.compile(db),
+  })
 );
 
 /** The id of the guest with this number, who is found by this name from now on. */
 export async function linkGuest(
   work: Work,
-  { venueId, phone, guestName }: GuestKey & Pick<Reservation, "guestName">
+  { venueId, phone, nameWords }: StoredReservation
 ): Promise<string | null> {
   if (!phone) return null;
   const [known] = await findGuest(work, { venueId, phone });
   const guestId = known?.id ?? timeOrdered(randomUUID(), work.now);
   if (!known) await addGuest(work, { id: guestId, venueId, phone });
-  for (const word of wordsOfName(guestName)) await addWord(work, { venueId, word, guestId });
+  await addWords(work, { venueId, guestId, words: JSON.stringify(nameWords.split(" ")) });
   return guestId;
 }
 

@@ -2,7 +2,7 @@ import { sql } from "kysely";
 import { LRUCache } from "lru-cache";
 import type { DayRange } from "@domain/days";
 import { reservationRecord, type ReservationWithHistory } from "@domain/schemas/records";
-import { preparedRead } from "@server/infrastructure/database/prepared-read";
+import { preparedQuery } from "@server/infrastructure/database/prepared-read";
 import type { EncodedJson, Store } from "@server/infrastructure/database/store";
 import { columnsOf, editOf } from "@server/infrastructure/database/tables";
 import { laterInSeries, storedReservation } from "@server/queries/reservations";
@@ -10,7 +10,7 @@ import type { Caller } from "@server/services/accounts/sessions";
 import type { Actor, Context } from "@server/services/context";
 
 // The database writes the JSON, which is several times faster than making an object of each row.
-const encodeDays = preparedRead<"venueId" | keyof DayRange, { list: EncodedJson }>(
+const encodeDays = preparedQuery<DayRange & { venueId: string }, { list: EncodedJson }>(
   ({ db, json }, argument) => {
     const entries = columnsOf(reservationRecord).flatMap(([name, kind]) => [
       sql.lit(name),
@@ -45,7 +45,7 @@ export async function listReservations(
   const key = venueId + from + to;
   const kept = keptLists.get(key);
   if (kept?.store === store && kept.changes === changes) return kept.list;
-  const { list } = (await encodeDays(store, { venueId, from, to }))!;
+  const { list } = (await encodeDays({ store }, { venueId, from, to }))[0]!;
   keptLists.set(key, { store, changes, list });
   return list;
 }

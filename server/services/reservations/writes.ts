@@ -91,6 +91,8 @@ export function draftReservation(
 ): Reservation {
   const createdAt = isoOf(now);
   return {
+    // An object that begins with a spread is several times slower to add to.
+    version: 1,
     ...UNSET,
     ...fields,
     id: fields.id ?? timeOrdered(randomUUID(), now),
@@ -100,15 +102,16 @@ export function draftReservation(
     createdBy: memberId,
     createdAt,
     updatedAt: createdAt,
-    version: 1,
     ...timingOf(fields, venue, now),
   };
 }
 
 export async function addReservation(work: Work, draft: Reservation): Promise<Reservation> {
-  const reservation = { ...draft, guestId: await linkGuest(work, draft) };
-  const [added] = await insertRow(work, reservationRowOf(reservation));
+  const row = reservationRowOf(draft);
+  row.guestId = await linkGuest(work, row);
+  const [added] = await insertRow(work, row);
   if (!added) throw new Refusal("id_in_use");
+  const reservation = { ...draft, guestId: row.guestId };
   work.live.announce(draft.venueId, "reservation:changed", { id: draft.id, reservation });
   return reservation;
 }
@@ -154,9 +157,9 @@ export async function reviseReservation(
   const reservation = { ...stored, ...changes, updatedAt: isoOf(now), version: stored.version + 1 };
   const isRenamed =
     reservation.phone !== stored.phone || reservation.guestName !== stored.guestName;
-  if (isRenamed) reservation.guestId = await linkGuest(work, reservation);
-  const before = reservationRowOf(stored);
-  const columns = Object.entries(reservationRowOf(reservation)).filter(
+  const [before, after] = [reservationRowOf(stored), reservationRowOf(reservation)];
+  if (isRenamed) reservation.guestId = after.guestId = await linkGuest(work, after);
+  const columns = Object.entries(after).filter(
     ([name, value]) => before[name as keyof StoredReservation] !== value
   );
   await db

@@ -88,5 +88,5 @@ export const waitingPartyOf = readerOf(waitingPartyRecord);
 
 export function reservationRowOf(reservation: Reservation): StoredReservation {
   const nameWords = ` ${wordsOfName(reservation.guestName).join(" ")}`;
-  return { ...rowOf(reservation), night: nightOf(reservation), nameWords };
+  return { night: nightOf(reservation), nameWords, ...rowOf(reservation) };
 }
