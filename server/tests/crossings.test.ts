@@ -1,7 +1,9 @@
 import { expect, test } from "vitest";
 import { ONE_DAY_MS, ONE_MINUTE_MS } from "@domain/days";
 import { transactInVenue } from "@server/services/context";
+import { addWaitingParty } from "@server/services/door/waiting";
 import { applyPeriods } from "@server/services/guests/retention";
+import { venueJobs } from "@server/services/jobs";
 import { insertReservations } from "@server/services/reservations/many";
 import { createReservation } from "@server/services/reservations/reservations";
 import { editVenue } from "@server/services/venues/venues";
@@ -72,6 +74,23 @@ test("the waitlist takes parties after the clock was set back", async () => {
   await join("Mia");
   setClock(fridayAt("20:10"));
   expect(Date.parse((await join("Ali")).joinedAt)).toBe(fridayAt("20:10"));
+});
+
+test("the waitlist outlasts a clock that leaps ahead and returns, but not one that stays", async () => {
+  const { context, actor, setClock } = await withoutTimers(fridayAt("20:00"));
+  const jobs = venueJobs(context);
+  async function waitingAt(instant) {
+    setClock(instant);
+    for (const job of jobs) await job.run();
+    return context.store.db.selectFrom("waitingParties").select("guestName").execute();
+  }
+  await addWaitingParty(context, actor, { tableType: "okey", partySize: 2, guestName: "Can" });
+  const ahead = fridayAt("20:00") + 400 * ONE_DAY_MS;
+  for (const instant of [ahead, fridayAt("20:05"), fridayAt("21:30"), ahead]) {
+    expect(await waitingAt(instant)).toEqual([{ guestName: "Can" }]);
+  }
+  expect(await waitingAt(ahead + 59 * ONE_MINUTE_MS)).toHaveLength(1);
+  expect(await waitingAt(ahead + 60 * ONE_MINUTE_MS)).toEqual([]);
 });
 
 test("a period goes on erasing after a clock that started in 1970", async () => {

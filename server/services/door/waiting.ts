@@ -16,17 +16,11 @@ import {
 import { tablesOfNight } from "@server/queries/nights";
 import { offsetsOfVenue, venueById } from "@server/queries/venues";
 import { notFound, Refusal, refuseIfChanged } from "@server/refusal";
-import {
-  transactAsServer,
-  transactInVenue,
-  type Actor,
-  type Context,
-  type Work,
-} from "@server/services/context";
+import { transactInVenue, type Actor, type Context, type Work } from "@server/services/context";
 import { earlierTry, rememberIds } from "@server/services/tombstones";
 import { addWalkIn, reviseWalkIn, walkInById } from "./walk-ins";
 
-function startOfTonight(venue: Pick<Venue, "timezone">, now: number): string {
+export function startOfTonight(venue: Pick<Venue, "timezone">, now: number): string {
   const offsets = offsetsOfVenue(venue, now);
   return isoOf(boundsOfNight(nightAt(now, offsets), offsets).start);
 }
@@ -49,7 +43,7 @@ async function storedParty({ db, now }: Work, venue: Venue, id: string): Promise
   return party;
 }
 
-async function dropParties(
+export async function dropParties(
   { db, live }: Work,
   venueId: string,
   which: ExpressionOrFactory<Tables, "waitingParties", SqlBool>
@@ -174,7 +168,7 @@ export function seatWaitingParty(
 }
 
 /** A party that was seated from the waitlist stays as a walk-in with no name. */
-async function forgetSeated(
+export async function forgetSeated(
   work: Work,
   venueId: string,
   which: ExpressionOrFactory<Tables, "walkIns", SqlBool>
@@ -197,31 +191,4 @@ export async function forgetWaitingWith(
 ): Promise<void> {
   await dropParties(work, venueId, (eb) => eb("phone", "in", phones));
   await forgetSeated(work, venueId, (eb) => eb("waitedAs", "in", phones));
-}
-
-export async function forgetPastNights(context: Context): Promise<void> {
-  const { db } = context.store;
-  const entries = db
-    .selectFrom("waitingParties")
-    .select(["venueId", "joinedAt as since"])
-    .unionAll(
-      db
-        .selectFrom("walkIns")
-        .select(["venueId", "startsAt as since"])
-        .where("waitedAs", "is not", null)
-    );
-  const venues = await db
-    .selectFrom(entries.as("entries"))
-    .innerJoin("venues", "venues.id", "entries.venueId")
-    .select(({ fn }) => ["id", "timezone", fn.min("since").as("since")])
-    .groupBy(["id", "timezone"])
-    .execute();
-  for (const venue of venues) {
-    const start = startOfTonight(venue, context.clock.now());
-    if (venue.since >= start) continue;
-    await transactAsServer(context, venue.id, async (work) => {
-      await dropParties(work, venue.id, (eb) => eb("joinedAt", "<", start));
-      await forgetSeated(work, venue.id, (eb) => eb("startsAt", "<", start));
-    });
-  }
 }
