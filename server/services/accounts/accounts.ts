@@ -91,6 +91,9 @@ async function signInByCode(context: Context, body: SignInBody, code: string): P
   ]);
   return transact(context, async (work) => {
     const holder = await spendCode(work, body.email, codeHash);
+    // That venue may be given up below, and a venue is locked before an account.
+    const present = await membershipOf(work.db, body.email, "active");
+    if (present && present.id !== holder.id) await work.lockVenue(present.venueId);
     const account = await lockAccount(work.db, body.email, passwordHash);
     const active = await membershipOf(work.db, body.email, "active");
     if (active && active.id !== holder.id) {

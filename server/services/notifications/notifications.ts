@@ -113,13 +113,20 @@ export async function settleNotifications(
   { sessionId }: Actor,
   keys: string[]
 ): Promise<void> {
-  await store.write((db) =>
-    db
-      .deleteFrom("notifications")
+  await store.write((db) => {
+    const settled = db
+      .selectFrom("notifications")
+      .select("key")
       .where("sessionId", "=", sessionId)
       .where("key", "in", keys)
-      .execute()
-  );
+      // Whoever holds one of them is deleting it, and may be waiting for another of these.
+      .$if(store.isShared, (query) => query.forUpdate().skipLocked());
+    return db
+      .deleteFrom("notifications")
+      .where("sessionId", "=", sessionId)
+      .where("key", "in", settled)
+      .execute();
+  });
 }
 
 export async function dropOldNotifications({ db, now }: Work): Promise<void> {
