@@ -1,5 +1,4 @@
 import { syncInBackground } from "./actions/session";
 import { runInBackground } from "./services/background-task";
-import { settleDeviceDuties } from "./sync/notifications/duties";
 
-runInBackground(() => syncInBackground(settleDeviceDuties));
+runInBackground(syncInBackground);

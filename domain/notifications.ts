@@ -35,7 +35,7 @@ export function isStillTrue({ key, kind, reservation }: TeamNotification, now: n
 }
 
 /** What a device keeps of a notification. It lies in the system's tray, so it has no number or note. */
-export interface Notice {
+export interface BriefNotification {
   key: string;
   kind: NotificationKind;
   party: Pick<
@@ -52,7 +52,7 @@ export interface Notice {
   >;
 }
 
-export function noticeOf({ key, kind, reservation }: TeamNotification): Notice {
+export function briefOf({ key, kind, reservation }: TeamNotification): BriefNotification {
   const { id, guestName, date, time, startsAt, partySize, tableType, status, seriesId } =
     reservation;
   return {
@@ -66,11 +66,11 @@ export const isReminder = (kind: NotificationKind): kind is ReminderKind =>
   kind !== "new" && kind !== "cancelled";
 
 /** A reminder for a party that is already here is shown, but doesn't ring. */
-export const deservesSound = ({ kind, party }: Notice): boolean =>
+export const deservesSound = ({ kind, party }: BriefNotification): boolean =>
   !isReminder(kind) || !meaningOf(party).isPresent;
 
 /** Whether the reservation was since erased, moved, cancelled, restored or seated. */
-export function isOutdated({ kind, party }: Notice, current: Reservation): boolean {
+export function isOutdated({ kind, party }: BriefNotification, current: Reservation): boolean {
   if (!current.guestName || current.startsAt !== party.startsAt) return true;
   if (kind === "cancelled") return !meaningOf(current).isCalledOff;
   return current.status !== party.status && !meaningOf(current).isAwaited;
@@ -80,13 +80,13 @@ export function isOutdated({ kind, party }: Notice, current: Reservation): boole
 export function remindersByMoment(
   reservations: readonly Reservation[],
   after: number
-): Map<number, Notice[]> {
-  const moments = new Map<number, Notice[]>();
+): Map<number, BriefNotification[]> {
+  const moments = new Map<number, BriefNotification[]>();
   for (const reservation of reservations) {
     for (const kind of comingReminders(reservation, after)) {
       const moment = reminderMoment(reservation.startsAt, kind);
-      const notice = noticeOf({ key: notificationKey(kind, reservation), kind, reservation });
-      moments.set(moment, [...(moments.get(moment) ?? []), notice]);
+      const brief = briefOf({ key: notificationKey(kind, reservation), kind, reservation });
+      moments.set(moment, [...(moments.get(moment) ?? []), brief]);
     }
   }
   return new Map([...moments].sort(([a], [b]) => a - b));

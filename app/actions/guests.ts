@@ -7,9 +7,10 @@ import { showToast } from "@/stores/toast";
 import { queryClient } from "@/sync/server-reads";
 import { currentSession } from "@/sync/session";
 
-/** Adds a found record to those that the device knows, unless it knows a later version. */
+/** Adds a found record to those that the device knows, unless it knows that day or a later version. */
 export function noteReservation(found: Reservation): void {
-  currentSession()?.reservations.hear(found.id, found);
+  const records = currentSession()?.reservations;
+  if (records && !records.replica.day(found.date)) records.hear(found.id, found);
 }
 
 export async function saveGuestNote(id: string, note: string): Promise<void> {

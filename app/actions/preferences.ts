@@ -1,15 +1,17 @@
 import { getLocales } from "expo-localization";
-import { LANGUAGES } from "@/i18n/translator";
+import { LANGUAGES, type Language } from "@/i18n/translator";
 import { DEFAULT_SERVER } from "@/services/server-default";
 import { readStored, writeStored } from "@/services/storage";
 import { usePreferences, type LocalPrefs } from "@/stores/preferences";
 
+/** On the web this starts Intl, which is slow, so it is asked only while no language is stored. */
+const deviceLanguage = (): Language => (getLocales()[0]?.languageCode === "tr" ? "tr" : "de");
+
 export async function restorePreferences(): Promise<void> {
   const stored = await readStored<Partial<LocalPrefs>>("preferences");
-  const deviceLanguage = getLocales()[0]?.languageCode === "tr" ? "tr" : "de";
   usePreferences.setState({
     ...stored,
-    language: LANGUAGES.find((language) => language === stored?.language) ?? deviceLanguage,
+    language: LANGUAGES.find((language) => language === stored?.language) ?? deviceLanguage(),
     theme: stored?.theme === "light" || stored?.theme === "dark" ? stored.theme : "system",
     serverAddress: stored?.serverAddress ?? DEFAULT_SERVER,
   });

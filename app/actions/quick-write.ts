@@ -8,7 +8,7 @@ import type { PendingChange } from "@/sync/overlay";
 import type { Versioned } from "@/sync/replica";
 import { currentSession } from "@/sync/session";
 import { reportFault } from "@/utils/faults";
-import { hasFields } from "@/utils/is-equal";
+import { hasFields, isEqual } from "@/utils/is-equal";
 import { writeOf, type RecordChange } from "./record-write";
 
 export interface QuickChange<Item extends Versioned> extends RecordChange<Item> {
@@ -19,6 +19,8 @@ export interface QuickChange<Item extends Versioned> extends RecordChange<Item> 
   /** For the toasts: whom it concerns, and what was done. */
   name: string;
   what: string;
+  /** In place of `what`, where the server may have stored something else. */
+  whatWasStored?: (stored: Item) => string;
   warning?: string;
   notSaved?: string;
   undo?: () => unknown;
@@ -70,14 +72,17 @@ function say(id: string, toast: ToastContent): void {
   showToast({ ...toast, subject: id });
 }
 
-function saySaved<Item extends Versioned>(change: QuickChange<Item>, text: string): void {
+function saySaved<Item extends Versioned>(
+  change: QuickChange<Item>,
+  text: string,
+  reply?: Item
+): void {
   if (change.next) return change.next();
   const t = currentTranslator();
   const { records, id, name, warning, undo, isDone } = change;
-  const saved = records.shown(id);
   // Undoing would otherwise take a colleague's later change with it.
   const undoIfUnchanged = (): unknown =>
-    records.shown(id) === saved || isDone(records.shown(id))
+    isDone(records.shown(id)) || (reply && isEqual(records.shown(id), reply))
       ? undo?.()
       : say(id, { text: t("write_changedSince", { name }), tone: "over" });
   say(id, {
@@ -105,20 +110,24 @@ export async function quickWrite<Item extends Versioned>(change: QuickChange<Ite
   if (!session) return;
   const t = currentTranslator();
   const { records, id, name, what } = change;
-  const sayIsSaved = (): void => saySaved(change, t("write_isSaved", { name, what }));
+  const outcome = (): string => {
+    const stored = records.replica.find(id);
+    return (stored && change.whatWasStored?.(stored)) ?? what;
+  };
+  const sayIsSaved = (): void => saySaved(change, t("write_isSaved", { name, what: outcome() }));
 
   const lifts = [records.lay(id, change.pending), change.alsoPending?.()];
   buzz("Success");
-  const failure = await session.writes
+  const { reply, failure }: { reply?: Item; failure?: unknown } = await session.writes
     .send({ ...writeOf(change), onLateArrival: sayIsSaved }, afterFrame())
     .then(
-      () => undefined,
-      (thrown: unknown) => thrown
+      (stored) => ({ reply: stored }),
+      (thrown: unknown) => ({ failure: thrown })
     );
   for (const lift of lifts) lift?.();
-  if (session !== currentSession()) return;
+  if (session.hasEnded) return;
 
-  if (!failure) return saySaved(change, `${name}: ${what}`);
+  if (!failure) return saySaved(change, `${name}: ${outcome()}`, reply);
   reportFault(failure);
   if (!(failure instanceof UnsureWrite)) return sayNotSaved(change, failure);
   buzz("Error");

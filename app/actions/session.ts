@@ -3,16 +3,25 @@ import { authRequests } from "@/api/auth";
 import { RequestFailure, setServerAccess } from "@/api/client";
 import { endHeadStart } from "@/services/head-start";
 import { onStoredElsewhere } from "@/services/other-tabs";
-import { readStored, removeStored, storageSettled, writeStored } from "@/services/storage";
+import {
+  readStored,
+  removeStored,
+  storageSettled,
+  storedKeys,
+  writeStored,
+} from "@/services/storage";
 import { GUEST_DATA } from "@/services/storage-keys";
 import { onForeground, onNetworkChange } from "@/services/wake-ups";
 import { useSession } from "@/stores/session";
+import { offerStatuses } from "@/stores/status-choice";
 import { useShownToast } from "@/stores/toast";
+import { openWalkIn } from "@/stores/walk-in-choice";
 import { ClockKeeper, restoreClock } from "@/sync/clock";
 import { hasServerClockLeapt } from "@/sync/clock-leap";
 import { readCache, type CachedRecords } from "@/sync/day-cache";
 import { startGuestMarks } from "@/sync/guest-marks";
-import { forgetDeviceDuties, startDeviceDuties } from "@/sync/notifications/duties";
+import { startDeviceDuties } from "@/sync/notifications/duties";
+import { pushGateway } from "@/sync/notifications/registration";
 import { currentSession, Session } from "@/sync/session";
 import { finishSignOuts, giveUpSignIn } from "@/sync/sign-outs";
 import { checkedSession, type StoredSession } from "@/sync/stored-values";
@@ -20,6 +29,7 @@ import { coalesced } from "@/utils/coalesced";
 import { reportFault } from "@/utils/faults";
 import { oneAtATime } from "@/utils/one-at-a-time";
 import { choosePreferences, restorePreferences } from "./preferences";
+import { watchDrafts } from "./stored-drafts";
 
 const SIGN_OUT_RETRY_MS = 15_000;
 
@@ -28,29 +38,39 @@ const inOrder = oneAtATime();
 
 const readSignIn = (): Promise<StoredSession | null> => readStored("session").then(checkedSession);
 
+const clearNotifications = (): Promise<void> => pushGateway.clear().catch(reportFault);
+
 async function wipeDevice(): Promise<void> {
   await Promise.all([
     removeStored((key) => key === "session" || key.startsWith(GUEST_DATA)),
-    forgetDeviceDuties().catch(reportFault),
+    clearNotifications(),
   ]);
 }
 
 function leaveSession(wasEnded: boolean): void {
   currentSession()?.dispose();
-  useShownToast.setState(useShownToast.getInitialState());
   useSession.setState({ wasEnded }, true);
+}
+
+function clearScreen(): void {
+  useShownToast.setState(useShownToast.getInitialState());
+  offerStatuses(null);
+  openWalkIn(null);
 }
 
 function beginSession(signIn: StoredSession, cached?: CachedRecords): Session {
   const session = Session.start(signIn, cached);
   const endUnlessClockLeapt = coalesced(async () => {
     const isLeap = await hasServerClockLeapt(session);
-    if (session !== currentSession()) return;
+    if (session.hasEnded) return;
     if (isLeap) session.connection.goOffline();
     else await endSession(session, true);
   });
-  session.on("ended", () => void endUnlessClockLeapt().catch(reportFault));
-  session.onEnd(startDeviceDuties(session), startGuestMarks(session));
+  let verdict = Promise.resolve();
+  session.on("ended", () => (verdict = endUnlessClockLeapt().catch(reportFault)));
+  session.onSettle(() => verdict);
+  session.onEnd(clearScreen);
+  for (const start of [startDeviceDuties, startGuestMarks, watchDrafts]) start(session);
   return session;
 }
 
@@ -60,6 +80,8 @@ async function followStorage(): Promise<Session | undefined> {
   const running = currentSession();
   if (running && running.token === stored?.token && useSession.getState().token) return running;
   if (running) leaveSession(false);
+  // Another tab can't close this page's notifications, and a sign-out may have been cut short.
+  if (running || (!stored && !(await storedKeys()).includes("session"))) await clearNotifications();
   if (!stored) return undefined;
   const [cached] = await Promise.all([
     readCache(stored.member.id).catch((failure: unknown) => void reportFault(failure)),
@@ -151,12 +173,11 @@ async function catchUpOnce(session: Session): Promise<void> {
     }
     session.onEnd(resolve);
   });
-  await session.days.confirming;
-  await session.cache.save();
+  await session.settle();
 }
 
-/** For a background task. `then` runs while the session lives, also if the server was out of reach. */
-export async function syncInBackground(then?: () => Promise<void>): Promise<void> {
+/** For a background task. With the server out of reach, it goes by what the device has stored. */
+export async function syncInBackground(): Promise<void> {
   const session = await inOrder(async () => {
     const running = currentSession();
     running?.connection.reconnect();
@@ -168,9 +189,9 @@ export async function syncInBackground(then?: () => Promise<void>): Promise<void
   });
   try {
     await Promise.all([session && catchUpOnce(session), finishSignOuts()]);
-    if (session && session === currentSession()) await then?.();
   } finally {
     if (session?.isUnattended) session.dispose();
-    await storageSettled();
+    // The server may have ended the sign-in, and then the wipe is in this line.
+    await inOrder(storageSettled);
   }
 }

@@ -1,5 +1,10 @@
+import { failureCodeOf } from "@/api/client";
+import { reservationRequests } from "@/api/reservations";
 import type { StackRoutes } from "@/navigation/routes";
 import { readStored, writeStored } from "@/services/storage";
+import type { Session } from "@/sync/session";
+import { coalesced } from "@/utils/coalesced";
+import { reportFault } from "@/utils/faults";
 import { oneAtATime } from "@/utils/one-at-a-time";
 import type { ReservationDraft } from "./reservation-draft";
 
@@ -46,4 +51,28 @@ export function keepDraft(place: FormPlace, draft: ReservationDraft | null): Pro
     if (draft || others.length < all.length)
       await writeStored(KEY, draft ? [...others, { place, draft }] : others);
   });
+}
+
+async function namesGoneGuest({ id, isEdit, base }: ReservationDraft): Promise<boolean> {
+  if (!isEdit) return false;
+  try {
+    const { guestName } = await reservationRequests.read(id);
+    return guestName === "" && base.guestName !== "";
+  } catch (failure) {
+    if (failureCodeOf(failure) === "not_found") return true;
+    throw failure;
+  }
+}
+
+/** An edit's draft is a copy of its reservation, so it leaves when that is deleted or erased. */
+export function watchDrafts(session: Session): void {
+  async function dropGone(): Promise<void> {
+    for (const { place, draft } of await storedDrafts())
+      if (!session.hasEnded && (await namesGoneGuest(draft))) await keepDraft(place, null);
+  }
+  const check = coalesced(() => dropGone().catch(reportFault));
+  session.on("caughtUp", check);
+  session.on("days:changed", check);
+  session.on("reservation:changed", ({ reservation }) => reservation || check());
+  session.onSettle(check);
 }

@@ -1,4 +1,4 @@
-import type { WaitingParty } from "@domain/schemas/records";
+import type { WaitingParty, WalkIn } from "@domain/schemas/records";
 import type { WaitingFields } from "@domain/schemas/requests";
 import { isoOf } from "@domain/venue-time";
 import { waitingRequests } from "@/api/waiting";
@@ -14,10 +14,9 @@ import { deletionOf } from "./record-write";
 import { expectedWalkIn, removeWalkInBefore } from "./walk-ins";
 
 /** With `joinedAt` it takes back a place that it had. */
-function join(fields: WaitingFields, joinedAt?: string): string {
-  const id = randomId();
+function join(id: string, fields: WaitingFields, joinedAt?: string): void {
   const records = currentSession()?.waiting;
-  if (!records) return id;
+  if (!records) return;
   const expected: WaitingParty = {
     id,
     venueId: useSession.getState().venue?.id ?? "",
@@ -37,17 +36,23 @@ function join(fields: WaitingFields, joinedAt?: string): string {
     what: currentTranslator()("write_waiting"),
     undo: joinedAt ? undefined : () => removeWaiting(id),
   });
-  return id;
 }
 
-// Under a new id, since a deleted one can't be created again.
-function rejoin({ tableType, partySize, guestName, phone, joinedAt }: WaitingParty): void {
-  join({ tableType, partySize, guestName, phone }, joinedAt);
+/** A deleted id can't be created again. Every device gets the same new one, so two Undos make one party. */
+function idAfter(id: string): string {
+  const end = (parseInt(id.slice(-8), 16) + 0x9e3779b9) % 2 ** 32;
+  return id.slice(0, -8) + end.toString(16).padStart(8, "0");
+}
+
+function rejoin({ id, tableType, partySize, guestName, phone, joinedAt }: WaitingParty): void {
+  join(idAfter(id), { tableType, partySize, guestName, phone }, joinedAt);
 }
 
 /** Gives its id, under which it shows at once. */
 export function addWaiting(fields: WaitingFields): string {
-  return join(fields);
+  const id = randomId();
+  join(id, fields);
+  return id;
 }
 
 export function editWaiting(id: string, changes: Partial<WaitingFields>): Promise<void> {
@@ -76,6 +81,8 @@ export async function seatWaiting(id: string, tableNumbers?: number[]): Promise<
   const { waiting, walkIns } = session;
   const { tableType, partySize, guestName } = party;
   const expected = expectedWalkIn(id, { tableType, partySize, guestName, tableNumbers });
+  const seatedAs = (walkIn: WalkIn): string =>
+    seatedText(currentTranslator(), walkIn, useSession.getState().venue);
   await quickWrite({
     records: walkIns,
     id,
@@ -89,7 +96,9 @@ export async function seatWaiting(id: string, tableNumbers?: number[]): Promise<
       return walkIn;
     },
     name: guestName,
-    what: seatedText(currentTranslator(), expected, useSession.getState().venue),
+    what: seatedAs(expected),
+    // A colleague may have seated them first.
+    whatWasStored: seatedAs,
     undo: () => removeWalkInBefore(id, () => rejoin(party)),
   });
 }

@@ -1,5 +1,5 @@
 import { isAfterMidnight, nightOf } from "@domain/nights";
-import { isReminder, type Notice } from "@domain/notifications";
+import { isReminder, type BriefNotification } from "@domain/notifications";
 import { meaningOf } from "@domain/statuses";
 import { dateText, nightText } from "./date-text";
 import type { Translator } from "./translator";
@@ -13,17 +13,18 @@ interface Wording {
   reservationId?: string;
 }
 
-const isRound = ({ kind, party }: Notice): boolean => kind === "new" && Boolean(party.seriesId);
+const isRound = ({ kind, party }: BriefNotification): boolean =>
+  kind === "new" && Boolean(party.seriesId);
 
-function whenText(t: Translator, notice: Notice, today: string): string {
-  const { date, time } = notice.party;
-  const day = date === today && !isRound(notice) ? "" : `${dateText(t, date, "short")} `;
-  const night = isAfterMidnight(time) ? ` (${nightText(t, nightOf(notice.party))})` : "";
+function whenText(t: Translator, brief: BriefNotification, today: string): string {
+  const { date, time } = brief.party;
+  const day = date === today && !isRound(brief) ? "" : `${dateText(t, date, "short")} `;
+  const night = isAfterMidnight(time) ? ` (${nightText(t, nightOf(brief.party))})` : "";
   const when = day + time + night;
-  return isRound(notice) ? t("notifiedRound", { when }) : when;
+  return isRound(brief) ? t("notifiedRound", { when }) : when;
 }
 
-function partyFacts(t: Translator, { kind, party }: Notice): string[] {
+function partyFacts(t: Translator, { kind, party }: BriefNotification): string[] {
   return [
     t("people", { count: party.partySize }),
     t(`table_${party.tableType}`),
@@ -31,17 +32,25 @@ function partyFacts(t: Translator, { kind, party }: Notice): string[] {
   ];
 }
 
-function summaryTitle(t: Translator, first: Notice, notices: Notice[]): string {
-  const count = notices.length;
+function summaryTitle(
+  t: Translator,
+  first: BriefNotification,
+  briefs: BriefNotification[]
+): string {
+  const count = briefs.length;
   if (first.kind === "new") return t("notifiedNew", { count });
-  const kind = notices.every((notice) => notice.kind === first.kind) ? first.kind : "reminders";
+  const kind = briefs.every((brief) => brief.kind === first.kind) ? first.kind : "reminders";
   return t(`notification_${kind}`, { name: t("notifiedParties", { count }) });
 }
 
-/** The words for the notices of one channel, as they read on the day `today`. */
-export function notificationText(t: Translator, notices: Notice[], today: string): Wording {
-  const [first] = notices as [Notice];
-  if (notices.length === 1) {
+/** The words for the notifications of one channel, as they read on the day `today`. */
+export function notificationText(
+  t: Translator,
+  briefs: BriefNotification[],
+  today: string
+): Wording {
+  const [first] = briefs as [BriefNotification];
+  if (briefs.length === 1) {
     return {
       title: t(`notification_${isRound(first) ? "round" : first.kind}`, {
         name: first.party.guestName,
@@ -50,14 +59,14 @@ export function notificationText(t: Translator, notices: Notice[], today: string
       reservationId: first.party.id,
     };
   }
-  const lines = [...notices]
+  const lines = [...briefs]
     .sort((a, b) => Date.parse(a.party.startsAt) - Date.parse(b.party.startsAt))
     .slice(0, MOST_LINES)
-    .map((notice) =>
-      [whenText(t, notice, today), notice.party.guestName, ...partyFacts(t, notice)].join(" · ")
+    .map((brief) =>
+      [whenText(t, brief, today), brief.party.guestName, ...partyFacts(t, brief)].join(" · ")
     );
   return {
-    title: summaryTitle(t, first, notices),
-    body: [...lines, ...(notices.length > lines.length ? ["…"] : [])].join("\n"),
+    title: summaryTitle(t, first, briefs),
+    body: [...lines, ...(briefs.length > lines.length ? ["…"] : [])].join("\n"),
   };
 }

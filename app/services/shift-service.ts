@@ -1,4 +1,4 @@
-export interface ShiftNotice {
+export interface ShiftNotification {
   title: string;
   body: string;
   channelName: string;
@@ -8,7 +8,7 @@ export interface ShiftNotice {
 /** Keeps the app running with the screen off, under a lasting notification. */
 export interface ShiftService {
   /** Starts it, which only an app in the foreground may do, or changes its words. */
-  show(notice: ShiftNotice): Promise<void>;
+  show(notification: ShiftNotification): Promise<void>;
   end(): Promise<void>;
   /** Hears the notification's own button. */
   onEndAsked(listener: () => void): () => void;

@@ -52,6 +52,7 @@ export class Connection {
   private attempt = 0;
   private requestsSent = 0;
   private latestAnswered = 0;
+  private sentBeforeCatchUp = 0;
 
   constructor(
     private readonly address: string,
@@ -82,6 +83,7 @@ export class Connection {
 
   async catchUp(): Promise<void> {
     const attempt = ++this.attempt;
+    this.sentBeforeCatchUp = this.requestsSent;
     this.retry.cancel();
     const results = await Promise.allSettled(this.readEverything(this.socket?.connected === true));
     const failures = results.flatMap((result) =>
@@ -134,6 +136,8 @@ export class Connection {
     socket.on("disconnect", (reason) => {
       this.emit("disconnected");
       if (reason === "ping timeout") this.goOffline();
+      // The sign-in may have ended, and a phone in a pocket has no timer to find that out by.
+      else if (reason === "io server disconnect") void this.catchUp();
       else this.retry.request();
     });
     socket.io.on("ping", () => this.emit("alive"));
@@ -156,8 +160,9 @@ export class Connection {
       if (this.isStopped) return;
       if (failure === "unauthenticated" || failure === "no_venue") this.emit("ended");
       if (failure !== "unreachable") this.latestAnswered = Math.max(this.latestAnswered, number);
-      // Silence says nothing once a later request has been answered.
       else if (number > this.latestAnswered) this.goOffline();
+      // A later request was answered, so the server is there. But what this one asked for is missing.
+      else if (number > this.sentBeforeCatchUp) this.retry.request();
     };
   }
 }

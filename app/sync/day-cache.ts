@@ -64,8 +64,9 @@ interface Replicas {
 export class DayCache {
   private readonly written = new Map<string, Pick<StoredDay, "reservations" | "walkIns">>();
   private writtenWaiting?: readonly WaitingParty[];
-  /** Undefined before the first save, which also clears away what could not be read. */
   private writtenStamps?: StoredIndex["rightAt"];
+  /** The first save clears away what could not be read. */
+  private needsSweep = true;
   private isStopped = false;
 
   /** Resolves once the writes are queued. */
@@ -107,6 +108,12 @@ export class DayCache {
     };
   }
 
+  /** Another tab may have stored days that this one doesn't follow, with a guest who is now gone. */
+  sweep(): void {
+    this.needsSweep = true;
+    this.save().catch(reportFault);
+  }
+
   private confirmedDay(date: string): Pick<StoredDay, "reservations" | "walkIns"> {
     return {
       reservations: this.replicas.reservations.replica.day(date) ?? [],
@@ -139,8 +146,9 @@ export class DayCache {
     const kept = new Set(this.datesWorthKeeping());
     const dropped = [...this.written.keys()].filter((date) => !kept.has(date));
     for (const date of dropped) this.written.delete(date);
-    if (dropped.length > 0 || !this.writtenStamps)
+    if (dropped.length > 0 || this.needsSweep)
       void removeStored((key) => key.startsWith(DAY_KEY) && !kept.has(key.slice(DAY_KEY.length)));
+    this.needsSweep = false;
 
     const stamps: StoredIndex["rightAt"] = {};
     for (const date of kept) {

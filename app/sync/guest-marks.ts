@@ -29,21 +29,24 @@ function guestsWhoLostOne(before: Days, days: Days): (string | null)[] {
   });
 }
 
-async function keep(byId: GuestsById): Promise<void> {
+/** A guest with no booking on the device, as after erasing, is left out. */
+async function keep(guests: GuestsById): Promise<void> {
+  const booked = guestIdsOn(() => true);
+  const byId = only(guests, (id) => booked.has(id));
   if (shallow(byId, useGuests.getState().byId)) return;
   useGuests.setState({ byId });
   await writeStored("guests.marks", byId);
 }
 
-function knownGuests(isKept: (id: string) => boolean): GuestsById {
-  return Object.fromEntries(Object.entries(useGuests.getState().byId).filter(([id]) => isKept(id)));
+function only(guests: GuestsById, isKept: (id: string) => boolean): GuestsById {
+  return Object.fromEntries(Object.entries(guests).filter(([id]) => isKept(id)));
 }
 
 async function readMarks(range: DayRange): Promise<void> {
   const guests = await guestRequests.marks(range);
   const booked = guestIdsOn((date) => covers(range, date));
   const { byId: before } = useGuests.getState();
-  const byId = knownGuests((id) => !booked.has(id));
+  const byId = only(before, (id) => !booked.has(id));
   for (const { id, note, visits, noShows, cancellations } of guests) {
     const standing = { note, visits, noShows, cancellations };
     // A row is drawn again only if its guest is another object.
@@ -53,49 +56,53 @@ async function readMarks(range: DayRange): Promise<void> {
 }
 
 /** Reads a day's marks after the day itself, and again when one of its bookings or guests changes. */
-export function startGuestMarks(session: Session): () => void {
+export function startGuestMarks(session: Session): void {
   const stale = new Set<string>();
-  let isStopped = false;
   const restored = readStored<GuestsById>("guests.marks").then((byId) => {
-    if (byId && !isStopped) useGuests.setState({ byId });
+    if (byId && !session.hasEnded) useGuests.setState({ byId });
   });
 
-  const refresh = coalesced(async () => {
+  const dropUnbooked = coalesced(async () => {
     await restored;
-    // A guest with no booking here, as after erasing, leaves the device whatever the network does.
-    const booked = guestIdsOn(() => true);
-    if (!isStopped) await keep(knownGuests((id) => booked.has(id)));
-    while (stale.size > 0 && !isStopped) {
+    if (!session.hasEnded) await keep(useGuests.getState().byId);
+  });
+  const readStale = coalesced(async () => {
+    await restored;
+    while (stale.size > 0 && !session.hasEnded) {
       const dates = [...stale].sort().slice(0, DAYS_PER_READ);
       for (const date of dates) stale.delete(date);
-      for (const range of runsOf(dates)) await readMarks(range).catch(reportFault);
+      for (const range of runsOf(dates))
+        if (!session.hasEnded) await readMarks(range).catch(reportFault);
     }
   });
+
+  // Side by side, so that a guest leaves the device whatever the network does.
+  function refresh(): void {
+    void dropUnbooked();
+    void readStale();
+  }
 
   function refreshGuest(id: string | null | undefined): void {
     for (const [date, day] of storedDays())
       if (id && day.some(({ guestId }) => guestId === id)) stale.add(date);
-    void refresh();
+    refresh();
   }
 
-  const stops = [
-    session.on("guest:changed", ({ id }) => refreshGuest(id)),
-    session.on("reservation:changed", ({ reservation }) => {
-      if (reservation && reservation.date in useReservations.getState().days)
-        stale.add(reservation.date);
-      refreshGuest(reservation?.guestId);
-    }),
+  session.on("guest:changed", ({ id }) => refreshGuest(id));
+  session.on("reservation:changed", ({ reservation }) => {
+    if (reservation && reservation.date in useReservations.getState().days)
+      stale.add(reservation.date);
+    refreshGuest(reservation?.guestId);
+  });
+  session.onSettle(dropUnbooked);
+  session.onEnd(
+    () => useGuests.setState({ byId: {} }),
     useReservations.subscribe(({ reads, days }, before) => {
       if (days !== before.days) guestsWhoLostOne(before.days, days).forEach(refreshGuest);
       if (reads === before.reads) return;
       for (const [date, progress] of Object.entries(reads))
         if (progress === "done" && before.reads[date] !== "done" && days[date]) stale.add(date);
-      void refresh();
-    }),
-  ];
-  return () => {
-    isStopped = true;
-    stops.forEach((stop) => stop());
-    useGuests.setState({ byId: {} });
-  };
+      refresh();
+    })
+  );
 }

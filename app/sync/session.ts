@@ -46,8 +46,10 @@ export class Session {
   readonly connection: Connection;
   /** True while only a background task needs it. */
   isUnattended = false;
+  hasEnded = false;
   private readonly clock = new ClockKeeper();
   private readonly endings: (() => void)[] = [];
+  private readonly chores: (() => Promise<void>)[] = [];
 
   /** Ends the session before it, if there is one. */
   static start(signIn: StoredSession, cached?: CachedRecords): Session {
@@ -89,8 +91,20 @@ export class Session {
     this.endings.push(...endings);
   }
 
+  /** For work that a background task has to finish before it lets the system stop the app. */
+  onSettle(chore: () => Promise<void>): void {
+    this.chores.push(chore);
+  }
+
+  /** Resolves once the storage, the tray and the alarms agree with what the device knows. */
+  async settle(): Promise<void> {
+    await this.days.confirming;
+    for (const chore of [...this.chores, this.cache.save]) if (!this.hasEnded) await chore();
+  }
+
   dispose(): void {
-    if (current !== this) return;
+    if (this.hasEnded) return;
+    this.hasEnded = true;
     current = undefined;
     for (const end of this.endings.splice(0).reverse()) end();
     const { connection, writes, days, reservations, walkIns, waiting } = this;
@@ -99,17 +113,22 @@ export class Session {
   }
 
   private followServer(): void {
-    const { connection, account, days, waiting } = this;
+    const { connection, account, cache, days, waiting } = this;
     this.on("connecting", () => void this.readTonight());
     this.on("alive", () => days.confirmFollowed());
     this.on("disconnected", () => days.stopFollowing());
-    this.on("caughtUp", () => this.writes.askAboutDoubts());
-    this.on("reservation:changed", ({ id, reservation }) =>
-      this.reservations.hear(id, reservation)
-    );
+    this.on("caughtUp", () => {
+      this.writes.askAboutDoubts();
+      cache.sweep();
+    });
+    this.on("reservation:changed", ({ id, reservation }) => {
+      this.reservations.hear(id, reservation);
+      if (!reservation) cache.sweep();
+    });
     this.on("walkIn:changed", ({ id, walkIn }) => this.walkIns.hear(id, walkIn));
     this.on("waiting:changed", ({ id, party }) => waiting.hear(id, party));
     this.on("days:changed", (range) => {
+      cache.sweep();
       connection.insistOn(days.readAgain(range));
       connection.insistOn(waiting.read([TONIGHT]));
     });

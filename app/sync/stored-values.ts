@@ -165,3 +165,7 @@ export function checkedDay(value: unknown, date: string, index: StoredIndex): St
 export function checkedWaiting(value: unknown): StoredWaiting | null {
   return isWaiting(value) ? (value as StoredWaiting) : null;
 }
+
+export function checkedTexts(value: unknown): string[] {
+  return listOf(isText)(value) ? (value as string[]) : [];
+}

@@ -4,7 +4,8 @@ import { Callout } from "@/components/common/Callout";
 import { Panel } from "@/components/common/Panel";
 import { AppText } from "@/components/common/AppText";
 import { useTranslator } from "@/hooks/use-translator";
-import { checkPushPermission, pushGateway, usePushToken } from "@/sync/notifications/registration";
+import { usePushToken } from "@/stores/push-token";
+import { checkPushPermission, pushGateway } from "@/sync/notifications/registration";
 
 export function PermissionWarning(): ReactNode {
   const t = useTranslator();

@@ -8,7 +8,7 @@ import { useTranslator } from "@/hooks/use-translator";
 import { canKeepScreenOn } from "@/services/screen-lock";
 import { shiftService } from "@/services/shift-service";
 import { usePreferences } from "@/stores/preferences";
-import { usePushToken } from "@/sync/notifications/registration";
+import { usePushToken } from "@/stores/push-token";
 import { reportFault } from "@/utils/faults";
 
 interface DeviceSwitchProps {

@@ -7,7 +7,7 @@ import { useTranslator } from "@/hooks/use-translator";
 import { shiftService } from "@/services/shift-service";
 import { guardAgainstDoubleTap } from "@/services/tap-guard";
 import { usePreferences } from "@/stores/preferences";
-import { usePushToken } from "@/sync/notifications/registration";
+import { usePushToken } from "@/stores/push-token";
 
 function answer(worksShifts: boolean): void {
   guardAgainstDoubleTap();

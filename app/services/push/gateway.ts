@@ -2,7 +2,7 @@ import { openSettings, sendIntent } from "expo-linking";
 import * as Notifications from "expo-notifications";
 import { AppState, Platform } from "react-native";
 import { oneAtATime } from "@/utils/one-at-a-time";
-import { clearAlarms, distrustAlarms, setAlarms, takeOverAlarm } from "./alarms";
+import { Alarms } from "./alarms";
 import { installToken } from "./install-token";
 import { CHANNEL_IDS, messageIn, schedule } from "./requests";
 import type { Channel, PushGateway } from "./types";
@@ -27,6 +27,7 @@ function mayLackExactAlarms(): boolean {
 
 export function createPushGateway(channelName: (channel: Channel) => string): PushGateway {
   const inOrder = oneAtATime();
+  const alarms = new Alarms();
   let hasAsked = false;
 
   // An open app shows nothing without a handler.
@@ -46,7 +47,7 @@ export function createPushGateway(channelName: (channel: Channel) => string): Pu
     async register() {
       const mayAsk = !hasAsked && AppState.currentState !== "background";
       hasAsked ||= mayAsk;
-      distrustAlarms();
+      alarms.distrust();
       // Android shows its permission prompt only once a channel exists.
       if (IS_ANDROID) await createChannels(channelName);
       const { granted } = await (mayAsk
@@ -72,18 +73,18 @@ export function createPushGateway(channelName: (channel: Channel) => string): Pu
     readTray: async () =>
       (await inOrder(Notifications.getPresentedNotificationsAsync))
         .map(messageIn)
-        .filter((message) => message?.notices),
+        .filter((message) => message?.key),
 
     dismiss: (key) => inOrder(() => Notifications.dismissNotificationAsync(key)),
 
     // iOS keeps 64 pending notifications, and Android throws at 500.
     mostAlarms: IS_ANDROID ? 200 : 64,
-    setAlarms: (alarms) => inOrder(() => setAlarms(alarms)),
-    takeOverAlarm: (key) => inOrder(() => takeOverAlarm(key)),
+    setAlarms: (wanted) => inOrder(() => alarms.replaceAll(wanted)),
+    takeOverAlarm: (key) => inOrder(() => alarms.takeOver(key)),
 
     clear: () =>
       inOrder(async () => {
-        await clearAlarms();
+        await alarms.clear();
         await Notifications.dismissAllNotificationsAsync();
       }),
 

@@ -1,3 +1,4 @@
+import { oneAtATime } from "@/utils/one-at-a-time";
 import { installToken } from "./install-token";
 import type { PushGateway, PushMessage } from "./types";
 
@@ -13,6 +14,7 @@ async function activeWorker(): Promise<ServiceWorkerRegistration | undefined> {
 export function createPushGateway(): PushGateway {
   const handlers = new Set<(message: PushMessage) => void>();
   const shownByPage = new Map<string, Notification>();
+  const inOrder = oneAtATime();
   let hasAsked = false;
 
   const open = (message: PushMessage): void => handlers.forEach((handler) => handler(message));
@@ -28,6 +30,28 @@ export function createPushGateway(): PushGateway {
     notification.close();
   }
 
+  // Phones show notifications only through a service worker, which a first visit still lacks.
+  async function show(message: PushMessage): Promise<void> {
+    const options = {
+      body: message.body,
+      tag: message.key,
+      silent: message.isSilent,
+      icon: "/icon-192.png",
+      data: message,
+    };
+    const worker = await activeWorker();
+    if (worker) return worker.showNotification(message.title, options);
+    const notification = new Notification(message.title, options);
+    notification.onclick = () => {
+      window.focus();
+      open(message);
+    };
+    notification.onclose = () => {
+      if (shownByPage.get(message.key) === notification) shownByPage.delete(message.key);
+    };
+    shownByPage.set(message.key, notification);
+  }
+
   return {
     async register() {
       const mayAsk = !hasAsked && permissionNow() === "default";
@@ -41,30 +65,10 @@ export function createPushGateway(): PushGateway {
       return () => handlers.delete(handler);
     },
 
-    // Phones show notifications only through a service worker, which a first visit still lacks.
-    async show(message) {
-      const options = {
-        body: message.body,
-        tag: message.key,
-        silent: message.isSilent,
-        icon: "/icon-192.png",
-        data: message,
-      };
-      const worker = await activeWorker();
-      if (worker) return worker.showNotification(message.title, options);
-      const notification = new Notification(message.title, options);
-      notification.onclick = () => {
-        window.focus();
-        open(message);
-      };
-      notification.onclose = () => {
-        if (shownByPage.get(message.key) === notification) shownByPage.delete(message.key);
-      };
-      shownByPage.set(message.key, notification);
-    },
+    show: (message) => inOrder(() => show(message)),
 
     readTray: async () =>
-      (await showing()).map(({ data }) => data).filter((message) => message?.notices),
+      (await showing()).map(({ data }) => data).filter((message) => message?.key),
 
     dismiss: async (key) => (await showing()).filter(({ tag }) => tag === key).forEach(close),
 
@@ -73,7 +77,7 @@ export function createPushGateway(): PushGateway {
     setAlarms: async () => {},
     takeOverAlarm: async () => [],
 
-    clear: async () => (await showing()).forEach(close),
+    clear: () => inOrder(async () => (await showing()).forEach(close)),
 
     // Safari and Firefox ask only in answer to a tap, and no page can open the browser's settings.
     openPermissionSettings: async () =>

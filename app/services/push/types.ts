@@ -1,4 +1,4 @@
-import type { Notice } from "@domain/notifications";
+import type { BriefNotification } from "@domain/notifications";
 
 export type Channel = "new" | "cancelled" | "reminders";
 
@@ -12,7 +12,7 @@ export interface PushMessage {
   channel: Channel;
   isSilent: boolean;
   /** What it tells, from which it can be written again when a part is no longer true. */
-  notices: Notice[];
+  briefs: BriefNotification[];
   /** When it came, or the reminders' moment, on the server's clock. */
   toldAt: number;
 }

@@ -1,87 +1,79 @@
 import { keepScreenOn } from "@/services/screen-lock";
-import { shiftService } from "@/services/shift-service";
+import { shiftService, type ShiftService } from "@/services/shift-service";
 import { onForeground } from "@/services/wake-ups";
 import { useClock } from "@/stores/clock";
 import { useConnection } from "@/stores/connection";
 import { usePreferences } from "@/stores/preferences";
+import { usePushToken } from "@/stores/push-token";
 import { useReservations } from "@/stores/reservations";
 import { useSession } from "@/stores/session";
 import type { Session } from "@/sync/session";
 import { coalesced } from "@/utils/coalesced";
 import { reportFault } from "@/utils/faults";
 import { planAlarms } from "./alarms";
-import { createInbox } from "./inbox";
-import { pushGateway, startPushRegistration, usePushToken } from "./registration";
-import { allowShift, endShift, endShiftUntilOpened, keepShift } from "./shift";
-import { forgetTray, rereadNotifiedDays, tidyTray } from "./tray";
+import { Inbox } from "./inbox";
+import { startPushRegistration } from "./registration";
+import { Shift } from "./shift";
+import { Tray } from "./tray";
 
-let attend = async (): Promise<void> => {};
-
-function startKeepingScreenOn(): () => void {
-  let isStopped = false;
-  const apply = coalesced(() =>
-    keepScreenOn(!isStopped && usePreferences.getState().keepsScreenOn === true).catch(reportFault)
-  );
-  const listeners = [
+function startKeepingScreenOn(session: Session): void {
+  const isWanted = (): boolean =>
+    !session.hasEnded && usePreferences.getState().keepsScreenOn === true;
+  const apply = coalesced(() => keepScreenOn(isWanted()).catch(reportFault));
+  session.onEnd(
+    apply,
     onForeground(apply),
-    usePreferences.subscribe(
-      (now, before) => now.keepsScreenOn !== before.keepsScreenOn && apply()
-    ),
-  ];
+    usePreferences.subscribe((now, before) => now.keepsScreenOn !== before.keepsScreenOn && apply())
+  );
   void apply();
-  return () => {
-    isStopped = true;
-    listeners.forEach((remove) => remove());
-    void apply();
-  };
+}
+
+function startShift(session: Session, service: ShiftService, onSwitch: () => void): Shift {
+  const shift = new Shift(session, service);
+  session.onEnd(
+    onSwitch,
+    onForeground(() => {
+      shift.allow();
+      onSwitch();
+    }),
+    service.onEndAsked(() => {
+      shift.endUntilOpened();
+      onSwitch();
+    })
+  );
+  return shift;
 }
 
 /**
  * Keeps the tray, the alarms and the shift in step with a session. Android stops timers in the
  * background while the socket goes on, so nothing here waits for one.
  */
-export function startDeviceDuties(session: Session): () => void {
-  let isStopped = false;
-  const inbox = createInbox(session, () => void request());
-  const request = coalesced(async () => {
-    for (const duty of [inbox.showWaiting, tidyTray, planAlarms, keepShift])
-      if (!isStopped) await duty(session).catch(reportFault);
+export function startDeviceDuties(session: Session): void {
+  const tray = new Tray(session);
+  const inbox = new Inbox(session, tray);
+  const attend = coalesced(async () => {
+    for (const duty of [() => inbox.showWaiting(), () => tray.tidy(), () => planAlarms(session)])
+      if (!session.hasEnded) await duty().catch(reportFault);
+    await shift?.keep().catch(reportFault);
   });
-  const reread = (): void => void rereadNotifiedDays(session).then(request, reportFault);
-  const whenSwitched = (change: () => void) => (): void => {
-    change();
-    void request();
-  };
+  const shift: Shift | null = shiftService && startShift(session, shiftService, attend);
+  const reread = coalesced(() => tray.rereadNamedDays().catch(reportFault).then(attend));
 
-  const stops = [
-    session.on("notification", inbox.receive),
-    session.on("reservation:changed", request),
-    session.on("days:changed", reread),
-    session.on("caughtUp", reread),
-    useReservations.subscribe(({ days }, before) => days !== before.days && request()),
+  session.on("notification", (notification, acknowledge) => {
+    inbox.receive(notification, acknowledge);
+    void attend();
+  });
+  session.on("reservation:changed", attend);
+  session.on("days:changed", reread);
+  session.on("caughtUp", reread);
+  session.onSettle(reread);
+  session.onEnd(
+    useReservations.subscribe(({ days }, before) => days !== before.days && attend()),
     ...[useSession, useClock, useConnection, usePreferences, usePushToken].map((store) =>
-      store.subscribe(request)
+      store.subscribe(attend)
     ),
-    onForeground(whenSwitched(allowShift)),
-    shiftService?.onEndAsked(whenSwitched(endShiftUntilOpened)),
-    inbox.stop,
-    startPushRegistration(session),
-    startKeepingScreenOn(),
-  ];
-  attend = request;
-  return () => {
-    isStopped = true;
-    stops.forEach((stop) => stop?.());
-  };
-}
-
-/** Resolves once the tray and the alarms agree with what the device knows. */
-export const settleDeviceDuties = (): Promise<void> => attend();
-
-/** For after the session has stopped. It waits for a duty that was under way. */
-export async function forgetDeviceDuties(): Promise<void> {
-  await attend();
-  forgetTray();
-  allowShift();
-  await Promise.all([pushGateway.clear(), endShift()]);
+    onForeground(attend)
+  );
+  startPushRegistration(session);
+  startKeepingScreenOn(session);
 }

@@ -1,11 +1,11 @@
 import { shiftDay } from "@domain/days";
-import type { LiveEvents } from "@domain/events";
 import {
+  briefOf,
   deservesSound,
   isReminder,
-  noticeOf,
   remindersByMoment,
-  type Notice,
+  type BriefNotification,
+  type TeamNotification,
 } from "@domain/notifications";
 import { reminderMoment } from "@domain/reminders";
 import { wallClockAt } from "@domain/venue-time";
@@ -14,103 +14,99 @@ import type { PushMessage } from "@/services/push/types";
 import { readStored, writeStored } from "@/services/storage";
 import { serverNow, useClock } from "@/stores/clock";
 import type { Session } from "@/sync/session";
+import { checkedTexts } from "@/sync/stored-values";
 import { confirmedIn } from "./confirmed";
 import { headingOfMoment, messageOf } from "./messages";
 import { pushGateway } from "./registration";
-import { latestOn, post, stillCurrent, trayMessages } from "./tray";
+import type { Tray } from "./tray";
 
 /** What comes this soon after a message joins it without a second sound. */
 const BURST_MS = 1500;
 const KEYS_REMEMBERED = 1000;
+/** As 0.1.0 named it. */
+const TOLD_KEY = "guests.notices";
 
-export interface NotificationInbox {
-  receive: LiveEvents["notification"];
-  /** Shows each waiting notification once. One that fails stays unacknowledged, and comes again. */
-  showWaiting(): Promise<void>;
-  stop(): void;
-}
+const NEWS = ["new", "cancelled"] as const;
+type News = (typeof NEWS)[number];
 
 /** The last of each key. */
-const distinct = (notices: Notice[]): Notice[] => [
-  ...new Map(notices.map((notice) => [notice.key, notice])).values(),
+const distinct = (briefs: BriefNotification[]): BriefNotification[] => [
+  ...new Map(briefs.map((brief) => [brief.key, brief])).values(),
 ];
 
-/** The first of a moment's reminders brings all that the device knows of, so it rings only once. */
-async function reminderMessage(
-  session: Session,
-  moment: number,
-  arrived: Notice[],
-  told: Set<string>
-): Promise<PushMessage | undefined> {
-  const heading = headingOfMoment(moment);
-  for (const key of await pushGateway.takeOverAlarm(heading.key)) told.add(key);
-  if (arrived.every(({ key }) => told.has(key))) return;
-  const messages = [latestOn("reminders"), ...(await trayMessages())];
-  const showing = messages.find((message) => message?.key === heading.key)?.notices ?? [];
-  const { date } = wallClockAt(moment, useClock.getState().offsets);
-  const around = confirmedIn(session, { from: date, to: shiftDay(date, 1) });
-  const known = remindersByMoment(around, moment - 1).get(moment) ?? [];
-  const untold = distinct([...known, ...arrived]).filter(({ key }) => !told.has(key));
-  const fresh = stillCurrent(session, untold);
-  if (fresh.length === 0) return;
-  const isSilent = told.has(heading.key) || !fresh.some(deservesSound);
-  return messageOf(heading, [...stillCurrent(session, showing), ...fresh], isSilent);
-}
-
-function newsMessage(
-  session: Session,
-  channel: "new" | "cancelled",
-  arrived: Notice[],
-  told: Set<string>
-): PushMessage | undefined {
-  const untold = distinct(arrived).filter(({ kind, key }) => kind === channel && !told.has(key));
-  const fresh = stillCurrent(session, untold);
-  if (!fresh[0]) return;
-  const before = latestOn(channel);
-  const isBurst = before && Math.abs(serverNow() - before.toldAt) < BURST_MS;
-  const joined = isBurst ? stillCurrent(session, before.notices) : [];
-  return before && joined.length > 0
-    ? messageOf(before, [...joined, ...fresh], true)
-    : messageOf({ key: fresh[0].key, channel, toldAt: serverNow() }, fresh);
-}
-
-const momentOf = ({ kind, party }: Notice): number | undefined =>
+const momentOf = ({ kind, party }: BriefNotification): number | undefined =>
   isReminder(kind) ? reminderMoment(party.startsAt, kind) : undefined;
 
-export function createInbox(session: Session, onWaiting: () => void): NotificationInbox {
-  const waiting: { notice: Notice; acknowledge: () => void }[] = [];
-  let isStopped = false;
+/** Turns the server's notifications into as few messages and sounds as tell them all. */
+export class Inbox {
+  private readonly waiting: { brief: BriefNotification; acknowledge: () => void }[] = [];
+  /** Timed by the device's clock: the venue's is corrected on connecting, just as missed ones come. */
+  private readonly bursts = new Map<News, { message: PushMessage; since: number }>();
+  private told = new Set<string>();
 
-  async function showWaiting(): Promise<void> {
-    if (waiting.length === 0) return;
-    const told = new Set(await readStored<string[]>("guests.notices"));
-    const batch = waiting.splice(0);
-    const notices = batch.map(({ notice }) => notice);
+  constructor(
+    private readonly session: Session,
+    private readonly tray: Tray
+  ) {}
 
-    async function tell(message?: PushMessage): Promise<void> {
-      if (!message || isStopped) return;
-      await post(message);
-      for (const key of toldKeys(message)) told.add(key);
-      if (!isStopped) await writeStored("guests.notices", [...told].slice(-KEYS_REMEMBERED));
-    }
-
-    await tell(newsMessage(session, "new", notices, told));
-    await tell(newsMessage(session, "cancelled", notices, told));
-    for (const moment of new Set(notices.flatMap((notice) => momentOf(notice) ?? []))) {
-      const ofMoment = notices.filter((notice) => momentOf(notice) === moment);
-      await tell(await reminderMessage(session, moment, ofMoment, told));
-    }
-    if (!isStopped) batch.forEach(({ acknowledge }) => acknowledge());
+  receive(notification: TeamNotification, acknowledge: () => void): void {
+    // A missed one comes before the days are read again, and must not be judged by the old ones.
+    this.session.reservations.hear(notification.reservation.id, notification.reservation);
+    this.waiting.push({ brief: briefOf(notification), acknowledge });
   }
 
-  return {
-    receive(notification, acknowledge) {
-      // A missed one comes before the days are read again, and must not be judged by the old ones.
-      session.reservations.hear(notification.reservation.id, notification.reservation);
-      waiting.push({ notice: noticeOf(notification), acknowledge });
-      onWaiting();
-    },
-    showWaiting,
-    stop: () => void (isStopped = true),
-  };
+  /** Shows each waiting notification once. One that fails stays unacknowledged, and comes again. */
+  async showWaiting(): Promise<void> {
+    if (this.waiting.length === 0) return;
+    // Another tab may have added to it.
+    this.told = new Set(checkedTexts(await readStored(TOLD_KEY)));
+    const batch = this.waiting.splice(0);
+    const briefs = distinct(batch.map(({ brief }) => brief));
+    for (const channel of NEWS) await this.tellNews(channel, briefs);
+    for (const moment of new Set(briefs.flatMap((brief) => momentOf(brief) ?? []))) {
+      const ofMoment = briefs.filter((brief) => momentOf(brief) === moment);
+      await this.tellReminders(moment, ofMoment);
+    }
+    if (!this.session.hasEnded) batch.forEach(({ acknowledge }) => acknowledge());
+  }
+
+  private fresh(briefs: BriefNotification[]): BriefNotification[] {
+    return this.tray.stillCurrent(briefs.filter(({ key }) => !this.told.has(key)));
+  }
+
+  private async tellNews(channel: News, arrived: BriefNotification[]): Promise<void> {
+    const fresh = this.fresh(arrived.filter(({ kind }) => kind === channel));
+    if (!fresh[0]) return;
+    const burst = this.bursts.get(channel);
+    const isOn = burst && Math.abs(Date.now() - burst.since) < BURST_MS;
+    const joined = isOn ? this.tray.stillCurrent(burst.message.briefs) : [];
+    const joins = isOn && joined.length > 0;
+    const message = joins
+      ? messageOf(burst.message, [...joined, ...fresh], true)
+      : messageOf({ key: fresh[0].key, channel, toldAt: serverNow() }, fresh);
+    await this.tell(message);
+    this.bursts.set(channel, { message, since: joins ? burst.since : Date.now() });
+  }
+
+  /** The first of a moment's reminders brings all that the device knows of, so it rings only once. */
+  private async tellReminders(moment: number, arrived: BriefNotification[]): Promise<void> {
+    const { told, tray } = this;
+    const heading = headingOfMoment(moment);
+    for (const key of await pushGateway.takeOverAlarm(heading.key)) told.add(key);
+    if (arrived.every(({ key }) => told.has(key))) return;
+    const showing = (await tray.find(heading.key))?.briefs ?? [];
+    const { date } = wallClockAt(moment, useClock.getState().offsets);
+    const around = confirmedIn(this.session, { from: date, to: shiftDay(date, 1) });
+    const known = remindersByMoment(around, moment - 1).get(moment) ?? [];
+    const fresh = this.fresh(distinct([...known, ...arrived]));
+    if (fresh.length === 0) return;
+    const isSilent = told.has(heading.key) || !fresh.some(deservesSound);
+    await this.tell(messageOf(heading, [...tray.stillCurrent(showing), ...fresh], isSilent));
+  }
+
+  private async tell(message: PushMessage): Promise<void> {
+    await this.tray.post(message);
+    for (const key of toldKeys(message)) this.told.add(key);
+    if (!this.session.hasEnded) await writeStored(TOLD_KEY, [...this.told].slice(-KEYS_REMEMBERED));
+  }
 }

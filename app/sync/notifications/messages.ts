@@ -1,4 +1,4 @@
-import { deservesSound, type Notice } from "@domain/notifications";
+import { deservesSound, type BriefNotification } from "@domain/notifications";
 import { wallClockAt } from "@domain/venue-time";
 import { notificationText } from "@/i18n/notification-text";
 import type { PushMessage } from "@/services/push/types";
@@ -14,10 +14,10 @@ export function headingOfMoment(moment: number): Heading {
 
 export function messageOf(
   { key, channel, toldAt }: Heading,
-  notices: Notice[],
-  isSilent = !notices.some(deservesSound)
+  briefs: BriefNotification[],
+  isSilent = !briefs.some(deservesSound)
 ): PushMessage {
   const { date } = wallClockAt(toldAt, useClock.getState().offsets);
-  const wording = notificationText(currentTranslator(), notices, date);
-  return { key, channel, toldAt, notices, isSilent, ...wording };
+  const wording = notificationText(currentTranslator(), briefs, date);
+  return { key, channel, toldAt, briefs, isSilent, ...wording };
 }

@@ -1,9 +1,9 @@
-import { create } from "zustand";
 import { memberRequests } from "@/api/members";
 import { createPushGateway } from "@/services/push/gateway";
 import type { PushGateway } from "@/services/push/types";
 import { onForeground } from "@/services/wake-ups";
 import { currentTranslator } from "@/stores/preferences";
+import { usePushToken } from "@/stores/push-token";
 import type { Session } from "@/sync/session";
 import { reportFault } from "@/utils/faults";
 
@@ -11,14 +11,11 @@ export const pushGateway: PushGateway = createPushGateway((channel) =>
   currentTranslator()(`channel_${channel}`)
 );
 
-/** Null while notifications are not allowed, and undefined until the device has said. */
-export const usePushToken = create<{ token?: string | null }>(() => ({}));
-
 export async function checkPushPermission(): Promise<void> {
   usePushToken.setState({ token: (await pushGateway.register().catch(reportFault)) ?? null });
 }
 
-export function startPushRegistration(session: Session): () => void {
+export function startPushRegistration(session: Session): void {
   let reported: string | null | undefined;
 
   function report(): void {
@@ -33,11 +30,7 @@ export function startPushRegistration(session: Session): () => void {
       });
   }
 
-  const listeners = [
-    usePushToken.subscribe(report),
-    session.on("caughtUp", report),
-    onForeground(checkPushPermission),
-  ];
+  session.on("caughtUp", report);
+  session.onEnd(usePushToken.subscribe(report), onForeground(checkPushPermission));
   void checkPushPermission();
-  return () => listeners.forEach((remove) => remove());
 }

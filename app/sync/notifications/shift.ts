@@ -2,19 +2,15 @@ import { boundsOfNight, daysOfNight, nightAt } from "@domain/nights";
 import { occupancyOf } from "@domain/occupancy";
 import { nextArrivals } from "@domain/timeline";
 import { percentText, tablesText } from "@/i18n/occupancy-text";
-import { shiftService, type ShiftNotice } from "@/services/shift-service";
+import type { ShiftNotification, ShiftService } from "@/services/shift-service";
 import { isInForeground } from "@/services/wake-ups";
 import { serverNow, useClock } from "@/stores/clock";
 import { useConnection } from "@/stores/connection";
 import { currentTranslator, usePreferences } from "@/stores/preferences";
+import { usePushToken } from "@/stores/push-token";
 import { useSession } from "@/stores/session";
 import type { Session } from "@/sync/session";
 import { confirmedIn } from "./confirmed";
-import { usePushToken } from "./registration";
-
-/** It outlives a session that is only resumed, as it is when the app is swiped away and opened. */
-let running: { endsAt: number; words: string } | undefined;
-let isOverUntilOpened = false;
 
 function nextArrivalText(session: Session, night: string, endsAt: number): string {
   const t = currentTranslator();
@@ -37,43 +33,53 @@ function occupancyText(session: Session): string {
   return `${t("occupancy")} ${figures.join(" · ")}`;
 }
 
-export async function endShift(): Promise<void> {
-  if (!running) return;
-  running = undefined;
-  await shiftService?.end();
-}
+export class Shift {
+  private running?: { endsAt: number; shown: string };
+  private isOverUntilOpened = false;
 
-export function endShiftUntilOpened(): void {
-  isOverUntilOpened = true;
-}
+  constructor(
+    private readonly session: Session,
+    private readonly service: ShiftService
+  ) {}
 
-export function allowShift(): void {
-  isOverUntilOpened = false;
-  // A phone that slept through 06:00 goes straight on to the new night's shift.
-  if (running) running = { endsAt: Infinity, words: "" };
-}
+  endUntilOpened(): void {
+    this.isOverUntilOpened = true;
+  }
 
-/** Starts, updates or ends the service, as the setting and the clock say. */
-export async function keepShift(session: Session): Promise<void> {
-  if (!shiftService) return;
-  if (running && serverNow() >= running.endsAt) endShiftUntilOpened();
-  if (!usePreferences.getState().worksShifts) allowShift();
-  const isWanted = usePreferences.getState().worksShifts && usePushToken.getState().token;
-  if (!isWanted || isOverUntilOpened) return endShift();
-  if (!running && !isInForeground()) return;
+  allow(): void {
+    this.isOverUntilOpened = false;
+    // A phone that slept through 06:00 goes straight on to the new night's shift.
+    if (this.running) this.running = { endsAt: Infinity, shown: "" };
+  }
 
-  const t = currentTranslator();
-  const { offsets } = useClock.getState();
-  const night = nightAt(serverNow(), offsets);
-  const endsAt = boundsOfNight(night, offsets).end;
-  const notice: ShiftNotice = {
-    title: occupancyText(session),
-    body: nextArrivalText(session, night, endsAt),
-    channelName: t("onShift"),
-    endLabel: t("endShift"),
-  };
-  const words = JSON.stringify(notice);
-  if (words === running?.words) return;
-  await shiftService.show(notice);
-  running = { endsAt, words };
+  /** Starts, updates or ends the service, as the sign-in, the setting and the clock say. */
+  async keep(): Promise<void> {
+    const { worksShifts } = usePreferences.getState();
+    if (this.running && serverNow() >= this.running.endsAt) this.endUntilOpened();
+    if (!worksShifts) this.allow();
+    const isWanted = worksShifts && usePushToken.getState().token && !this.session.hasEnded;
+    if (!isWanted || this.isOverUntilOpened) return this.end();
+    if (!this.running && !isInForeground()) return;
+
+    const t = currentTranslator();
+    const { offsets } = useClock.getState();
+    const night = nightAt(serverNow(), offsets);
+    const endsAt = boundsOfNight(night, offsets).end;
+    const notification: ShiftNotification = {
+      title: occupancyText(this.session),
+      body: nextArrivalText(this.session, night, endsAt),
+      channelName: t("onShift"),
+      endLabel: t("endShift"),
+    };
+    const shown = JSON.stringify(notification);
+    if (shown === this.running?.shown) return;
+    await this.service.show(notification);
+    this.running = { endsAt, shown };
+  }
+
+  private async end(): Promise<void> {
+    if (!this.running) return;
+    this.running = undefined;
+    await this.service.end();
+  }
 }

@@ -4,11 +4,10 @@ import { notificationKey } from "@domain/notifications";
 import { reminderMoment } from "@domain/reminders";
 import { REMINDER_KINDS } from "@domain/vocabulary";
 import { useClock } from "@/stores/clock";
-import { settleDeviceDuties } from "@/sync/notifications/duties";
 import { fridayAt } from "@testing/fixtures";
 import { centre, ringDueAlarms, trayTexts } from "../support/notification-centre";
 import { hearOf, launchAs, moveApp, openVenue } from "../support/phone";
-import { expectAlarms, notify, passTimeUntil } from "../support/pocket";
+import { expectAlarms, notify, passTimeUntil, settle } from "../support/pocket";
 
 const timesFrom = (first, count) =>
   Array.from({ length: count }, (_, step) =>
@@ -38,7 +37,7 @@ async function playFriday({ hearsReminders, alarmIsFirst }) {
     hearOf(party);
     if (kind) await notify(kind, party);
     if (kind) news += 1;
-    await settleDeviceDuties();
+    await settle();
   }
 
   for (const [step, time] of MOMENTS.entries()) {
@@ -66,7 +65,7 @@ async function playFriday({ hearsReminders, alarmIsFirst }) {
     if (hearsReminders) for (const [kind, party] of due) await notify(kind, party);
     await ringDueAlarms();
   }
-  await settleDeviceDuties();
+  await settle();
   return { owed, news };
 }
 
@@ -87,12 +86,12 @@ test.each([
 
   const rung = centre.delivered.filter(({ hasSound }) => hasSound);
   const told = remindersIn(rung).flatMap(({ content }) =>
-    content.data.notices.map(({ key }) => key)
+    content.data.briefs.map(({ key }) => key)
   );
   expect(owed).toHaveLength(2 * 66 - STARTS.length);
   expect(told.sort()).toEqual(owed.sort());
   for (const { content } of remindersIn(rung))
-    for (const { party } of content.data.notices)
+    for (const { party } of content.data.briefs)
       expect(content.body).toContain(`${party.time} · ${party.guestName}`);
 
   const { skewMs } = useClock.getState();

@@ -5,7 +5,6 @@ import { ONE_MINUTE_MS } from "@domain/days";
 import { NIGHT_TIMES } from "@domain/nights";
 import { navigationRoot } from "@/navigation/routes";
 import { createPushGateway } from "@/services/push/gateway";
-import { settleDeviceDuties } from "@/sync/notifications/duties";
 import { fridayAt } from "@testing/fixtures";
 import { centre, pendingInOrder, ringDueAlarms, tapNewest } from "../support/notification-centre";
 import {
@@ -19,7 +18,7 @@ import {
   tap,
   type,
 } from "../support/phone";
-import { alarmTimes, expectAlarms, notify, passTimeUntil } from "../support/pocket";
+import { alarmTimes, expectAlarms, notify, passTimeUntil, settle } from "../support/pocket";
 
 const FACTS = "Ayşe Öz | 20:00 · 4 Personen · Normaler Tisch";
 
@@ -90,10 +89,10 @@ describe("the phone's own reminders", () => {
   test("ring once when the app finds one that the system has kept waiting", async () => {
     const { party } = await withBookingAtEight();
     passTimeUntil(fridayAt("19:30") + 1000);
-    await settleDeviceDuties();
+    await settle();
     expect([alarmTimes(), centre.alerts]).toEqual([["19:30", "19:45"], []]);
     passTimeUntil(fridayAt("19:32"));
-    await settleDeviceDuties();
+    await settle();
     expect(alarmTimes()).toEqual(["19:45"]);
     await notify("reminder30", party);
     expect(centre.alerts).toEqual([`In 30 Minuten: ${FACTS}`]);

@@ -2,11 +2,10 @@ import { waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { ONE_MINUTE_MS } from "@domain/days";
 import { serverNow } from "@/stores/clock";
-import { settleDeviceDuties } from "@/sync/notifications/duties";
-import { SATURDAY } from "@testing/fixtures";
+import { PASSWORD, SATURDAY } from "@testing/fixtures";
 import { centre, pendingInOrder, trayTexts } from "../support/notification-centre";
 import { hear, hearOf, launchAs, moveApp, openVenue, storedText } from "../support/phone";
-import { expectAlarms, expectTray, notify, passTimeUntil } from "../support/pocket";
+import { expectAlarms, expectTray, notify, passTimeUntil, settle } from "../support/pocket";
 
 const FACTS = "4 Personen · Normaler Tisch";
 const aMinuteLater = () => passTimeUntil(serverNow() + ONE_MINUTE_MS);
@@ -101,10 +100,28 @@ test("a full tray makes room for the newest, and nothing stays past twelve hours
     aMinuteLater();
     await notify("new", await owner.book({ date: SATURDAY, guestName: `Gast ${index}` }));
   }
-  await settleDeviceDuties();
+  await settle();
   expect([centre.alerts.length, centre.tray.size]).toEqual([55, 25]);
   expect(trayTexts().at(-1)).toContain("Gast 54");
   passTimeUntil(serverNow() + 13 * 60 * ONE_MINUTE_MS);
-  await settleDeviceDuties();
+  await settle();
   expect(trayTexts().filter((text) => text.startsWith("Neue"))).toEqual([]);
+});
+
+test("a phone in a pocket stops ringing when the server ends its sign-in", async () => {
+  const owner = await inPocket();
+  await notify("new", await owner.book());
+  await owner.ask("POST /auth/password", { password: PASSWORD, newPassword: "ein neues Passwort" });
+  hear("disconnect", "io server disconnect");
+  await expectAlarms();
+  await expectTray();
+  await waitFor(async () => expect(await storedText()).not.toMatch(/Erste|Ayşe/));
+});
+
+test("what 0.1.0 left in the tray goes, since nothing says whom it names", async () => {
+  await inPocket();
+  const data = { key: "new:1", title: "Neue Reservierung: Ayşe Öz", body: "", reservationId: "1" };
+  centre.tray.set(data.key, { identifier: data.key, content: { ...data, data } });
+  await settle();
+  expect(trayTexts()).toEqual([]);
 });

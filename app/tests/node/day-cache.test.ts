@@ -1,4 +1,4 @@
-import { expect, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { datesIn } from "@domain/days";
 import { reservationRecord, venueRecord } from "@domain/schemas/records";
 import { FRIDAY, fridayAt, SATURDAY } from "@testing/fixtures";
@@ -186,18 +186,22 @@ test("a background task stores what is new and leaves nothing running, offline t
   await lounge.admin.book({ guestName: "Neu" });
   const device = await headlessDevice({ stored: disk });
   const seen = [];
-  const look = async () => void seen.push(device.shown().days[FRIDAY].length);
+  const { settle } = device.Session.prototype;
+  vi.spyOn(device.Session.prototype, "settle").mockImplementation(function () {
+    seen.push(device.shown().days[FRIDAY].length);
+    return settle.call(this);
+  });
 
-  await device.syncInBackground(look);
+  await device.syncInBackground();
   expect(storedText(device)).toContain("Neu");
   expect([device.currentSession(), device.socket.connected]).toEqual([undefined, false]);
 
   await lounge.stop();
-  await device.syncInBackground(look);
+  await device.syncInBackground();
   expect(seen).toEqual([1, 1]);
 
   await lounge.startAgain();
-  await device.syncInBackground(device.resumeSession);
+  await Promise.all([device.syncInBackground(), device.resumeSession()]);
   device.reconnectNow();
   await caughtUp(device);
 });

@@ -1,8 +1,13 @@
-import { expect, test, vi } from "vitest";
+import { afterEach, expect, test, vi } from "vitest";
 import { fridayAt } from "@testing/fixtures";
 import { until } from "@testing/processes";
 import { openLounge } from "@testing/vitest/lounge";
 import { signedInDevice } from "../support/headless-device";
+
+afterEach(() => vi.restoreAllMocks());
+
+/** What counts as one burst then doesn't depend on the machine's speed. */
+const stopDeviceClock = () => vi.spyOn(Date, "now").mockReturnValue(Date.now());
 
 async function withColleague() {
   const lounge = await openLounge({ now: fridayAt("19:20") });
@@ -29,6 +34,7 @@ test("what a device missed comes as one summary", async () => {
   const { admin, device, shown, allAcknowledged } = await withColleague();
   device.socket.off("disconnect").disconnect();
   for (const guestName of ["Anna", "Bora", "Can"]) await admin.book({ guestName });
+  stopDeviceClock();
   device.reconnectNow();
   await allAcknowledged();
   const tray = await device.gateway.readTray();
@@ -46,4 +52,24 @@ test("a notification that the device failed to show comes again", async () => {
   await allAcknowledged();
   expect(shown).toMatchObject([{ reservationId: id }]);
   expect(device.faults.splice(0)).toEqual([new Error("Busy")]);
+});
+
+test("a burst stays one message when the venue's clock is corrected in the middle of it", async () => {
+  const { admin, device, setClock, allAcknowledged } = await withColleague();
+  stopDeviceClock();
+  await admin.book({ guestName: "Anna" });
+  await allAcknowledged();
+  setClock(fridayAt("19:19"));
+  await admin.setCapacities(1, 1, 1);
+  await until(() => device.useClock.getState().time === "19:19");
+  await admin.book({ guestName: "Bora" });
+  await allAcknowledged();
+  expect(await device.gateway.readTray()).toMatchObject([{ title: "2 neue Reservierungen" }]);
+});
+
+test("a damaged record of what was shown silences nothing", async () => {
+  const { admin, device, shown } = await withColleague();
+  device.stored.set("lounge.1.guests.notices", "{}");
+  await admin.book();
+  await expect.poll(() => shown).toHaveLength(1);
 });

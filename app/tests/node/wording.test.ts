@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { FRIDAY } from "@testing/fixtures";
 import { CAPACITIES, reservationAt } from "@testing/vitest/records";
-import { noticeOf } from "@domain/notifications";
+import { briefOf } from "@domain/notifications";
 import { occupancyOf } from "@domain/occupancy";
 import { dateText } from "@/i18n/date-text";
 import { de } from "@/i18n/de";
@@ -40,11 +40,11 @@ test("a percentage follows the language", () => {
 test("a notification names the day only when it isn't today, and leaves the guest's name alone", () => {
   const reservation = reservationAt("09:00", { guestName: "%{name} $&", tableType: "okey" });
   const notification = { key: "key", kind: "new", reservation };
-  expect(notificationText(TRANSLATORS.tr, [noticeOf(notification)], FRIDAY)).toMatchObject({
+  expect(notificationText(TRANSLATORS.tr, [briefOf(notification)], FRIDAY)).toMatchObject({
     title: "Yeni rezervasyon: %{name} $&",
     body: "09:00 · 4 kişi · OKEY masası",
   });
-  expect(notificationText(TRANSLATORS.tr, [noticeOf(notification)], "2027-01-14").body).toMatch(
+  expect(notificationText(TRANSLATORS.tr, [briefOf(notification)], "2027-01-14").body).toMatch(
     /^15 Oca Cum 09:00/
   );
 });

@@ -4,6 +4,7 @@ import { ONE_MINUTE_MS } from "@domain/days";
 import { notificationKey } from "@domain/notifications";
 import { wallClockAt } from "@domain/venue-time";
 import { serverNow, useClock } from "@/stores/clock";
+import { currentSession } from "@/sync/session";
 import { pendingInOrder, trayTexts } from "./notification-centre";
 import { hear } from "./phone";
 
@@ -16,6 +17,8 @@ export function passTimeUntil(instant) {
   const ahead = Date.now() - realNow() + (instant - serverNow());
   Date.now = () => realNow() + ahead;
 }
+
+export const settle = () => currentSession().settle();
 
 export function alarmTimes() {
   const { skewMs, offsets } = useClock.getState();
