@@ -7,6 +7,7 @@ import { ListBoard } from "@/components/dashboard/ListBoard";
 import { TablesBoard } from "@/components/dashboard/TablesBoard";
 import type { DayView } from "@/components/dashboard/ViewSwitch";
 import { WeekStrip } from "@/components/dashboard/WeekStrip";
+import { laterPart } from "@/components/shell/later-part";
 import { useChosenDay } from "@/hooks/use-chosen-day";
 import { useWatchedDays } from "@/hooks/use-day";
 import type { DayListHandle } from "@/hooks/use-list-scroll";
@@ -14,6 +15,8 @@ import { useIsRunningList } from "@/hooks/use-tonight";
 import { useWindowShape } from "@/hooks/use-window-shape";
 import type { TabRoutes } from "@/navigation/routes";
 import { guardAgainstDoubleTap } from "@/services/tap-guard";
+
+const Rehearsal = laterPart("Rehearsal", { isUnasked: true });
 
 const DAY_VIEWS: DayView[] = ["list", "timeline"];
 const TONIGHT_VIEWS: DayView[] = [...DAY_VIEWS, "floor"];
@@ -65,6 +68,7 @@ export function DashboardScreen({
       ) : (
         <TablesBoard {...board} />
       )}
+      <Rehearsal />
     </Box>
   );
 }

@@ -37,12 +37,12 @@ interface ReservationFormProps {
   mayHaveLater?: boolean;
 }
 
-interface OpenFormProps extends ReservationFormProps, OpenedDraft {
+interface OpenFormProps extends Omit<ReservationFormProps, "fresh">, OpenedDraft {
   venue: Venue;
   onStartOver: () => void;
 }
 
-function OpenForm(props: OpenFormProps): ReactNode {
+export function OpenForm(props: OpenFormProps): ReactNode {
   const { place, venue, draft, isRestored, mayHaveLater = true, onStartOver } = props;
   const t = useTranslator();
   const navigation = useNavigation();

@@ -76,9 +76,13 @@ export function TimeChips({
   const tapped = useRef<string>(null);
   const columns = columnsOf(quarters);
   const chosenColumn = columns.findLastIndex(
-    ([first]) => minuteOfNight(first!.time) <= minuteOfNight(time)
+    ([top]) => minuteOfNight(top!.time) <= minuteOfNight(time)
   );
-  const reach = useIsFirstDraw() ? Dimensions.get("window").width / USUAL_COLUMN_WIDTH : Infinity;
+  const inSight = useIsFirstDraw() ? Dimensions.get("window").width / USUAL_COLUMN_WIDTH : Infinity;
+  const first = Math.max(
+    0,
+    Math.min(chosenColumn - COLUMNS_BEFORE_CHOSEN, columns.length - inSight)
+  );
 
   function showChosen(): void {
     const width = columnWidth.current;
@@ -113,7 +117,8 @@ export function TimeChips({
             key={column[0]!.time}
             className={index === 0 ? "min-w-[4rem] justify-end gap-1.5" : "min-w-[4rem] gap-1.5"}
           >
-            {Math.abs(index - chosenColumn) < reach &&
+            {index + 1 > first &&
+              index < first + inSight &&
               column.map((quarter) => (
                 <QuarterChip
                   key={quarter.time}
