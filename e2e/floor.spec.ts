@@ -139,6 +139,7 @@ test("tiles say how each table stands, and seat, extend and move a party", async
   await expect.poll(stored).toMatchObject({ status: "not_arrived", tableNumbers: [] });
 
   await tile(page, "normal-2").click();
+  await expect(sheet(page)).toContainText("Danach: Lena (20:00)");
   await page.getByTestId("extend-stay").click();
   await expect(page.getByText("Das überschneidet sich mit Lena (20:00).")).toBeVisible();
   await expect(tile(page, "normal-2")).toHaveAccessibleName(/18:00–20:30.*doppelt vergeben/);
@@ -153,6 +154,19 @@ test("tiles say how each table stands, and seat, extend and move a party", async
   await page.getByTestId("walk-in-size-3").click();
   await expect(tile(page, "normal-1")).toContainText("Laufkundschaft");
   await expect.poll(() => walkIns(owner)).toMatchObject([{ partySize: 3, tableNumbers: [1] }]);
+
+  await test.step("the walk-in gets a name from its tile", async () => {
+    await tile(page, "normal-1").click();
+    await sheet(page)
+      .getByRole("button", { name: /^Laufkundschaft/ })
+      .click();
+    await page.getByTestId("walk-in-name").fill(" Can ");
+    await sheet(page).getByRole("radio", { name: "OKEY" }).click();
+    await expect
+      .poll(() => walkIns(owner))
+      .toMatchObject([{ guestName: "Can", tableType: "okey" }]);
+    await button(sheet(page), "Schließen").last().click();
+  });
 
   await test.step("offline it stays readable, and follows the clock", async () => {
     await page.context().setOffline(true);

@@ -94,3 +94,35 @@ test("a round crosses the spring clock change, less a closed date, and is edited
     "2027-05-07 20:30",
   ]);
 });
+
+test("the status sheet cancels a round from one date on, and Undo restores just those", async ({
+  device,
+  owner,
+}) => {
+  const statuses = async () =>
+    (await owner.list("2027-01-15", "2027-02-12")).map(({ status }) => status.slice(0, 3)).join();
+  const page = await device();
+  await startReservation(page);
+  await page.getByRole("switch", { name: "Wöchentlich wiederholen" }).click();
+  await field(page, "Wochen").fill("5");
+  await page.getByTestId("form-save").click();
+  await button(page, "5 Termine buchen").click();
+  await expect(page.getByTestId("form-save")).toBeHidden();
+  const [calledOff] = await owner.list("2027-02-05");
+  await owner.setStatus(calledOff, "cancelled");
+  await button(page, "Nächste Woche").click();
+
+  await pickStatus(page, "cancelled");
+  await page.getByTestId("round-later").waitFor();
+  await button(page.getByRole("dialog"), "Schließen").click();
+  expect(await statuses()).toBe("not,not,not,can,not");
+
+  await pickStatus(page, "cancelled");
+  await page.getByTestId("round-later").dblclick();
+  await expect.poll(statuses).toBe("not,can,can,can,can");
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  await button(page, "Rückgängig").click();
+  await expect.poll(statuses).toBe("not,not,not,can,not");
+  await button(page, "Nächste Woche").click();
+  await expect(shown(page, "reservation-status")).toContainText("Noch nicht da");
+});

@@ -25,6 +25,7 @@ test("the timeline shows every stay, moves a party and books a gap", async ({ de
   await book("Nachts", "00:30", { date: SATURDAY, tableNumbers: [1] });
   const page = await openTimeline(device, { viewport: { width: 1024, height: 900 } });
 
+  await expect(page.getByTestId("timeline").getByText("18:00", { exact: true })).toBeVisible();
   const [short, next] = [
     await bars(page, "Kurz").boundingBox(),
     await bars(page, "Danach").boundingBox(),
@@ -61,6 +62,34 @@ test("the timeline shows every stay, moves a party and books a gap", async ({ de
   await expect
     .poll(async () => (await owner.list(SATURDAY))[0])
     .toMatchObject({ guestName: "Lücke", time: "00:00", tableNumbers: [1] });
+});
+
+test("a table above a lowered capacity keeps its party, and has no gap to book", async ({
+  device,
+  owner,
+}) => {
+  await owner.ask("PATCH /venue", { stayNormal: 120 });
+  await owner.book({ guestName: "Mert", tableNumbers: [10] });
+  await owner.setCapacities(1, 0, 0);
+  const page = await openTimeline(device);
+  await expect(bars(page, "Mert")).toHaveAccessibleName(/^Normal, Tisch 10/);
+  await expect(page.getByTestId("timeline-gap")).toHaveAccessibleName(/^Normal, Tisch 1, ab 19:15/);
+});
+
+test("editing a party that has left names no clash with the next on its table", async ({
+  device,
+  owner,
+}) => {
+  await owner.ask("PATCH /venue", { stayNormal: 120 });
+  const { id } = await owner.book({ time: "18:00", tableNumbers: [1], status: "arrived" });
+  await owner.ask(`POST /reservations/${id}/left`, { left: true });
+  await owner.book({ guestName: "Lena", time: "19:30", tableNumbers: [1] });
+  const page = await device();
+  await page.goto(`/booking/${id}/edit`);
+  await expect(page.getByTestId("form-time-19:30")).toContainText("9 frei");
+  await expect(page.getByText("hat auch Lena")).toBeHidden();
+  await page.getByTestId("form-time-19:30").click();
+  await expect(page.getByText("hat auch Lena")).toBeVisible();
 });
 
 test("of 200 tables only those in view are drawn, and the last can be reached", async ({

@@ -1,8 +1,8 @@
 import { ONE_HOUR_MS } from "../days";
 import { QUARTER_MS } from "../nights";
 import { isoOf } from "../venue-time";
-import type { TableType } from "../vocabulary";
-import { freeDuring } from "./free";
+import { TABLE_TYPES, type TableType } from "../vocabulary";
+import { freeAt, freeDuring } from "./free";
 import {
   allHolds,
   holdOf,
@@ -63,6 +63,13 @@ export function arrivalsOf<P extends Party>(tables: NightTables<P>): Record<Urge
     arrivals[hold.start < now ? "late" : isDue(hold, now) ? "due" : "soon"].push(hold);
   }
   return arrivals;
+}
+
+/** The type with the least free now, among those that the venue has. */
+export function fullestType(tables: NightTables): TableType {
+  const offered = TABLE_TYPES.filter((type) => tables.byType[type].capacity > 0);
+  const free = (tableType: TableType): number => freeAt(tables, { tableType, at: tables.now });
+  return offered.sort((a, b) => free(a) - free(b))[0] ?? "normal";
 }
 
 /** What a walk-in or a waiting party would be if it sat down now. */

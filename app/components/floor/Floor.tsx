@@ -1,23 +1,26 @@
 import { useState, type ReactNode } from "react";
-import { ScrollView } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { daysOfNight } from "@domain/nights";
 import { totalCapacityOf } from "@domain/occupancy";
+import { arrivalsOf, fullestType } from "@domain/tables/floor";
 import type { TableType } from "@domain/vocabulary";
 import { Box } from "@/components/common/Elements";
 import { NoTables } from "@/components/tables/NoTables";
+import { useBoardHeight } from "@/hooks/use-board-height";
 import { useWatchedDays } from "@/hooks/use-day";
 import { useDoubleTapGuard } from "@/hooks/use-double-tap-guard";
 import { useNightTables, useRunningNight } from "@/hooks/use-night-tables";
 import { useOffline } from "@/hooks/use-offline";
 import { usePermission } from "@/hooks/use-permission";
 import { useQueue } from "@/hooks/use-queue";
-import { useWideWindow } from "@/hooks/use-wide-window";
-import { Arrivals } from "./Arrivals";
+import { useWindowShape } from "@/hooks/use-window-shape";
 import { placingOf, tablesOnTap, type PickedParty } from "./placing";
 import { PlacingBar } from "./PlacingBar";
+import { BESIDE_FROM, COLUMN_WIDTH, heightOnPhone } from "./room";
 import { TileGrid } from "./TileGrid";
 import { TileSheet } from "./TileSheet";
-import { Waitlist } from "./Waitlist";
+import { WaitSheet } from "./WaitSheet";
+import { WhoIsNext } from "./WhoIsNext";
 
 /** The running night's tables as they are now, and who is next. */
 export function Floor(): ReactNode {
@@ -25,13 +28,19 @@ export function Floor(): ReactNode {
   useWatchedDays(daysOfNight(night));
   const tables = useNightTables(night);
   const queue = useQueue(tables);
-  const isWide = useWideWindow();
+  const { width } = useWindowDimensions();
+  const height = useBoardHeight();
+  const isBeside = useWindowShape() !== "low" && width >= BESIDE_FROM;
   const offline = useOffline();
   const maySeat = usePermission("editReservations") && !offline;
   const [picked, setPicked] = useState<PickedParty | null>(null);
   const [opened, setOpened] = useState<{ type: TableType; number: number } | null>(null);
+  // Held here, since turning a tablet draws the waitlist anew, which would drop what was typed.
+  const [waitSheet, setWaitSheet] = useState<{ id?: string } | null>(null);
+  const edited = queue?.find(({ party }) => party.id === waitSheet?.id)?.party;
   const placing = picked && tables && maySeat ? placingOf(picked, tables, queue ?? []) : null;
   if (picked && !placing) setPicked(null);
+  if (waitSheet?.id && !edited) setWaitSheet(null);
   useDoubleTapGuard(picked?.id);
 
   function pressTile(type: TableType, number: number): void {
@@ -44,6 +53,10 @@ export function Floor(): ReactNode {
     placing?.place(tableNumbers, type);
   }
 
+  function pick(id: string): void {
+    setPicked((before) => (before?.id === id ? null : { id, purpose: "seat" }));
+  }
+
   function move(id: string): void {
     setOpened(null);
     setPicked({ id, purpose: "move" });
@@ -53,50 +66,46 @@ export function Floor(): ReactNode {
     return <NoTables night={night} isKnown={tables !== null} />;
   }
 
-  const onSeat = maySeat ? (id: string): void => setPicked({ id, purpose: "seat" }) : undefined;
-  const arrivals = <Arrivals tables={tables} pickedId={picked?.id} onSeat={onSeat} />;
-  const waitlist = queue && <Waitlist tables={tables} queue={queue} onSeat={onSeat} />;
+  const arrivals = arrivalsOf(tables);
+  const { late, due, soon } = arrivals;
+  const waiting = queue?.length ?? 0;
+  const counts = { late: late.length, due: due.length, soon: soon.length, waiting };
+  const next = (
+    <WhoIsNext
+      {...{ tables, arrivals, queue, counts, isBeside }}
+      pickedId={picked?.id}
+      onSeat={maySeat ? pick : undefined}
+      onEditWaiting={(id) => setWaitSheet({ id })}
+    />
+  );
+  const bar = placing && (
+    <PlacingBar
+      tables={tables}
+      placing={placing}
+      onPlace={place}
+      onCancel={() => setPicked(null)}
+    />
+  );
   return (
     <Box testID="floor" className="flex-1 flex-row">
-      {isWide && (
-        <Box className="w-[18.5rem] max-w-[40%] shrink-0 gap-2 pb-2 pl-3">
-          <ScrollView tabIndex={0} className="shrink grow-0">
-            {arrivals}
-          </ScrollView>
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            className="max-h-[50%] shrink-0 grow-0"
-          >
-            {waitlist}
-          </ScrollView>
-        </Box>
-      )}
-
+      {isBeside && next}
       <TileGrid
         tables={tables}
         placing={placing}
-        header={
-          placing ? (
-            <PlacingBar
-              tables={tables}
-              placing={placing}
-              onPlace={place}
-              onCancel={() => setPicked(null)}
-            />
-          ) : (
-            !isWide && (
-              <Box className="gap-2 pb-1">
-                {arrivals}
-                {waitlist}
-              </Box>
-            )
-          )
-        }
+        header={bar ?? (!isBeside && next)}
+        mostWidth={isBeside ? width - COLUMN_WIDTH : width}
+        mostHeight={isBeside || bar ? height : height - heightOnPhone(counts)}
         onPress={pressTile}
       />
       {opened && (
         <TileSheet tables={tables} {...opened} onMove={move} onClose={() => setOpened(null)} />
+      )}
+      {waitSheet && (
+        <WaitSheet
+          tableType={edited?.tableType ?? fullestType(tables)}
+          party={edited}
+          onClose={() => setWaitSheet(null)}
+        />
       )}
     </Box>
   );

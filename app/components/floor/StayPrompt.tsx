@@ -5,11 +5,17 @@ import { Callout } from "@/components/common/Callout";
 import { usePermission } from "@/hooks/use-permission";
 import { useTranslator } from "@/hooks/use-translator";
 
+export interface StayPromptProps {
+  /** False while leaving would drop typed text. */
+  mayLeave?: boolean;
+  onLeave?: () => void;
+}
+
 /** Says why there is no expected time, and leads those who may to the setting. */
-export function StayPrompt({ onLeave }: { onLeave?: () => void }): ReactNode {
+export function StayPrompt({ mayLeave = true, onLeave }: StayPromptProps): ReactNode {
   const t = useTranslator();
   const navigation = useNavigation();
-  const maySet = usePermission("editVenue");
+  const maySet = usePermission("editVenue") && mayLeave;
   function openSettings(): void {
     onLeave?.();
     navigation.navigate("Tabs", { screen: "Settings" });

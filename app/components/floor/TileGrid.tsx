@@ -9,14 +9,13 @@ import { AppText } from "@/components/common/AppText";
 import { Box } from "@/components/common/Elements";
 import { Tile, TileLine } from "@/components/tables/Tile";
 import { fitFacts, presentFacts, type Table } from "@/components/tables/tile-facts";
-import { useBoardHeight } from "@/hooks/use-board-height";
 import type { VenueTables } from "@/hooks/use-night-tables";
 import { useTranslator } from "@/hooks/use-translator";
 import { typeSummaryText } from "@/i18n/floor-text";
 import { TABLE_ICONS } from "@/theme/symbols";
 import type { Placing } from "./placing";
 
-const TILE_WIDTH = 86;
+const TILE_WIDTH = 82;
 const MARGINS = 18;
 /** What a tablet leaves the tiles, until the list is measured. */
 const LIKELY_WIDTH = 540;
@@ -61,16 +60,19 @@ interface TileGridProps {
   tables: VenueTables;
   placing: Placing | null;
   header: ReactNode;
+  /** What the tiles can have in view, known before anything is measured. */
+  mostWidth: number;
+  mostHeight: number;
   onPress: (type: TableType, number: number) => void;
 }
 
-export function TileGrid({ tables, placing, header, onPress }: TileGridProps): ReactNode {
+export function TileGrid(props: TileGridProps): ReactNode {
+  const { tables, placing, header, mostWidth, mostHeight, onPress } = props;
   const t = useTranslator();
-  const { width, fontScale } = useWindowDimensions();
-  const height = useBoardHeight();
+  const { fontScale } = useWindowDimensions();
   const columnsIn = (room: number): number =>
     Math.max(1, Math.floor((room - MARGINS) / TILE_WIDTH / fontScale));
-  const [columns, setColumns] = useState(columnsIn(Math.min(width, LIKELY_WIDTH)));
+  const [columns, setColumns] = useState(columnsIn(Math.min(mostWidth, LIKELY_WIDTH)));
   const list = useRef<FlatList<Line>>(null);
   const placedId = placing?.party.id;
   const isLimited = placing && !placing.takesAnyType;
@@ -87,14 +89,14 @@ export function TileGrid({ tables, placing, header, onPress }: TileGridProps): R
   return (
     <FlatList
       ref={list}
+      testID="tiles"
       data={types.flatMap((type) => linesOf(tables, type, columns))}
       keyExtractor={({ type, tables: [first] }) => `${type}-${first?.number}`}
-      initialNumToRender={Math.ceil(height / LINE_HEIGHT)}
+      initialNumToRender={Math.max(1, Math.ceil(mostHeight / LINE_HEIGHT))}
       windowSize={3}
       onLayout={({ nativeEvent: { layout } }) =>
         layout.width > 0 && setColumns(columnsIn(layout.width))
       }
-      keyboardShouldPersistTaps="handled"
       className="flex-1"
       contentContainerClassName="px-3 pb-3"
       ListHeaderComponent={<>{header}</>}

@@ -13,7 +13,7 @@ import type { VenueTables } from "@/hooks/use-night-tables";
 import { useOffline } from "@/hooks/use-offline";
 import { usePermission } from "@/hooks/use-permission";
 import { useTranslator } from "@/hooks/use-translator";
-import { tableText, tableWarningText } from "@/i18n/table-text";
+import { holdsText, tableText, tableWarningText } from "@/i18n/table-text";
 
 interface TileSheetProps {
   tables: VenueTables;
@@ -29,9 +29,9 @@ export function TileSheet({ tables, type, number, onMove, onClose }: TileSheetPr
   const offline = useOffline();
   const maySeat = usePermission("editReservations") && !offline;
   const onTable = holdsByTable(tables.byType[type].holds).get(number) ?? [];
-  const holds = runningHolds(onTable, tables.now).filter(
-    ({ from }, place) => place === 0 || from <= tables.now
-  );
+  const running = runningHolds(onTable, tables.now);
+  const holds = running.filter(({ from }, place) => place === 0 || from <= tables.now);
+  const later = running.filter((hold) => !holds.includes(hold));
   const takesWalkIn = maySeat && !holds.some(({ party }) => isInRoom(party));
   const walkIn = { ...walkingIn(type, tables.now), tableNumbers: [number] };
   const warning =
@@ -61,6 +61,11 @@ export function TileSheet({ tables, type, number, onMove, onClose }: TileSheetPr
         </>
       )}
       {cardsOf(holds.filter((hold) => !isDue(hold, tables.now)))}
+      {later.length > 0 && (
+        <AppText ink="quiet">
+          {t("floorAfterwards", { party: holdsText(t, tables.night, later) })}
+        </AppText>
+      )}
       {holds.length === 0 && !takesWalkIn && <AppText ink="quiet">{t("floorNobodyHere")}</AppText>}
     </Sheet>
   );

@@ -24,7 +24,7 @@ import { useNightTables, useRunningNight } from "@/hooks/use-night-tables";
 import { useOffline } from "@/hooks/use-offline";
 import { useTranslator } from "@/hooks/use-translator";
 import { waitText } from "@/i18n/floor-text";
-import { StayPrompt } from "./StayPrompt";
+import { StayPrompt, type StayPromptProps } from "./StayPrompt";
 
 interface WaitSheetProps {
   tableType: TableType;
@@ -37,7 +37,7 @@ interface Typed extends Record<"guestName" | "partySize" | "phone", string> {
   tableType: TableType;
 }
 
-function ExpectedTime({ id, onLeave }: { id?: string; onLeave: () => void }): ReactNode {
+function ExpectedTime({ id, ...prompt }: StayPromptProps & { id?: string }): ReactNode {
   const t = useTranslator();
   const tables = useNightTables(useRunningNight());
   const queue = useWaiting();
@@ -47,7 +47,7 @@ function ExpectedTime({ id, onLeave }: { id?: string; onLeave: () => void }): Re
   const ahead = place === -1 ? queue : queue.slice(0, place);
   const wait = waitsOf(tables, [...ahead, { tableType }])[ahead.length]!;
   const { usualStay } = tables.byType[tableType];
-  if (usualStay === null && !wait.ready) return <StayPrompt onLeave={onLeave} />;
+  if (usualStay === null && !wait.ready) return <StayPrompt {...prompt} />;
   const tone = wait.ready ? "good" : wait.expected ? "accent" : "over";
   return <Callout tone={tone} icon="hourglass-outline" text={waitText(t, wait, usualStay)} />;
 }
@@ -126,7 +126,7 @@ export function WaitSheet({ tableType, party, onClose }: WaitSheetProps): ReactN
   return (
     <Sheet title={t("waitlist")} onClose={hasText ? () => setDiscarding(true) : onClose}>
       <FormProvider {...form}>
-        <ExpectedTime id={party?.id} onLeave={onClose} />
+        <ExpectedTime id={party?.id} mayLeave={!hasText} onLeave={onClose} />
         <WaitFields />
         <ButtonGroup>
           <AppButton

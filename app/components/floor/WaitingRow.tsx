@@ -17,6 +17,7 @@ interface WaitingRowProps {
   party: WaitingParty;
   wait: string;
   isReady: boolean;
+  isPicked: boolean;
   /** Missing for those who can't write just now. */
   onSeat?: (id: string) => void;
   onEdit: (id: string) => void;
@@ -33,6 +34,7 @@ export const WaitingRow = memo(function WaitingRow({
   party,
   wait,
   isReady,
+  isPicked,
   onSeat,
   onEdit,
 }: WaitingRowProps): ReactNode {
@@ -50,7 +52,7 @@ export const WaitingRow = memo(function WaitingRow({
       testID="waiting-row"
       className={clsx(
         "flex-row flex-wrap items-center justify-end border-t border-divider py-1 pl-2.5",
-        isReady && "bg-good-wash"
+        isPicked ? "bg-accent-wash" : isReady && "bg-good-wash"
       )}
     >
       <Tappable
@@ -92,7 +94,7 @@ export const WaitingRow = memo(function WaitingRow({
               onPress={() => onSeat(id)}
             />
           </>
-        )}{" "}
+        )}
       </Box>
       <AppText size="caption" ink="quiet" className="w-full">
         {t("people", { count: party.partySize })} · {t(`type_${party.tableType}`)} ·{" "}

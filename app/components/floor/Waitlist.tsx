@@ -1,6 +1,4 @@
-import { useState, type ReactNode } from "react";
-import { freeAt } from "@domain/tables/free";
-import { TABLE_TYPES, type TableType } from "@domain/vocabulary";
+import type { ReactNode } from "react";
 import { AppButton } from "@/components/common/AppButton";
 import { AppText } from "@/components/common/AppText";
 import { Box } from "@/components/common/Elements";
@@ -9,40 +7,35 @@ import { useOffline } from "@/hooks/use-offline";
 import { usePermission } from "@/hooks/use-permission";
 import type { Queued } from "@/hooks/use-queue";
 import { useTranslator } from "@/hooks/use-translator";
-import { useWideWindow } from "@/hooks/use-wide-window";
 import { waitText } from "@/i18n/floor-text";
+import { foremost } from "./room";
 import { StayPrompt } from "./StayPrompt";
 import { WaitingRow } from "./WaitingRow";
-import { WaitSheet } from "./WaitSheet";
-
-const SHOWN_AT_FIRST = { phone: 3, wide: 10 };
 
 interface WaitlistProps {
   tables: VenueTables;
   queue: Queued[];
+  /** How many there is room for. */
+  places: number;
+  isUnfolded: boolean;
+  /** One of the parties waits for a type that has no usual stay. */
+  lacksStay: boolean;
+  pickedId?: string;
+  onFold: () => void;
   onSeat?: (id: string) => void;
+  onEdit: (id?: string) => void;
 }
 
-function fullestType(tables: VenueTables): TableType {
-  const offered = TABLE_TYPES.filter((type) => tables.byType[type].capacity > 0);
-  const free = (tableType: TableType): number => freeAt(tables, { tableType, at: tables.now });
-  return offered.sort((a, b) => free(a) - free(b))[0] ?? "normal";
-}
-
-export function Waitlist({ tables, queue, onSeat }: WaitlistProps): ReactNode {
+export function Waitlist(props: WaitlistProps): ReactNode {
+  const { tables, queue, places, isUnfolded, lacksStay, pickedId, onFold, onSeat, onEdit } = props;
   const t = useTranslator();
   const offline = useOffline();
   const mayEdit = usePermission("editReservations");
-  const limit = SHOWN_AT_FIRST[useWideWindow() ? "wide" : "phone"];
-  const [showsAll, setShowsAll] = useState(false);
-  const [isAdding, setAdding] = useState(false);
-  const [editedId, setEditedId] = useState<string | null>(null);
-  const edited = queue.find(({ party }) => party.id === editedId)?.party;
-  const shown = queue.filter(({ ready }, place) => showsAll || ready || place < limit);
+  const fitting = foremost(queue, places);
   const stayOf = ({ party }: Queued): number | null => tables.byType[party.tableType].usualStay;
   return (
     <Box className="overflow-hidden rounded-panel border border-divider bg-panel">
-      <Box className="min-h-touch flex-row items-center gap-2 pl-2.5">
+      <Box className="min-h-touch flex-row items-center pl-2.5">
         <Box className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
           <AppText role="heading" aria-level={2} weight="heavy">
             {t("waitlist")}
@@ -51,6 +44,15 @@ export function Waitlist({ tables, queue, onSeat }: WaitlistProps): ReactNode {
             {queue.length > 0 ? t("waitCount", { count: queue.length }) : t("waitNobody")}
           </AppText>
         </Box>
+        {fitting.length < queue.length && (
+          <AppButton
+            iconOnly
+            icon={isUnfolded ? "chevron-up" : "chevron-down"}
+            weight="bare"
+            label={isUnfolded ? t("floorFewer") : t("waitShowAll", { count: queue.length })}
+            onPress={onFold}
+          />
+        )}
         {mayEdit && (
           <AppButton
             iconOnly
@@ -58,35 +60,25 @@ export function Waitlist({ tables, queue, onSeat }: WaitlistProps): ReactNode {
             weight="bare"
             label={t("waitAdd")}
             disabled={offline}
-            onPress={() => setAdding(true)}
+            onPress={() => onEdit()}
           />
         )}
       </Box>
-      {shown.map((queued) => (
+      {(isUnfolded ? queue : fitting).map((queued) => (
         <WaitingRow
           key={queued.party.id}
           party={queued.party}
           wait={waitText(t, queued, stayOf(queued))}
           isReady={queued.ready}
+          isPicked={queued.party.id === pickedId}
           onSeat={onSeat}
-          onEdit={setEditedId}
+          onEdit={onEdit}
         />
       ))}
-      {shown.length < queue.length && (
-        <AppButton
-          weight="bare"
-          label={t("waitShowAll", { count: queue.length })}
-          onPress={() => setShowsAll(true)}
-        />
-      )}
-      {queue.some((queued) => stayOf(queued) === null) && (
+      {lacksStay && (
         <Box className="p-1.5">
           <StayPrompt />
         </Box>
-      )}
-      {isAdding && <WaitSheet tableType={fullestType(tables)} onClose={() => setAdding(false)} />}
-      {edited && (
-        <WaitSheet tableType={edited.tableType} party={edited} onClose={() => setEditedId(null)} />
       )}
     </Box>
   );

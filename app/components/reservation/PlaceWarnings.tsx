@@ -98,8 +98,13 @@ export function PlaceWarnings(props: PlaceWarningsProps): ReactNode {
   const t = useTranslator();
   const { venue, party, stored, tables } = props;
   const needsTable = !stored || meaningOf(stored).holdsTable;
+  // One that has left, or stays on, holds its table for another time than it booked.
+  const holder =
+    stored && !isMoved(party, stored)
+      ? { ...party, status: stored.status, leftAt: stored.leftAt }
+      : party;
   const clash =
-    tables && tableWarningText(t, { ...tables, venue }, party, clashesWith(tables, party));
+    tables && tableWarningText(t, { ...tables, venue }, party, clashesWith(tables, holder));
   return (
     <>
       <TimeWarning {...props} />

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { clsx } from "clsx";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { stateOfHold } from "@domain/tables/floor";
 import { isInRoom, mayLeave, meaningOfParty, type Hold } from "@domain/tables/holds";
 import { isDuring } from "@domain/nights";
@@ -12,13 +12,13 @@ import { ButtonGroup } from "@/components/common/ButtonGroup";
 import { Callout } from "@/components/common/Callout";
 import { Box } from "@/components/common/Elements";
 import { LinkLine } from "@/components/common/LinkLine";
+import { WalkInDetails } from "@/components/walk-in/WalkInDetails";
 import { useTableWarning, type NightParty, type VenueTables } from "@/hooks/use-night-tables";
 import { useOffline } from "@/hooks/use-offline";
 import { usePermission } from "@/hooks/use-permission";
 import { useTranslator } from "@/hooks/use-translator";
 import { holdPeriodText } from "@/i18n/floor-text";
 import { partyNameText, tableNamesText } from "@/i18n/table-text";
-import { openWalkIn } from "@/stores/walk-in-choice";
 import { WASHES } from "@/theme/tones";
 import { ExtendButton } from "./ExtendButton";
 import { HOLD_TONES } from "./tile-facts";
@@ -36,6 +36,7 @@ export function PartyCard({ tables, hold, onMove, onDone }: PartyCardProps): Rea
   const t = useTranslator();
   const navigation = useNavigation();
   const offline = useOffline();
+  const [isEditing, setEditing] = useState(false);
   const { party } = hold;
   const { id } = party;
   const state = stateOfHold(hold, tables.now);
@@ -67,7 +68,7 @@ export function PartyCard({ tables, hold, onMove, onDone }: PartyCardProps): Rea
           onPress={
             isReservation
               ? closingFirst(() => navigation.navigate("Detail", { id }))
-              : () => openWalkIn(id)
+              : () => setEditing(true)
           }
         />
       </Box>
@@ -111,6 +112,10 @@ export function PartyCard({ tables, hold, onMove, onDone }: PartyCardProps): Rea
           </>
         )}
       </ButtonGroup>
+      {/* iOS shows a second sheet only from inside the first. */}
+      {isEditing && !isReservation && (
+        <WalkInDetails walkIn={party} onClose={() => setEditing(false)} />
+      )}
     </Box>
   );
 }

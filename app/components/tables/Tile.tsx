@@ -17,7 +17,7 @@ interface TileProps extends TileFacts {
 }
 
 // The basis is in rem, so that large text gets fewer tiles to a line.
-const SHARE = "min-w-0 shrink grow basis-[5rem]";
+const SHARE = "min-w-0 shrink grow basis-[4.75rem]";
 
 export const Tile = memo(function Tile({
   type,

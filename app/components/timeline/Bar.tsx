@@ -9,9 +9,8 @@ import type { Extent } from "./rows";
 interface BarProps extends Extent {
   id: string;
   name: string;
-  /** "20:00–22:00" or "ab 20:00" */
-  period: string;
-  people: string;
+  /** "20:00–22:00 · 4 Personen", or empty for a bar that is too short for a time. */
+  detail: string;
   spoken: string;
   tone: Tone;
   hasWarning: boolean;
@@ -20,11 +19,12 @@ interface BarProps extends Extent {
   onOpen: (id: string) => void;
 }
 
+const PADDING = 4;
+
 export const Bar = memo(function Bar({
   id,
   name,
-  period,
-  people,
+  detail,
   spoken,
   tone,
   hasWarning,
@@ -32,40 +32,39 @@ export const Bar = memo(function Bar({
   onOpen,
   ...extent
 }: BarProps): ReactNode {
+  const facts = detail.split(/(?=[–\u00a0])/).filter(Boolean);
+  const title = (className: string): ReactNode => (
+    <AppText size="gridLabel" weight="strong" numberOfLines={1} className={className}>
+      {name}
+    </AppText>
+  );
   return (
     <BarePress
       testID="timeline-bar"
       role="button"
       aria-label={spoken}
       onPress={() => onOpen(id)}
-      className="absolute inset-y-0 py-[1px] pr-[1px] active:opacity-60"
-      style={extent}
+      className={clsx(
+        "absolute inset-y-[1px] flex-row flex-wrap content-start overflow-hidden rounded-md border active:opacity-60",
+        WASHES[tone],
+        BORDERS[hasWarning ? "over" : tone]
+      )}
+      style={{ ...extent, paddingLeft: inset + PADDING }}
     >
-      <Box
-        className={clsx(
-          "flex-1 overflow-hidden rounded-md border px-1",
-          WASHES[tone],
-          BORDERS[hasWarning ? "over" : tone]
-        )}
-      >
-        <Box className="flex-1" style={{ marginLeft: inset }}>
-          <Box className="h-1/2 flex-row items-end gap-0.5">
-            {hasWarning && <AppIcon name="warning" size="small" ink="over" />}
-            <AppText size="gridLabel" weight="strong" numberOfLines={1} className="shrink">
-              {name}
-            </AppText>
-          </Box>
-          {/* A part that doesn't fit wraps out of sight, so that no time is cut in half. */}
-          <Box className="h-1/2 flex-row flex-wrap content-start gap-y-8">
-            <Box />
-            {[...period.split(/(?=–)/), `\u00a0· ${people}`].map((part) => (
-              <AppText key={part} figure size="gridLabel" ink={tone} className="shrink-0">
-                {part}
-              </AppText>
-            ))}
-          </Box>
+      {hasWarning ? (
+        <Box className="h-1/2 w-full flex-row items-center gap-0.5">
+          <AppIcon name="warning" size="small" ink="over" />
+          {title("shrink")}
         </Box>
-      </Box>
+      ) : (
+        title("h-1/2 w-full pt-0.5")
+      )}
+      {/* A part that doesn't fit wraps out of sight, so that no time is cut in half. */}
+      {facts.map((part) => (
+        <AppText key={part} figure size="gridLabel" ink={tone} className="h-1/2 shrink-0">
+          {part}
+        </AppText>
+      ))}
     </BarePress>
   );
 });

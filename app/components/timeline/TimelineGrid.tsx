@@ -20,9 +20,12 @@ const QUARTER_WIDTH = { phone: 22, wide: 17 };
 const SPARE_ROWS = 4;
 const QUARTERS_BEFORE = 2;
 const EVENING = "18:00";
-const LABEL_WIDTH = 80;
+/** The labels and the margins. */
+const BESIDE_TRACKS = 106;
 const LABELS = "w-[80px] shrink-0 border-r border-divider";
 const SCROLLER = { horizontal: true, contentContainerClassName: "grow" };
+
+const isWithin = (at: number, { from, until }: Period): boolean => at >= from && at < until;
 
 /** The timeline opens a little before now, or else before the first party or the evening. */
 function openingMoment(tables: VenueTables): number {
@@ -51,10 +54,11 @@ export function TimelineGrid({ tables, shown, onOpen }: TimelineGridProps): Reac
   const tracks = useRef<ScrollView>(null);
   const isLaidOut = useRef(false);
   const [opening] = useState(() => {
-    const quarters = quartersIn({ from: shown.from, until: openingMoment(tables) });
-    return { x: Math.max(0, quarters - QUARTERS_BEFORE) * quarterWidth, animated: false };
+    const passed = quartersIn({ from: shown.from, until: openingMoment(tables) });
+    return { x: Math.max(0, passed - QUARTERS_BEFORE) * quarterWidth, animated: false };
   });
-  const [hiddenQuarters, setHiddenQuarters] = useState(opening.x / quarterWidth);
+  const [scrolledQuarters, setScrolledQuarters] = useState(opening.x / quarterWidth);
+  const [viewWidth, setViewWidth] = useState(width - BESIDE_TRACKS);
   const [topRow, setTopRow] = useState(0);
 
   useLayoutEffect(() => {
@@ -69,26 +73,26 @@ export function TimelineGrid({ tables, shown, onOpen }: TimelineGridProps): Reac
 
   function followSideways(x: number): void {
     axis.current?.scrollTo({ x, animated: false });
-    setHiddenQuarters(Math.max(0, Math.ceil(x / quarterWidth)));
+    setScrolledQuarters(Math.max(0, Math.ceil(x / quarterWidth)));
   }
 
   const rows = rowsOf(tables);
   const first = Math.max(0, topRow - SPARE_ROWS);
   const spare = isFirstDraw ? 0 : 2 * SPARE_ROWS;
   const inView = rows.slice(first, topRow + Math.ceil(height / ROW_HEIGHT) + spare);
-  const leftEdge = shown.from + hiddenQuarters * QUARTER_MS;
-  // Near the end of the night the view can't scroll as far as it opens.
-  const span = (width / quarterWidth) * QUARTER_MS;
-  const from = Math.min(leftEdge, shown.until - span);
-  const drawn = isFirstDraw
-    ? { from, until: leftEdge + span - (LABEL_WIDTH / quarterWidth) * QUARTER_MS }
-    : undefined;
-  const column = { height: rows.length * ROW_HEIGHT, paddingTop: first * ROW_HEIGHT };
   const minWidth = quartersIn(shown) * quarterWidth;
-  const times = tables.night.quarters
-    .filter(({ at }) => at >= shown.from && at < shown.until)
-    .map(({ time }) => time)
-    .join();
+  // Near the end of the night, and in a window that holds all of it, it can't scroll as far as it opens.
+  const furthest = Math.max(0, Math.ceil((minWidth - viewWidth) / quarterWidth));
+  const leftEdge = shown.from + Math.min(scrolledQuarters, furthest) * QUARTER_MS;
+  const inSight = {
+    from: leftEdge - (scrolledQuarters < furthest ? 0 : QUARTER_MS),
+    until: leftEdge + (viewWidth / quarterWidth) * QUARTER_MS,
+  };
+  const drawn = isFirstDraw ? inSight : shown;
+  const quarters = tables.night.quarters.filter(
+    ({ at }) => isWithin(at, shown) && isWithin(at, drawn)
+  );
+  const column = { height: rows.length * ROW_HEIGHT, paddingTop: first * ROW_HEIGHT };
 
   return (
     <Box
@@ -99,13 +103,13 @@ export function TimelineGrid({ tables, shown, onOpen }: TimelineGridProps): Reac
         <Box className={LABELS} />
         <ScrollView
           ref={axis}
-
           {...SCROLLER}
           scrollEnabled={false}
           showsHorizontalScrollIndicator={false}
         >
           <Box className="relative grow" style={{ minWidth }}>
-            <HourLabels times={times} hidden={hiddenQuarters} />
+            {/* "7:00" of a 17:00 that is partly scrolled away would be another time. */}
+            <HourLabels quarters={quarters.filter(({ at }) => at >= leftEdge)} shown={shown} />
           </Box>
         </ScrollView>
       </Box>
@@ -129,12 +133,13 @@ export function TimelineGrid({ tables, shown, onOpen }: TimelineGridProps): Reac
           aria-label={t("timelineScroll")}
           tabIndex={0}
           bounces={false}
+          onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setViewWidth(layout.width)}
           onContentSizeChange={openOnce}
           scrollEventThrottle={1}
           onScroll={({ nativeEvent }) => followSideways(nativeEvent.contentOffset.x)}
         >
           <Box className="relative grow" style={{ ...column, minWidth }}>
-            <QuarterLines times={times} />
+            <QuarterLines quarters={quarters} shown={shown} />
             {inView.map((row) => (
               <RowTrack
                 key={row.key}

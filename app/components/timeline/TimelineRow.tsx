@@ -30,22 +30,26 @@ interface TrackProps extends RowProps {
   /** The instant at the left edge of what is in view. */
   leftEdge: number;
   /** Leaves out the bars and gaps outside it. */
-  drawn?: Period;
+  drawn: Period;
   quarterWidth: number;
   mayBook: boolean;
   onOpen: (id: string) => void;
 }
 
 const ROW = { height: ROW_HEIGHT };
+/** How wide a bar has to be for each part of its second line. */
+const LEAST_ROOM = { time: 56, people: 136 };
 
 const labelOf = (t: Translator, { venue }: VenueTables, { type, number }: Row): string =>
   number === undefined ? t("timelineUnassigned") : tableText(t, venue, type, number);
+
+const isGone = ({ venue }: VenueTables, { type, number }: Row): boolean =>
+  number !== undefined && isAboveCapacity(venue, type, number);
 
 /** Stays in place beside its track. A screen reader hears the same from each bar and gap. */
 export function RowLabel({ tables, row }: RowProps): ReactNode {
   const t = useTranslator();
   const isHeading = row.kind === "heading";
-  const isGone = row.number !== undefined && isAboveCapacity(tables.venue, row.type, row.number);
   return (
     <Box
       aria-hidden
@@ -61,7 +65,7 @@ export function RowLabel({ tables, row }: RowProps): ReactNode {
         <AppText
           size="gridLabel"
           weight={row.kind === "table" ? "strong" : "regular"}
-          ink={isGone ? "over" : row.kind === "table" ? "plain" : "quiet"}
+          ink={isGone(tables, row) ? "over" : row.kind === "table" ? "plain" : "quiet"}
           numberOfLines={2}
         >
           {labelOf(t, tables, row)}
@@ -117,8 +121,8 @@ export function RowTrack({
 
   const table = `${t(`type_${row.type}`)}, ${labelOf(t, tables, row)}`;
   const ahead = { ...shown, from: Math.max(shown.from, startOfQuarter(now)) };
-  const isDrawn = (part: Period): boolean => !drawn || overlap(part, drawn);
-  const gaps = (mayBook && row.taken ? gapsBetween(row.taken, ahead) : [])
+  const isDrawn = (part: Period): boolean => overlap(part, drawn);
+  const gaps = (mayBook && row.taken && !isGone(tables, row) ? gapsBetween(row.taken, ahead) : [])
     .filter(isDrawn)
     .map((gap) => ({
       from: gap.from,
@@ -134,7 +138,10 @@ export function RowTrack({
   const bars = row.holds.filter(isDrawn).map((hold) => {
     const { party } = hold;
     const warning = tableWarningText(t, tables, party, tables.clashes.get(party.id));
-
+    const inset = hold.until > leftEdge ? hiddenWidthOf(hold.from) : 0;
+    const room = quartersIn(hold) * quarterWidth - inset;
+    const period = room >= LEAST_ROOM.time ? holdPeriodText(t, tables, hold) : "";
+    const people = room >= LEAST_ROOM.people && t("people", { count: party.partySize });
     return {
       from: hold.from,
       element: (
@@ -142,12 +149,11 @@ export function RowTrack({
           key={party.id}
           id={party.id}
           name={partyNameText(t, party)}
-          period={holdPeriodText(t, tables, hold)}
-          people={t("people", { count: party.partySize })}
+          detail={people ? `${period}\u00a0· ${people}` : period}
           spoken={[table, holdSentence(t, tables, hold), warning].filter(Boolean).join(", ")}
           tone={HOLD_TONES[stateOfHold(hold, now)]}
           hasWarning={warning !== undefined}
-          inset={hold.until > leftEdge ? hiddenWidthOf(hold.from) : 0}
+          inset={inset}
           {...extentOf(hold, shown)}
           onOpen={onOpen}
         />

@@ -61,11 +61,13 @@ export interface Extent {
   width: `${number}%`;
 }
 
-/** Where a part lies along the shown period, in shares of whatever width the window gives it. */
-export function extentOf(part: Period, shown: Period): Extent {
-  const share = (span: number): `${number}%` => `${(100 * span) / (shown.until - shown.from)}%`;
-  return {
-    left: share(part.from - shown.from),
-    width: share(Math.min(part.until, shown.until) - part.from),
-  };
+const shareOf = (span: number, { from, until }: Period): `${number}%` =>
+  `${(100 * span) / (until - from)}%`;
+
+/** Where an instant lies along the shown period, as a share of whatever width the window gives it. */
+export const leftOf = (instant: number, shown: Period): `${number}%` =>
+  shareOf(instant - shown.from, shown);
+
+export function extentOf({ from, until }: Period, shown: Period): Extent {
+  return { left: leftOf(from, shown), width: shareOf(Math.min(until, shown.until) - from, shown) };
 }

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { NAME_LENGTH } from "@domain/limits";
 import type { WalkIn } from "@domain/schemas/records";
 import { stayEndTime } from "@domain/tables/stays";
+import { tidyLine } from "@domain/text";
 import { TABLE_TYPES } from "@domain/vocabulary";
 import { assignTables, markLeft } from "@/actions/parties";
 import { editWalkIn, removeWalkIn } from "@/actions/walk-ins";
@@ -48,8 +49,7 @@ export function WalkInDetails({ walkIn, onClose }: WalkInDetailsProps): ReactNod
   if (!venue) return null;
 
   function saveName(): void {
-    if (typedName !== null)
-      void editWalkIn(id, { guestName: typedName.trim().normalize() || null });
+    if (typedName !== null) void editWalkIn(id, { guestName: tidyLine(typedName) || null });
     setTypedName(null);
   }
   const thenGoTo = (next: typeof step) => (): void => {
@@ -138,7 +138,10 @@ export function WalkInDetails({ walkIn, onClose }: WalkInDetailsProps): ReactNod
             value={walkIn.tableType}
             nameOf={(type) => t(`type_${type}`)}
             disabled={offline}
-            onChange={(tableType) => editWalkIn(id, { tableType })}
+            onChange={(tableType) => {
+              saveName();
+              void editWalkIn(id, { tableType });
+            }}
           />
           <ButtonGroup>
             <AppButton

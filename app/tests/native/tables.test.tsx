@@ -42,6 +42,10 @@ test("the floor seats an arrival and a waiting party in two taps each", async ()
   expect(
     within(await screen.findByTestId("waiting-row")).getByText("Tisch ist frei")
   ).toBeVisible();
+  const looseTexts = screen.root
+    .findAll(({ type: kind }) => kind === "View")
+    .flatMap(({ children }) => children.filter((child) => typeof child === "string"));
+  expect(looseTexts).toEqual([]);
   await tap("Selin anrufen");
   expect(openURL).toHaveBeenCalledWith("tel:+491713920013");
   await tap("Selin platzieren");
