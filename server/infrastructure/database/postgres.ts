@@ -1,4 +1,4 @@
-import { Kysely, PostgresDialect, sql } from "kysely";
+import { Kysely, PostgresDialect, sql, type PostgresPool, type PostgresPoolClient } from "kysely";
 import pg from "pg";
 import { codeOfError } from "@server/operator-error";
 import type { JsonSyntax, Store } from "./store";
@@ -44,13 +44,32 @@ export function postgresPool(connectionString: string): pg.Pool {
   return pool.on("error", hear).on("connect", (client) => client.on("error", hear));
 }
 
+/** PostgreSQL plans a statement with a name once for each connection. Kysely gives none a name. */
+function namingStatements(pool: pg.Pool, names: Map<string, string>): PostgresPool {
+  return {
+    async connect() {
+      const client = await pool.connect();
+      function query(text: string, values: unknown[]): Promise<pg.QueryResult> {
+        const name = names.get(text);
+        return client.query(name ? { name, text } : text, values);
+      }
+      // Its other form is for cursors, of which there are none here.
+      return { query, release: client.release } as unknown as PostgresPoolClient;
+    },
+    end: () => pool.end(),
+  };
+}
+
 export function openPostgres(connectionString: string): Store {
-  const dialect = new PostgresDialect({ pool: postgresPool(connectionString) });
+  const names = new Map<string, string>();
+  const pool = namingStatements(postgresPool(connectionString), names);
+  const dialect = new PostgresDialect({ pool });
   const db = new Kysely<Tables>({ dialect });
   return {
     db,
     json,
     isShared: true,
+    keepPlanOf: (text) => void names.set(text, names.get(text) ?? `kept${names.size}`),
     write: (work) => db.transaction().execute(work),
     isOutage: (error) => OUTAGE_CODE.test(codeOfError(error)) || OUTAGE_MESSAGE.test(String(error)),
     close: () => db.destroy(),

@@ -24,6 +24,7 @@ export function preparedQuery<Values extends object, Row = unknown>(
       (value) =>
         typeof value === "string" && value.startsWith(ARGUMENT) && value.slice(ARGUMENT.length)
     );
+    store.keepPlanOf?.(query.sql);
     compiled.set(store, { query, names });
     return { query, names };
   }

@@ -21,6 +21,8 @@ export interface Store {
   json: JsonSyntax;
   /** Whether other server processes may work on the same database. */
   isShared: boolean;
+  /** For a frequent statement whose plan needs no values. SQLite keeps every plan anyway. */
+  keepPlanOf?(text: string): void;
   /**
    * All of `work` is durable when this resolves, and none of it is kept when it throws. `work` must
    * wait for nothing but its queries, since SQLite's one connection is held meanwhile.
