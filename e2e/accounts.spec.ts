@@ -50,11 +50,12 @@ test("an admin renames a member, issues a code for a forgotten password, and rem
 }) => {
   await owner.hire("staff", "mia@example.com");
   const admin = await device();
+  const mia = admin.getByRole("button", { name: /^Mia K\./ });
   await admin.goto("/team");
   await admin.getByText("mia@example.com").click();
   await field(admin, "Name").fill("Mia K.");
   await button(admin, "Speichern").click();
-  await admin.getByText("Mia K.").click();
+  await mia.click();
   await admin.getByRole("switch", { name: "Stornierungen" }).click();
   await admin.getByRole("dialog").getByText("Gespeichert").waitFor();
   expect(await owner.ask("GET /members")).toContainEqual(
@@ -68,11 +69,34 @@ test("an admin renames a member, issues a code for a forgotten password, and rem
   await signInAs(phone, "mia@example.com", "ein neues Passwort");
 
   await button(admin, "Schließen").click();
-  await admin.getByText("Mia K.").click();
+  await mia.click();
   await button(admin, "Aus dem Team entfernen").click();
   await button(admin, "Entfernen").click();
   await expect(admin.getByText("Mia K.")).toHaveCount(0);
   await expect(shown(phone, "auth-email")).toBeVisible();
+});
+
+test("an open member follows another admin, and saving undoes nothing of theirs", async ({
+  device,
+  owner,
+}) => {
+  const path = `/members/${(await owner.hire("staff", "mia@example.com")).member.id}`;
+  const page = await device();
+  const cancellations = page.getByRole("switch", { name: "Stornierungen" });
+  await page.goto("/team");
+  await page.getByText("mia@example.com").click();
+  await field(page, "Name").fill("Mia K.");
+  await cancellations.click();
+  await page.getByRole("dialog").getByText("Gespeichert").waitFor();
+  await expect(cancellations).not.toBeChecked();
+
+  await owner.ask(`PATCH ${path}`, { role: "coadmin", notifyCancel: true });
+  await expect(cancellations).toBeChecked();
+  await button(page, "Speichern").click();
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await page.getByRole("button", { name: /^Mia K\. ?Co-Admin/ }).click();
+  await owner.ask(`DELETE ${path}`);
+  await expect(page.getByRole("dialog")).toBeHidden();
 });
 
 test("a new time zone moves the venue's now and leaves the booked times", async ({

@@ -16,7 +16,8 @@ export function TeamScreen({ navigation }: StackProps<"Team">): ReactNode {
   const t = useTranslator();
   const ownId = useSession(({ member }) => member?.id);
   const members = useServerRead({ key: ["team"], read: team.list });
-  const [opened, open] = useState<Member | null>(null);
+  const [openedId, open] = useState<string | null>(null);
+  const opened = members.value?.find(({ id }) => id === openedId);
 
   const detailOf = ({ role, status, email }: Member): string =>
     [t(`role_${role}`), status === "invited" && t("invited"), email].filter(Boolean).join(" · ");
@@ -30,7 +31,7 @@ export function TeamScreen({ navigation }: StackProps<"Team">): ReactNode {
               member.id === ownId ? t("you", { name: member.displayName }) : member.displayName
             }
             detail={detailOf(member)}
-            onPress={() => open(member)}
+            onPress={() => open(member.id)}
           />
         ))}
         <ReadProgress read={members} />

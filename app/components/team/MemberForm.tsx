@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { FormProvider } from "react-hook-form";
 import { changedFields } from "@domain/changed-fields";
 import { check } from "@domain/schemas/check";
@@ -21,10 +21,12 @@ export function MemberForm({
 }): ReactNode {
   const t = useTranslator();
   const offline = useOffline();
+  // Only what was changed here is sent, so that it undoes nothing that another admin did meanwhile.
+  const [initial] = useState({ displayName: member.displayName, role: member.role });
   const { form, submit, isBusy, failure } = useCheckedForm<MemberEditBody, MemberEditBody>({
-    initial: { displayName: member.displayName, role: member.role },
+    initial,
     read: (typed) => check(memberEditBody, typed),
-    send: (body) => team.edit(member.id, changedFields(body, [member])).then(onSaved),
+    send: (body) => team.edit(member.id, changedFields(body, [initial])).then(onSaved),
   });
   return (
     <FormProvider {...form}>

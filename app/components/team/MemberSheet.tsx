@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import type { Member } from "@domain/schemas/accounts";
 import { AppButton } from "@/components/common/AppButton";
 import { Confirmation } from "@/components/common/Confirmation";
+import { AppText } from "@/components/common/AppText";
 import { Box } from "@/components/common/Elements";
 import { FailureNote } from "@/components/common/FailureNote";
 import { Sheet } from "@/components/common/Sheet";
@@ -56,6 +57,9 @@ export function MemberSheet({
               isBusy={isBusy}
               onPress={() => run(issueCode)}
             />
+            <AppText size="label" ink="quiet">
+              {t("newCodeHint")}
+            </AppText>
             <AppButton
               icon="trash-outline"
               tone="alert"

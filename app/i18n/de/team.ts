@@ -14,6 +14,7 @@ export const team = {
   invite: "Einladen",
   codeFor: "Code für %{name}",
   newCode: "Neuen Code erstellen",
+  newCodeHint: "Für ein vergessenes Passwort oder eine verlorene Einladung.",
   removeMember: "Aus dem Team entfernen",
   removeDetail: "%{name} wird sofort abgemeldet und sieht keine Reservierungen mehr.",
   remove: "Entfernen",

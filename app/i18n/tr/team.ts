@@ -17,8 +17,9 @@ export const team: TranslationOf<typeof german> = {
   invite: "Davet et",
   codeFor: "%{name} için kod",
   newCode: "Yeni kod oluştur",
+  newCodeHint: "Unutulan şifre ya da kaybolan davet için.",
   removeMember: "Ekipten çıkar",
-  removeDetail: "%{name} hemen çıkış yapar ve artık rezervasyonları göremez.",
+  removeDetail: "%{name} için oturum hemen kapanır; rezervasyonları artık göremez.",
   remove: "Çıkar",
 
   codeDetail:
