@@ -26,7 +26,6 @@ interface WeekdayFormProps extends VenueSaving {
   weekdays: number[];
 }
 
-// While no hours are set, the days that are left out become closed ones.
 function WeekdayForm({ week, weekdays, save, ...saving }: WeekdayFormProps): ReactNode {
   const t = useTranslator();
   const stored = week ? week[weekdays[0]!] : EVENING_HOURS;
@@ -44,6 +43,7 @@ function WeekdayForm({ week, weekdays, save, ...saving }: WeekdayFormProps): Rea
       {isOpen && <HoursFields value={hours} onChange={setHours} />}
       <Labelled
         label={t("hoursWeekdays")}
+        hint={week ? undefined : t("hoursOthersClosed")}
         problem={chosen.length > 0 ? undefined : t("hoursNoWeekday")}
       >
         <Box className="flex-row flex-wrap gap-x-1">

@@ -66,11 +66,6 @@ export function CapacitySettings({ firstField }: { firstField: Ref<TextInput> })
           onPress={() => navigation.navigate("Tables")}
         />
       )}
-      <LinkLine
-        icon="moon-outline"
-        title={t("hoursTitle")}
-        onPress={() => navigation.navigate("Hours")}
-      />
     </Panel>
   );
 }

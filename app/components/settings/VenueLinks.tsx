@@ -19,6 +19,7 @@ export function VenueLinks(): ReactNode {
   const close = (): void => setSheet(null);
   return (
     <Panel title={t("venueSettings")}>
+      <LinkLine icon="moon-outline" title={t("hoursTitle")} onPress={() => navigate("Hours")} />
       {mayEditTeam && (
         <LinkLine icon="people-outline" title={t("team")} onPress={() => navigate("Team")} />
       )}

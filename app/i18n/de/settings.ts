@@ -22,6 +22,7 @@ export const settings = {
 
   noZones: "Nichts gefunden. Versuch es mit dem Land oder seiner Hauptstadt.",
   venueSettings: "Lounge",
+  hoursOthersClosed: "Tage, die du abwählst, sind Ruhetage.",
   dataSettings: "Daten",
   renameVenue: "Lounge umbenennen",
   installApp: "App installieren",
@@ -51,9 +52,9 @@ export const settings = {
   setupStepDone: "%{step}: erledigt",
   dismissSetup: "Erste Schritte ausblenden",
   setup_capacities: "Anzahl der Tische eintragen",
-  setup_stays: "Übliche Verweildauer wählen",
+  setup_stays: "Übliche Dauer am Tisch wählen",
   setup_hours: "Öffnungszeiten eintragen",
-  setup_import: "Bisherige Buchungen übernehmen",
-  setup_team: "Kollegen dazuholen",
+  setup_import: "Reservierungen importieren",
+  setup_team: "Das Team einladen",
   setup_install: "App aufs Handy holen",
 } as const;

@@ -3,7 +3,7 @@ import type { TranslationOf } from "../types";
 
 export const account: TranslationOf<typeof german> = {
   signIn: "Giriş yap",
-  signInLead: "Kim geliyor, saat kaçta, akşam ne kadar dolu.",
+  signInLead: "Kim ne zaman geliyor, akşam ne kadar dolu?",
   signUp: "Mekân oluştur",
   toSignUp: "Yeni mekân kaydet",
   signOut: "Çıkış yap",

@@ -10,9 +10,9 @@ export const backups: TranslationOf<typeof german> = {
   backupNoneYet: "Henüz yedek yok",
   backupsOff: "Bu sunucu kendi yedeğini almıyor. Bu iş sunucuyu işletene ait.",
   backupsFailing:
-    "Yedekleme başarısız oluyor. Lütfen sunucuyu kontrol ettirin: “lounge doctor” nedenini söyler.",
+    "Yedekleme başarısız oluyor. Lütfen sunucuyu kontrol ettir: “lounge doctor” nedenini söyler.",
   backupsSecondFolderFailing:
-    "İkinci klasöre kopyalama başarısız oluyor. Lütfen sunucuyu kontrol ettirin: “lounge doctor” nedenini söyler.",
+    "İkinci klasöre kopyalama başarısız oluyor. Lütfen sunucuyu kontrol ettir: “lounge doctor” nedenini söyler.",
   backupsDamaged:
-    "Veritabanı hasarlı. Yeni kayıtlar artık yedeklenmiyor. Lütfen sunucuyu hemen kontrol ettirin: “lounge doctor” ne yapılacağını söyler.",
+    "Veritabanı hasarlı. Yeni kayıtlar artık yedeklenmiyor. Lütfen sunucuyu hemen kontrol ettir: “lounge doctor” ne yapılacağını söyler.",
 };

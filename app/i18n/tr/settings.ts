@@ -24,6 +24,7 @@ export const settings: TranslationOf<typeof german> = {
 
   noZones: "Bulunamadı. Ülkenin ya da başkentinin adını dene.",
   venueSettings: "Mekân",
+  hoursOthersClosed: "Seçmediğin günler kapalı sayılır.",
   dataSettings: "Veriler",
   renameVenue: "Mekânın adını değiştir",
   installApp: "Uygulamayı yükle",
@@ -53,7 +54,7 @@ export const settings: TranslationOf<typeof german> = {
   setup_capacities: "Masa sayısını gir",
   setup_stays: "Olağan oturma süresini seç",
   setup_hours: "Çalışma saatlerini gir",
-  setup_import: "Mevcut kayıtları aktar",
-  setup_team: "Çalışma arkadaşlarını ekle",
+  setup_import: "Rezervasyonları içe aktar",
+  setup_team: "Ekibi davet et",
   setup_install: "Uygulamayı telefona ekle",
 };

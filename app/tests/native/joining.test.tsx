@@ -108,7 +108,7 @@ test("an admin follows the checklist, sets a waiter's toggles, and finds a zone 
   const staff = await owner.hire("staff", newEmail());
   await launchAs(owner);
   await screen.findByText("3 von 6 erledigt");
-  await tap(/^Kollegen dazuholen/);
+  await tap(/^Das Team einladen/);
   await tap(new RegExp(staff.member.email));
   await tap(/^Neue Reservierungen/, "switch");
   await waitFor(async () => expect((await staff.ask("GET /members/me")).notifyNew).toBe(false));
