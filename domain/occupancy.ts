@@ -13,6 +13,7 @@ interface Party {
   tableType: TableType;
   status: Status;
   partySize: number;
+  leftAt?: string | null;
 }
 
 export interface TableLoad {
@@ -32,7 +33,8 @@ export interface DayOccupancy {
   byType: Record<TableType, TableLoad>;
   overbookedTypes: TableType[];
   guests: number;
-  guestsArrived: number;
+  /** Those who have arrived and not left. */
+  guestsHere: number;
 }
 
 // Whole numbers throughout: in floating point, 23 / 40 * 100 falls just short of its half.
@@ -84,7 +86,7 @@ export function occupancyOf(day: readonly Party[], capacities: Capacities): DayO
     byType,
     overbookedTypes: TABLE_TYPES.filter((type) => byType[type].over > 0),
     guests: guestsOf(holding),
-    guestsArrived: guestsOf(holding.filter(hasArrived)),
+    guestsHere: guestsOf(holding.filter((party) => hasArrived(party) && !party.leftAt)),
   };
 }
 

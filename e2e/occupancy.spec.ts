@@ -1,9 +1,8 @@
 import { gate, UNAVAILABLE } from "./support/browser-state";
 import { FRIDAY, SATURDAY } from "@testing/fixtures";
 import { button, pickStatus, shown } from "@testing/screens";
-import { expect, expectFigures, test } from "./support/fixtures";
+import { AMBER, expect, expectFigures, scrollListTo, test } from "./support/fixtures";
 
-const AMBER = "rgb(151, 90, 0)";
 const bookMany = (client, count, fields) =>
   Promise.all(Array.from({ length: count }, () => client.book(fields)));
 
@@ -46,6 +45,8 @@ test("the figures follow every kind of change from another device", async ({ dev
   await expectFigures(page, { guests: "9" });
   await owner.setStatus(party, "arrived");
   await expect(page.getByText("Gäste · 9 da")).toBeVisible();
+  await owner.ask(`POST /reservations/${party.id}/left`, { left: true });
+  await expect(page.getByText("Gäste · 0 da")).toBeVisible();
   await owner.edit(party, { tableType: "game" });
   await expectFigures(page, { normal: "0 / 10", game: "1 / 2" });
   await owner.setCapacities(4, 0, 0);
@@ -53,6 +54,8 @@ test("the figures follow every kind of change from another device", async ({ dev
   await expect(page.getByTestId("capacity-card")).toContainText(
     /OKEY0 \/ 0keine.Spieltisch1 \/ 0.1 zu viel/
   );
+  await expect(button(page, "Normal: 4 frei")).toBeVisible();
+  await expect(page.getByRole("group", { name: "OKEY: keiner frei" })).toBeVisible();
   await owner.edit(party, { date: SATURDAY });
   await expectFigures(page, { percent: "0 %" });
   await expect(page.getByTestId(`day-${SATURDAY}`)).toHaveAccessibleName(
@@ -60,6 +63,7 @@ test("the figures follow every kind of change from another device", async ({ dev
   );
   await page.getByTestId(`day-${SATURDAY}`).click();
   await expectFigures(page, { percent: "25 %" });
+  await expect(page.getByText("Gäste", { exact: true })).toBeVisible();
   await owner.remove(party);
   await expectFigures(page, { percent: "0 %", guests: "0" });
 });
@@ -70,6 +74,7 @@ test("a tap shows before the answer and rolls back, with card and list always ag
 }) => {
   await bookMany(owner, 2);
   const page = await device();
+  await expect(page.getByTestId("reservation-status")).toHaveCount(2);
   await page.evaluate(() => {
     window.pairs = new Set();
     const textOf = (id) =>
@@ -124,7 +129,7 @@ test("one live line stays in view when the card scrolls away", async ({ device, 
   const page = await device();
   const line = page.getByTestId("occupancy-line");
   await expect(line).toBeHidden();
-  await shown(page, "day-list").evaluate((list) => (list.scrollTop = 500));
+  await scrollListTo(page, 500);
   await expect(line).toHaveText(/79 %11 \/ 1444 Gäste.Normal \+1/);
   await owner.book({ tableType: "okey" });
   await expect(line).toContainText("86 %");
@@ -147,8 +152,7 @@ test("another day opens at its top, and goes on to its last row", async ({ devic
   await Promise.all([bookMany(owner, 11), bookMany(owner, 11, { date: SATURDAY })]);
   await owner.book({ date: SATURDAY, time: "23:45" });
   const page = await device();
-  await shown(page, "day-list").evaluate((list) => (list.scrollTop = 500));
-  await page.getByTestId("occupancy-line").waitFor();
+  await scrollListTo(page, 500);
   await page.getByTestId(`day-${SATURDAY}`).click();
   await expect(page.getByTestId("capacity-card")).toBeInViewport({ ratio: 1 });
   await expect(page.getByTestId("reservation-time").last()).toHaveText("23:45");

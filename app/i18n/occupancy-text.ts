@@ -13,6 +13,12 @@ export function tablesText({ occupied, capacity }: TableLoad): string {
   return `${occupied} / ${capacity}`;
 }
 
+/** What follows the guest count. Only the running night has guests who are here. */
+export function guestsLabel(t: Translator, day: DayOccupancy, isRunning: boolean): string {
+  const word = t("guestsWord", { count: day.guests });
+  return isRunning ? `${word} · ${t("guestsHere", { count: day.guestsHere })}` : word;
+}
+
 /** "Full" or "1 over". What is left of the day's count is never called free: only the clock knows. */
 export function roomText(t: Translator, { over, free, capacity }: TableLoad): string | null {
   if (over > 0) return t("tablesOver", { count: over });
@@ -33,14 +39,18 @@ export function overbookedText(t: Translator, { overbookedTypes, byType }: DayOc
 }
 
 /** The whole card as a screen reader says it. */
-export function occupancySentence(t: Translator, occupancy: DayOccupancy): string {
-  const { total, byType, guests, guestsArrived } = occupancy;
+export function occupancySentence(
+  t: Translator,
+  occupancy: DayOccupancy,
+  isRunning: boolean
+): string {
+  const { total, byType, guests, guestsHere } = occupancy;
   const spoken = (load: TableLoad): string =>
     [t("spokenTables", load), roomText(t, load)].filter(Boolean).join(", ");
   const clauses = [
     total.percent === null ? t("noCapacities") : `${t("occupancy")} ${percentText(t, total)}`,
     spoken(total),
-    t("spokenGuests", { count: guests, arrived: guestsArrived }),
+    t(isRunning ? "spokenGuests" : "guests", { count: guests, here: guestsHere }),
     ...TABLE_TYPES.map((type) => `${t(`type_${type}`)}: ${spoken(byType[type])}`),
   ];
   return `${clauses.join("; ")}.`;

@@ -78,6 +78,7 @@ export const TYPEFACES = {
 
 export const TOUCH_SIZE = 44;
 export const WIDE_FROM = 900;
+export const SHORT_UNDER = 720;
 export const LOW_WINDOW = { widthFrom: 560, heightUnder: 480 } as const;
 export const COLUMN_WIDTHS = { form: 560, page: 1200 } as const;
 export const METER_MOTION_MS = 200;

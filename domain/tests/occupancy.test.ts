@@ -56,6 +56,16 @@ describe("occupancy", () => {
     });
   });
 
+  test("guests who have left still count for the day, and are no longer here", () => {
+    const here = many(2, { status: "arrived" });
+    const gone = many(1, { status: "arrived", leftAt: "2027-01-15T19:00:00.000Z" });
+    expect(occupancyOf([...here, ...gone], CAPACITIES)).toMatchObject({
+      total: { occupied: 3, arrived: 3 },
+      guests: 12,
+      guestsHere: 8,
+    });
+  });
+
   test("agrees with an independent count", () => {
     const party = fc.record({
       tableType: fc.constantFrom("normal", "okey", "game"),
@@ -83,7 +93,7 @@ describe("occupancy", () => {
           capacityGame: game,
         });
         expect(result.guests).toBe(heads.arrived + heads.not_arrived);
-        expect(result.guestsArrived).toBe(heads.arrived);
+        expect(result.guestsHere).toBe(heads.arrived);
         for (const [key, load] of Object.entries({ ...result.byType, total: result.total })) {
           expect(load).toMatchObject({
             capacity: capacity[key],

@@ -2,7 +2,7 @@ import { test as base, expect } from "@playwright/test";
 import { openVenueAt } from "@testing/client";
 import { OWNER } from "@testing/fixtures";
 import { FaultyProxy } from "@testing/proxy";
-import { PHONE, signInAs } from "@testing/screens";
+import { PHONE, shown, signInAs } from "@testing/screens";
 import { FRIDAY_EVENING, TestServer } from "@testing/server";
 
 // Playwright can't import the app's FAULT_MARK, since it loads that folder as CommonJS.
@@ -57,10 +57,22 @@ export const test = base.extend({
   },
 });
 
+export const AMBER = "rgb(151, 90, 0)";
+
 export async function expectFigures(page, figures) {
   for (const [name, text] of Object.entries(figures)) {
     await expect(page.getByTestId(`occupancy-${name}`)).toHaveText(text);
   }
+}
+
+/** The list draws its first rows before the others, and until then it can't scroll far. */
+export async function scrollListTo(page, offset) {
+  const scroll = (list, top) => {
+    list.scrollTop = top;
+    return list.scrollTop;
+  };
+  await expect.poll(() => shown(page, "day-list").evaluate(scroll, offset)).toBe(offset);
+  await page.getByTestId("occupancy-line").waitFor();
 }
 
 export { expect };

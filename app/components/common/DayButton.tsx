@@ -63,7 +63,7 @@ export function DayButton({
         weight="heavy"
         ink={isToday ? "onFill" : isClosed ? "quiet" : "plain"}
         className={clsx(
-          "mb-1 min-w-8 overflow-hidden rounded-full text-center",
+          "mb-0.5 min-w-8 overflow-hidden rounded-full text-center",
           isToday && "bg-accent",
           isClosed && "line-through"
         )}

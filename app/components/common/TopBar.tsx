@@ -1,3 +1,4 @@
+import { clsx } from "clsx";
 import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslator } from "@/hooks/use-translator";
 import { AppButton } from "./AppButton";
@@ -12,8 +13,14 @@ export interface TopBarProps extends PropsWithChildren {
 
 export function TopBar({ title, subtitle, onBack, children }: TopBarProps): ReactNode {
   const t = useTranslator();
+  const isAlone = !children && !onBack;
   return (
-    <Box className="flex-row flex-wrap items-center justify-end px-3 py-1.5">
+    <Box
+      className={clsx(
+        "flex-row flex-wrap items-center justify-end px-3",
+        isAlone ? "py-1.5" : "py-1"
+      )}
+    >
       {onBack && (
         <Box className="-ml-3">
           <AppButton
@@ -26,12 +33,7 @@ export function TopBar({ title, subtitle, onBack, children }: TopBarProps): Reac
         </Box>
       )}
       <Box className="min-h-touch shrink grow basis-[6rem] justify-center">
-        <AppText
-          role="heading"
-          aria-level={1}
-          size={children || onBack ? "heading" : "title"}
-          weight="heavy"
-        >
+        <AppText role="heading" aria-level={1} size={isAlone ? "title" : "heading"} weight="heavy">
           {title}
         </AppText>
         {subtitle && (

@@ -1,9 +1,10 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
+import { ScrollView, useWindowDimensions } from "react-native";
 import { Columns } from "@/components/common/Columns";
 import { Box } from "@/components/common/Elements";
 import { NightSheetLink } from "@/components/day-list/NightSheetLink";
-import { BriefCard } from "@/components/occupancy/BriefCard";
+import { CapacityCard } from "@/components/occupancy/CapacityCard";
 import { laterPart } from "@/components/shell/later-part";
 import { useNightOfDay } from "@/hooks/use-tonight";
 import { useWindowShape } from "@/hooks/use-window-shape";
@@ -11,6 +12,9 @@ import { ViewSwitch, type ViewChoice } from "./ViewSwitch";
 
 const Timeline = laterPart("Timeline");
 const Floor = laterPart("Floor");
+
+// With large text the card would leave the tables no room, so past this share it scrolls.
+const CARD_SHARE = 0.25;
 
 interface TablesBoardProps extends ViewChoice {
   head: ReactNode;
@@ -20,15 +24,22 @@ interface TablesBoardProps extends ViewChoice {
 /** The timeline or the floor, under the day's figures. */
 export function TablesBoard({ head, date, ...choice }: TablesBoardProps): ReactNode {
   const night = useNightOfDay(date);
-  const isWide = useWindowShape() === "wide";
+  const { height } = useWindowDimensions();
+  const shape = useWindowShape();
+  const isWide = shape === "wide";
   const isFloor = choice.view === "floor";
   const top = (
     <>
       {head}
-      <Box className={clsx("px-3", isWide && "flex-row items-end gap-3 pb-2")}>
-        <Box className={isWide ? "flex-1" : undefined}>
-          <BriefCard date={date} withFree={isFloor} />
-        </Box>
+      <Box className={clsx("px-3", isWide && "flex-row items-end justify-between gap-3 pb-2")}>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          className={isWide ? "max-w-form flex-1" : "grow-0"}
+          style={shape === "low" ? undefined : { maxHeight: CARD_SHARE * height }}
+        >
+          <CapacityCard date={date} isOverTables />
+        </ScrollView>
         <Box className="flex-row justify-end">
           <NightSheetLink date={date} iconOnly />
           <ViewSwitch {...choice} />

@@ -4,6 +4,7 @@ import { AppIcon } from "@/components/common/AppIcon";
 import { AppText } from "@/components/common/AppText";
 import { Box } from "@/components/common/Elements";
 import { Tappable } from "@/components/common/Tappable";
+import { useWaiting } from "@/hooks/use-day";
 import { useTranslator } from "@/hooks/use-translator";
 
 const ICONS = { list: "list-outline", timeline: "time-outline", floor: "apps-outline" } as const;
@@ -15,6 +16,24 @@ export interface ViewChoice {
   /** The floor is the room as it is now, so only the running night has one. */
   views: readonly DayView[];
   onChooseView: (view: DayView) => void;
+}
+
+function WaitingMark(): ReactNode {
+  const t = useTranslator();
+  const count = useWaiting()?.length;
+  if (!count) return null;
+  return (
+    <Box
+      testID="waiting-mark"
+      role="img"
+      aria-label={t("waitCount", { count })}
+      className="absolute right-0 top-0 min-w-4 items-center rounded-full bg-accent px-1"
+    >
+      <AppText figure size="gridLabel" weight="strong" ink="onFill">
+        {count}
+      </AppText>
+    </Box>
+  );
 }
 
 export function ViewSwitch({ view, views, onChooseView }: ViewChoice): ReactNode {
@@ -31,7 +50,7 @@ export function ViewSwitch({ view, views, onChooseView }: ViewChoice): ReactNode
             isEager
             aria-selected={option === view}
             onPress={() => onChooseView(option)}
-            className="justify-center"
+            className="relative justify-center"
           >
             <Box
               className={clsx(
@@ -44,6 +63,7 @@ export function ViewSwitch({ view, views, onChooseView }: ViewChoice): ReactNode
                 {t(`view_${option}`)}
               </AppText>
             </Box>
+            {option === "floor" && view !== "floor" && <WaitingMark />}
           </Tappable>
         );
       })}

@@ -42,7 +42,7 @@ function StripDay({ date, isChosen, onChoose }: ChoosableDay): ReactNode {
 
 export function WeekStrip({ date, onChoose }: DayChoice): ReactNode {
   return (
-    <Box className="flex-row px-1.5 pb-1.5 min-[340px]:px-2">
+    <Box className="flex-row px-1.5 pb-1 min-[340px]:px-2">
       {datesIn(weekOf(date)).map((day) => (
         <StripDay key={day} date={day} isChosen={day === date} onChoose={onChoose} />
       ))}

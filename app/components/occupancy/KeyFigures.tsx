@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import type { DayOccupancy } from "@domain/occupancy";
+import type { DayOccupancy, TableLoad } from "@domain/occupancy";
 import { Box } from "@/components/common/Elements";
 import type { AppIconName } from "@/components/common/AppIcon";
 import { IconTile } from "@/components/common/IconTile";
 import { AppText } from "@/components/common/AppText";
 import { useTranslator } from "@/hooks/use-translator";
-import { percentText, tablesText } from "@/i18n/occupancy-text";
+import { guestsLabel, percentText, tablesText } from "@/i18n/occupancy-text";
 
 interface FigureProps {
   testID: string;
@@ -37,34 +37,52 @@ function Figure({ testID, icon, value, label, isOver }: FigureProps): ReactNode 
   );
 }
 
-export function KeyFigures({ occupancy }: { occupancy: DayOccupancy }): ReactNode {
+export function Percentage({
+  load,
+  className,
+}: {
+  load: TableLoad;
+  className?: string;
+}): ReactNode {
   const t = useTranslator();
-  const { total, guests, guestsArrived } = occupancy;
-  const isOver = total.over > 0;
+  return (
+    <AppText
+      testID="occupancy-percent"
+      figure
+      size="hero"
+      weight="heavy"
+      ink={load.percent === null ? "quiet" : load.over > 0 ? "over" : "plain"}
+      className={className}
+    >
+      {percentText(t, load)}
+    </AppText>
+  );
+}
+
+export interface FiguresProps {
+  occupancy: DayOccupancy;
+  isRunning: boolean;
+}
+
+export function KeyFigures({ occupancy, isRunning }: FiguresProps): ReactNode {
+  const t = useTranslator();
+  const { total, guests } = occupancy;
   return (
     <Box className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-      <AppText
-        testID="occupancy-percent"
-        figure
-        size="hero"
-        weight="heavy"
-        ink={total.percent === null ? "quiet" : isOver ? "over" : "plain"}
-      >
-        {percentText(t, total)}
-      </AppText>
+      <Percentage load={total} />
       <Box className="max-w-full gap-0.5">
         <Figure
           testID="occupancy-tables"
           icon="grid-outline"
           value={tablesText(total)}
           label={t("tables")}
-          isOver={isOver}
+          isOver={total.over > 0}
         />
         <Figure
           testID="occupancy-guests"
           icon="people-outline"
           value={String(guests)}
-          label={t("guestsHere", { count: guests, arrived: guestsArrived })}
+          label={guestsLabel(t, occupancy, isRunning)}
         />
       </Box>
     </Box>

@@ -4,6 +4,7 @@ import { AppIcon } from "@/components/common/AppIcon";
 import { Tappable } from "@/components/common/Tappable";
 import { AppText } from "@/components/common/AppText";
 import { useOccupancy } from "@/hooks/use-day";
+import { useIsRunningList } from "@/hooks/use-tonight";
 import { useTranslator } from "@/hooks/use-translator";
 import { occupancySentence, percentText, tablesText } from "@/i18n/occupancy-text";
 import { TABLE_ICONS } from "@/theme/symbols";
@@ -12,13 +13,14 @@ import { TABLE_ICONS } from "@/theme/symbols";
 export function OccupancyLine({ date, onPress }: { date: string; onPress: () => void }): ReactNode {
   const t = useTranslator();
   const occupancy = useOccupancy(date);
+  const isRunning = useIsRunningList(date);
   if (!occupancy) return null;
   const { total, guests, byType, overbookedTypes } = occupancy;
   const ink = total.over > 0 ? "over" : "plain";
   return (
     <Tappable
       testID="occupancy-line"
-      aria-label={occupancySentence(t, occupancy)}
+      aria-label={occupancySentence(t, occupancy, isRunning)}
       accessibilityHint={t("showCard")}
       onPress={onPress}
       className="flex-row flex-wrap content-center items-center gap-x-3 rounded-panel border border-divider bg-panel px-3"

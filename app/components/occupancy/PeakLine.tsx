@@ -14,7 +14,7 @@ export function PeakLine({ date }: { date: string }): ReactNode {
   const peak = tables && peakOf(tables);
   if (!peak) return null;
   return (
-    <AppText testID="peak-line" size="caption" ink="quiet">
+    <AppText testID="peak-line" size="caption" ink="quiet" className="text-center">
       {t("peakLine", {
         held: peak.held,
         capacity: totalCapacityOf(tables.venue),

@@ -15,7 +15,7 @@ export function TypeLoad({ type, load }: { type: TableType; load: TableLoad }): 
   const t = useTranslator();
   const isOver = load.over > 0;
   return (
-    <Box className="grow basis-[5rem] gap-0.5">
+    <Box className="grow basis-[4.5rem] gap-0.5">
       <Box className="flex-row items-center gap-1">
         <AppIcon name={TABLE_ICONS[type]} ink={isOver ? "over" : "quiet"} />
         <AppText size="label" weight="strong" numberOfLines={1} className="shrink">

@@ -1,3 +1,4 @@
+import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { AppButton } from "@/components/common/AppButton";
 import { Box } from "@/components/common/Elements";
@@ -10,13 +11,18 @@ import { useReservations } from "@/stores/reservations";
 import { reconnectNow } from "@/actions/session";
 
 /** Stands in for a day that isn't loaded, which must never read as empty or 0 %. */
-export function UnknownDay({ date }: { date: string }): ReactNode {
+export function UnknownDay({ date, isBrief }: { date: string; isBrief?: boolean }): ReactNode {
   const t = useTranslator();
   const offline = useOffline();
   const hasFailed = useReservations(({ reads }) => reads[date] === "failed");
   const isMissing = offline || hasFailed;
   return (
-    <Box className="min-h-[14rem] items-center justify-center gap-3 rounded-panel border border-divider bg-panel p-4">
+    <Box
+      className={clsx(
+        "items-center justify-center gap-3 rounded-panel border border-divider bg-panel p-4",
+        isBrief ? "min-h-[6rem]" : "min-h-[14rem]"
+      )}
+    >
       {isMissing ? (
         <IconTile
           name={offline ? "cloud-offline-outline" : "alert-circle"}

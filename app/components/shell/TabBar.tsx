@@ -17,7 +17,7 @@ const TABS = {
 } as const;
 
 const ITEM_LOOKS = {
-  narrow: "shrink grow items-center justify-center gap-0.5 px-1 py-1.5",
+  narrow: "shrink grow items-center justify-center px-1 py-1",
   low: "grow flex-row items-center justify-center gap-2",
   wide: "flex-row items-center gap-3 rounded-full px-4 py-3",
 };

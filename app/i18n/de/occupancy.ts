@@ -2,7 +2,8 @@ export const occupancy = {
   occupancy: "Auslastung",
   percent: "%{value} %",
   tables: "Tische",
-  guestsHere: { one: "Gast · %{arrived} da", other: "Gäste · %{arrived} da" },
+  guestsWord: { one: "Gast", other: "Gäste" },
+  guestsHere: "%{count} da",
   guests: { one: "%{count} Gast", other: "%{count} Gäste" },
   tablesArrived: "%{count} angekommen",
   tablesExpected: "%{count} erwartet",
@@ -12,8 +13,8 @@ export const occupancy = {
   tablesNone: "keine",
   spokenTables: "%{occupied} von %{capacity} Tischen belegt",
   spokenGuests: {
-    one: "%{count} Gast, davon %{arrived} schon da",
-    other: "%{count} Gäste, davon %{arrived} schon da",
+    one: "%{count} Gast, davon %{here} schon da",
+    other: "%{count} Gäste, davon %{here} schon da",
   },
   noCapacities: "Die Tischkapazitäten sind noch nicht festgelegt",
   setCapacities: "Kapazitäten festlegen",
@@ -26,5 +27,5 @@ export const occupancy = {
   freeWalkInHint: "Laufkundschaft eintragen",
   peakLine: "% zählt Tagesbuchungen · max. %{held} von %{capacity} um %{time}",
   noCapacitiesNext:
-    "Gib daneben an, wie lange Gäste meist bleiben: Dann siehst du, wann Tische frei werden.",
+    "Gibst du auch an, wie lange Gäste meist bleiben, siehst du, wann Tische frei werden.",
 } as const;

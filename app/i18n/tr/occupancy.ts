@@ -4,8 +4,9 @@ import type { TranslationOf } from "../types";
 export const occupancy: TranslationOf<typeof german> = {
   occupancy: "Doluluk",
   percent: "%%{value}",
-  tables: "Masa",
-  guestsHere: { one: "Kişi · %{arrived} geldi", other: "Kişi · %{arrived} geldi" },
+  tables: "masa",
+  guestsWord: { one: "kişi", other: "kişi" },
+  guestsHere: "%{count} burada",
   guests: { one: "%{count} kişi", other: "%{count} kişi" },
   tablesArrived: "%{count} geldi",
   tablesExpected: "%{count} bekleniyor",
@@ -15,8 +16,8 @@ export const occupancy: TranslationOf<typeof german> = {
   tablesNone: "yok",
   spokenTables: "%{capacity} masadan %{occupied} tanesi dolu",
   spokenGuests: {
-    one: "%{count} misafirden %{arrived} kişi geldi",
-    other: "%{count} misafirden %{arrived} kişi geldi",
+    one: "%{count} misafirden %{here} kişi burada",
+    other: "%{count} misafirden %{here} kişi burada",
   },
   noCapacities: "Masa kapasiteleri henüz belirlenmedi",
   setCapacities: "Kapasiteleri belirle",
@@ -29,5 +30,5 @@ export const occupancy: TranslationOf<typeof german> = {
   freeWalkInHint: "Rezervasyonsuz misafir ekle",
   peakLine: "% günlük kayıtları sayar · en çok %{held}/%{capacity} (%{time})",
   noCapacitiesNext:
-    "Yanına misafirlerin genelde ne kadar kaldığını da gir: masaların ne zaman boşalacağını görürsün.",
+    "Misafirlerin genelde ne kadar kaldığını da girersen masaların ne zaman boşalacağını görürsün.",
 };
