@@ -35,7 +35,7 @@ test("a lost reply is not sure, and a correction since is one reservation and on
   await saveForm(page);
   expect(await owner.list()).toMatchObject([{ guestName: "Ayşe Öz", partySize: 6 }]);
   await expectFigures(colleague, { tables: "1 / 14", guests: "6" });
-  expect(await shownNotifications(colleague)).toHaveLength(1);
+  await expect.poll(() => shownNotifications(colleague)).toHaveLength(1);
 
   await startReservation(page, "Ayşe");
   await expect(page.getByText("in dieser Nacht schon reserviert: Ayşe Öz, 20:00")).toBeVisible();

@@ -1,4 +1,4 @@
-import { UNAVAILABLE } from "./support/browser-state";
+import { storedText, UNAVAILABLE } from "./support/browser-state";
 import { FRIDAY, SATURDAY } from "@testing/fixtures";
 import { button, field, saveForm, shown, startReservation } from "@testing/screens";
 import { expect, expectFigures, test } from "./support/fixtures";
@@ -223,6 +223,7 @@ test("a reload and a restart keep the form, and its note grows", async ({ device
   await expect(page.getByRole("alert").filter({ visible: true })).toHaveCount(0);
   await note.fill("Torte\nKerzen\nFenster\nHochstuhl\nRuhig");
   expect(await note.evaluate((area) => area.scrollHeight - area.clientHeight)).toBe(0);
+  await expect.poll(() => storedText(page)).toContain("Ruhig");
   await page.reload();
   await expect(note).toHaveValue(/Ruhig/);
   await page.goto("/");
@@ -230,5 +231,5 @@ test("a reload and a restart keep the form, and its note grows", async ({ device
   await expect(field(page, "Name des Gastes")).toHaveValue("Ayşe Öz");
   await button(page, "Neu anfangen").click();
   await expect(field(page, "Name des Gastes")).toHaveValue("");
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain("Ayşe");
+  await expect.poll(() => storedText(page)).not.toContain("Ayşe");
 });

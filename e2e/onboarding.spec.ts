@@ -32,6 +32,7 @@ test("a link outlasts a reload, another's sign-in and a lost reply, and says whe
   await page.goto(link);
   await expect(page.getByText(`Hier ist ${OWNER} angemeldet.`)).toBeVisible();
   await button(page, "Abmelden").click();
+  await expect.poll(() => storedText(page)).not.toContain(OWNER);
   await page.reload();
   await expect(page.getByText(venue)).toBeVisible();
   expect(page.url()).toBe(`${server.url}/join`);

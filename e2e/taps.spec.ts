@@ -1,6 +1,6 @@
 import { FRIDAY, SATURDAY } from "@testing/fixtures";
 import { button, field, pickStatus, shown, startReservation } from "@testing/screens";
-import { expect, expectFigures, test } from "./support/fixtures";
+import { expect, expectFigures, scrollListTo, test } from "./support/fixtures";
 
 const WITH_CLOCK = { prepare: ({ clock }) => clock.install() };
 const chosenDay = (page) => page.getByRole("button", { pressed: true });
@@ -165,8 +165,7 @@ test("rows stay under the finger when a colleague books, moves or deletes above 
   const list = shown(page, "day-list");
   const row = page.getByTestId("reservation-row").filter({ hasText: "Gast 20" });
   await row.waitFor();
-  await list.evaluate((scroller) => (scroller.scrollTop = 750));
-  await page.getByTestId("occupancy-line").waitFor();
+  await scrollListTo(page, 750);
   await row.click({ trial: true });
   await expect(list).toHaveCSS("overflow-anchor", "none");
   const { y } = await row.boundingBox();

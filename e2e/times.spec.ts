@@ -1,7 +1,7 @@
 import { BOOKABLE_TIMES } from "@domain/booking-window";
 import { FRIDAY, SATURDAY } from "@testing/fixtures";
 import { button, pickStatus } from "@testing/screens";
-import { expect, expectFigures, test } from "./support/fixtures";
+import { expect, expectFigures, scrollListTo, test } from "./support/fixtures";
 
 const entriesOf = (page) => page.getByTestId(/^(reservation-time|now-line)$/);
 const chosenDay = (page) => page.getByRole("button", { pressed: true });
@@ -81,6 +81,8 @@ test("the now line moves on, and rows keep their place when a status changes", a
   );
 
   await pickStatus(page, "arrived", 1);
+  // A leap of the clock would time the request out.
+  await expect(page.getByTestId("toast")).toContainText("Zeynep: Angekommen");
   server.setClock(`${FRIDAY}T19:35+01:00`);
   await page.clock.fastForward("15:00");
   await expect(entriesOf(page)).toHaveText(["19:00", "19:30", "19:30", "Jetzt19:35", "21:00"]);
@@ -126,17 +128,15 @@ test("at midnight the rows in view stay where they are", async ({ device, owner,
   const page = await device({ prepare: ({ clock }) => clock.install() });
   const time = page.getByTestId("reservation-time").filter({ hasText: "20:30" });
   await time.waitFor();
-  await page
-    .getByTestId("day-list")
-    .first()
-    .evaluate((list) => (list.scrollTop = 900));
-  await page.getByTestId("occupancy-line").waitFor();
+  await scrollListTo(page, 900);
   await time.click({ trial: true });
   const { y } = await time.boundingBox();
 
   server.setClock(`${SATURDAY}T00:01+01:00`);
   await page.clock.fastForward("03:00");
   await expect(chosenDay(page)).toHaveAttribute("data-testid", `day-${SATURDAY}`);
+  // The leap times the socket out, and the banner moves the whole page until it is back.
+  await expect(page.getByTestId("offline-banner")).toBeHidden();
   await time.click({ trial: true });
   expect(Math.abs((await time.boundingBox()).y - y)).toBeLessThan(1.5);
 });
