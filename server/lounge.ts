@@ -2,10 +2,6 @@
 import { fileURLToPath } from "node:url";
 import { program } from "commander";
 import manifest from "../package.json" with { type: "json" };
-import { doctor } from "./commands/doctor";
-import { backUpTo, printCode } from "./commands/maintenance";
-import { restoreFrom } from "./commands/restore";
-import { serve, serveDemo } from "./commands/serve";
 import { OperatorError } from "./operator-error";
 import { readSettings, type Settings } from "./settings";
 
@@ -23,6 +19,7 @@ Settings, from the environment:
 const webRoot = fileURLToPath(new URL("../web", import.meta.url));
 const settings = (): Settings => readSettings(process.env);
 
+// Each command loads only its own code, since the server's takes most of a second.
 program
   .name("lounge")
   .description(manifest.description)
@@ -32,32 +29,40 @@ program
 program
   .command("serve")
   .description("serve the API and the web app")
-  .action(() => serve({ settings: settings(), webRoot }));
+  .action(async () => (await import("./commands/serve")).serve({ settings: settings(), webRoot }));
 
 program
   .command("demo")
   .description("serve a sample venue from memory, and store nothing")
-  .action(() => serveDemo({ settings: settings(), webRoot }));
+  .action(async () =>
+    (await import("./commands/serve")).serveDemo({ settings: settings(), webRoot })
+  );
 
 program
   .command("backup <file>")
   .description("copy the database to a new file, also while the server runs")
-  .action((file: string) => backUpTo(file, settings()));
+  .action(async (file: string) =>
+    (await import("./commands/maintenance")).backUpTo(file, settings())
+  );
 
 program
   .command("restore <file>")
   .description("check a backup and put it in place of the database")
-  .action((file: string) => restoreFrom(file, settings()));
+  .action(async (file: string) =>
+    (await import("./commands/restore")).restoreFrom(file, settings())
+  );
 
 program
   .command("code <email>")
   .description("print a one-time code with which a member sets a new password")
-  .action((email: string) => printCode(email, settings()));
+  .action(async (email: string) =>
+    (await import("./commands/maintenance")).printCode(email, settings())
+  );
 
 program
   .command("doctor [url]")
   .description("check the installation, and its public address; exits 1 on a fault")
-  .action((url?: string) => doctor(url, settings()));
+  .action(async (url?: string) => (await import("./commands/doctor")).doctor(url, settings()));
 
 program
   .command("copy-to-postgres")
