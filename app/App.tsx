@@ -23,14 +23,15 @@ export function LoungeApp(): ReactNode {
   }, [isRestored]);
 
   // Nothing is drawn before the stored language and theme are known.
-  if (!isRestored) return null;
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <AppFrame>
-        <CrashGuard>
-          <AppNavigator />
-        </CrashGuard>
-      </AppFrame>
+      {isRestored && (
+        <AppFrame>
+          <CrashGuard>
+            <AppNavigator />
+          </CrashGuard>
+        </AppFrame>
+      )}
     </SafeAreaProvider>
   );
 }

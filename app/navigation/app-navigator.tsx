@@ -11,6 +11,7 @@ import { SHADES, type Scheme } from "@/theme/tokens";
 import { reportFault } from "@/utils/faults";
 import { laterScreen } from "./later-screen";
 import { MainTabs } from "./main-tabs";
+import { NO_HEADER } from "./no-header";
 import { offerDraft } from "./offer-draft";
 import { openNotifiedBookings } from "./open-notified";
 import { navigationRoot, SIGNED_IN_PAGES, SIGNED_OUT_PAGES, type StackRoutes } from "./routes";
@@ -88,7 +89,7 @@ export function AppNavigator(): ReactNode {
       onReady={() => setReady(true)}
       onStateChange={guardAgainstDoubleTap}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={NO_HEADER}>
         {isInside && <Stack.Screen name="Tabs" component={MainTabs} />}
         {SCREENS.filter(exists).map((screen) => (
           <Stack.Screen key={screen.name} {...screen} />

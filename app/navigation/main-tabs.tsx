@@ -6,6 +6,7 @@ import { useSlow } from "@/hooks/use-slow";
 import { useWideWindow } from "@/hooks/use-wide-window";
 import { DashboardScreen } from "@/screens/DashboardScreen";
 import { laterScreen } from "./later-screen";
+import { NO_HEADER } from "./no-header";
 import type { TabRoutes } from "./routes";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -30,7 +31,7 @@ export function MainTabs(): ReactNode {
     <Tab.Navigator
       tabBar={tabBar}
       screenLayout={tabPage}
-      screenOptions={{ headerShown: false, tabBarPosition }}
+      screenOptions={{ ...NO_HEADER, tabBarPosition }}
     >
       <Tab.Screen name="Dashboard" component={DashboardScreen} />
       <Tab.Screen name="Calendar" component={Calendar} options={{ lazy: !isSettled }} />

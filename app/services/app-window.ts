@@ -1,6 +1,7 @@
 import { hide, preventAutoHideAsync } from "expo-splash-screen";
+import { setBackgroundColorAsync } from "expo-system-ui";
 import { colorScheme } from "nativewind";
-import type { Scheme } from "@/theme/tokens";
+import { SHADES, type Scheme } from "@/theme/tokens";
 import { reportFault } from "@/utils/faults";
 
 export interface WindowLook {
@@ -17,6 +18,7 @@ export function finishLaunch(): void {
   hide();
 }
 
-export function dressWindow({ choice }: WindowLook): void {
+export function dressWindow({ choice, scheme }: WindowLook): void {
   colorScheme.set(choice);
+  setBackgroundColorAsync(SHADES[scheme].floor).catch(reportFault);
 }

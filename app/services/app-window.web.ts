@@ -1,4 +1,3 @@
-import { colorScheme } from "nativewind";
 import { SHADES } from "@/theme/tokens";
 import { asExpected, reportFault } from "@/utils/faults";
 import type { WindowLook } from "./app-window";
@@ -40,9 +39,8 @@ export function finishLaunch(): void {
     afterHeadStart.then(() => installForOfflineUse(navigator.serviceWorker)).catch(reportFault);
 }
 
-// On the web NativeWind reads "system" as light, so it gets the resolved scheme.
 export function dressWindow({ language, scheme }: WindowLook): void {
-  colorScheme.set(scheme);
+  document.documentElement.classList.toggle("dark", scheme === "dark");
   document.documentElement.lang = language;
   document.querySelector('meta[name="theme-color"]')?.setAttribute("content", SHADES[scheme].floor);
 }

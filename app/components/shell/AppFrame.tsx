@@ -1,5 +1,4 @@
 import { StatusBar } from "expo-status-bar";
-import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, useLayoutEffect, type PropsWithChildren, type ReactNode } from "react";
 import { KeyboardAvoidingView, Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -8,8 +7,6 @@ import { useScheme } from "@/hooks/use-scheme";
 import { dressWindow } from "@/services/app-window";
 import { noteFirstEntry } from "@/services/back-button";
 import { usePreferences } from "@/stores/preferences";
-import { SHADES } from "@/theme/tokens";
-import { reportFault } from "@/utils/faults";
 import { OfflineStrip } from "./OfflineStrip";
 import { ScreenToast } from "./ScreenToast";
 import { TapGuard } from "./TapGuard";
@@ -22,7 +19,6 @@ export function AppFrame({ children }: PropsWithChildren): ReactNode {
 
   useLayoutEffect(() => {
     dressWindow({ language, choice: theme, scheme });
-    setBackgroundColorAsync(SHADES[scheme].floor).catch(reportFault);
   }, [language, theme, scheme]);
 
   useEffect(noteFirstEntry, []);
