@@ -48,3 +48,6 @@ export const INK_FILLS: Record<Ink, string> = {
   onFill: "bg-on-fill",
   onOver: "bg-on-over",
 };
+
+export const SHEET_PANEL =
+  "w-full max-w-form shrink self-center rounded-t-sheet border border-divider bg-panel";
