@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import type { DayRange } from "@domain/days";
 import { occupancyOf, type DayOccupancy } from "@domain/occupancy";
-import type { Reservation, WaitingParty, WalkIn } from "@domain/schemas/records";
+import type { Reservation, Venue, WaitingParty, WalkIn } from "@domain/schemas/records";
 import { useReservations, type DayReservations, type DayWalkIns } from "@/stores/reservations";
 import { useSession } from "@/stores/session";
 import { currentSession } from "@/sync/session";
@@ -16,10 +16,19 @@ export function useDay(date: string): DayReservations | undefined {
   return useReservations(({ days }) => days[date]);
 }
 
+// The card and the week strip ask for the same day.
+const counted = new WeakMap<DayReservations, { venue: Venue; occupancy: DayOccupancy }>();
+
+function countOnce(day: DayReservations, venue: Venue): DayOccupancy {
+  if (counted.get(day)?.venue !== venue)
+    counted.set(day, { venue, occupancy: occupancyOf(day, venue) });
+  return counted.get(day)!.occupancy;
+}
+
 export function useOccupancy(date: string): DayOccupancy | undefined {
   const day = useDay(date);
   const venue = useSession((session) => session.venue);
-  return day && venue && occupancyOf(day, venue);
+  return day && venue && countOnce(day, venue);
 }
 
 export function useReservation(id: string): Reservation | undefined {

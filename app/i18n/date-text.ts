@@ -19,8 +19,18 @@ const PATTERNS = {
   month: { de: "MMMM YYYY", tr: "MMMM YYYY" },
 };
 
-export function dateText(t: Translator, date: string, style: keyof typeof PATTERNS): string {
-  return dayjs.utc(date).locale(LOCALES[t.language]).format(PATTERNS[style][t.language]);
+// The strip, the calendar and the form name the same few days again and again.
+const written: Record<string, string> = {};
+
+export function dateText(
+  { language }: Translator,
+  date: string,
+  style: keyof typeof PATTERNS
+): string {
+  return (written[language + style + date] ??= dayjs
+    .utc(date)
+    .locale(LOCALES[language])
+    .format(PATTERNS[style][language]));
 }
 
 export const dayOfMonth = (date: string): number => Number(date.slice(8));

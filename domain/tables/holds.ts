@@ -89,9 +89,8 @@ export function nightTablesOf<P extends Party>(
   const context = { night, venue, now: startOfMinute(now) };
   const holds: Record<TableType, Hold<P>[]> = { normal: [], okey: [], game: [] };
   for (const party of parties) {
-    if (!meaningOfParty(party).holdsTable) continue;
-    const hold = holdOf(party, context);
-    if (isDuring(night, hold.start)) holds[party.tableType].push(hold);
+    if (isDuring(night, startOf(party)) && meaningOfParty(party).holdsTable)
+      holds[party.tableType].push(holdOf(party, context));
   }
   const tablesOf = (type: TableType): TypeTables<P> => ({
     capacity: venue[CAPACITY_FIELD[type]],

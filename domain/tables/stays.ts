@@ -33,8 +33,13 @@ export function stayOf(party: Omit<Staying, "startsAt">, venue: UsualStays): num
   return party.minutes ?? usualStayOf(venue, party.tableType);
 }
 
+// A night's parties come in order, so most start when the one before does, and parsing is slow.
+let lastStart = { text: "", instant: NaN };
+
 export function startOf({ startsAt }: Pick<Staying, "startsAt">): number {
-  return startOfMinute(Date.parse(startsAt));
+  if (startsAt !== lastStart.text)
+    lastStart = { text: startsAt, instant: startOfMinute(Date.parse(startsAt)) };
+  return lastStart.instant;
 }
 
 export function endOfStay(start: number, minutes: number | null, night: NightBounds): number {

@@ -2,7 +2,7 @@ import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import icons from "@/assets/icons.json";
 import { INKS, type Ink } from "@/theme/tones";
-import { BareText } from "./Elements";
+import { drawText } from "./Elements";
 import { OkeyRack } from "./OkeyRack";
 
 /** The Ionicons that the web's font subset holds (`npm run assets` makes both), and our own. */
@@ -30,13 +30,10 @@ interface AppIconProps {
 
 export function AppIcon({ name, size = "medium", ink = "quiet" }: AppIconProps): ReactNode {
   if (name === "okey-rack") return <OkeyRack ink={ink} className={SQUARES[size]} />;
-  return (
-    <BareText
-      aria-hidden
-      maxFontSizeMultiplier={1}
-      className={clsx("shrink-0 select-none font-icon", SQUARES[size], SIZES[size], INKS[ink])}
-    >
-      {String.fromCodePoint(icons[name])}
-    </BareText>
-  );
+  return drawText({
+    "aria-hidden": true,
+    maxFontSizeMultiplier: 1,
+    className: clsx("shrink-0 select-none font-icon", SQUARES[size], SIZES[size], INKS[ink]),
+    children: String.fromCodePoint(icons[name]),
+  });
 }

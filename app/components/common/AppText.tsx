@@ -1,7 +1,7 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { INKS, type Ink } from "@/theme/tones";
-import { BareText, type BareTextProps } from "./Elements";
+import { drawText, type BareTextProps } from "./Elements";
 
 const SIZES = {
   hero: "text-hero tracking-tight",
@@ -37,18 +37,16 @@ export function AppText({
   className,
   ...text
 }: AppTextProps): ReactNode {
-  return (
-    <BareText
-      className={clsx(
-        SIZES[size],
-        WEIGHTS[weight],
-        INKS[ink],
-        figure && "web:whitespace-nowrap",
-        className
-      )}
-      style={figure ? TABULAR : undefined}
-      maxFontSizeMultiplier={size.startsWith("grid") ? GRID_SCALE_LIMIT : undefined}
-      {...text}
-    />
-  );
+  return drawText({
+    className: clsx(
+      SIZES[size],
+      WEIGHTS[weight],
+      INKS[ink],
+      figure && "web:whitespace-nowrap",
+      className
+    ),
+    style: figure ? TABULAR : undefined,
+    maxFontSizeMultiplier: size.startsWith("grid") ? GRID_SCALE_LIMIT : undefined,
+    ...text,
+  });
 }

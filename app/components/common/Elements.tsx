@@ -4,5 +4,6 @@ import type { Elements } from "./element-types";
 export type * from "./element-types";
 
 export const Box: Elements["Box"] = View;
-export const BareText: Elements["BareText"] = Text;
 export const BarePress: Elements["BarePress"] = Pressable;
+export const drawText: Elements["drawText"] = (props) => <Text {...props} />;
+export const drawPress: Elements["drawPress"] = (props) => <Pressable {...props} />;

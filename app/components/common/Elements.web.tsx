@@ -1,10 +1,14 @@
 // A screen has hundreds of these, and react-native-web's own take twice as long to draw and paint.
+// These need neither NativeWind's JSX nor memos, which never hit: their children are always new.
+/** @jsxImportSource react */
+"use no memo";
 import { clsx } from "clsx";
 import type { ButtonHTMLAttributes, MouseEvent } from "react";
 import { onLift } from "@/utils/on-lift";
 import type { Elements } from "./element-types";
 
 const LINE_LIMITS = { 1: "web:max-w-full web:truncate", 2: "web:line-clamp-2" };
+const TABULAR = "web:[font-variant:tabular-nums]";
 
 type Unknown<Props> = Exclude<keyof Props, keyof ButtonHTMLAttributes<HTMLElement>>;
 
@@ -15,7 +19,7 @@ export const Box: Elements["Box"] = ({ className, testID, accessible, ...rest })
   <div className={clsx("box", className)} data-testid={testID} {...attributes(rest)} />
 );
 
-export const BareText: Elements["BareText"] = ({
+export const drawText: Elements["drawText"] = ({
   className,
   testID,
   accessible,
@@ -26,14 +30,13 @@ export const BareText: Elements["BareText"] = ({
   ...rest
 }) => (
   <div
-    className={clsx(className, numberOfLines && LINE_LIMITS[numberOfLines])}
+    className={clsx(className, numberOfLines && LINE_LIMITS[numberOfLines], style && TABULAR)}
     data-testid={testID}
-    style={style && { fontVariant: style.fontVariant.join(" ") }}
     {...attributes(rest)}
   />
 );
 
-export const BarePress: Elements["BarePress"] = ({
+export const drawPress: Elements["drawPress"] = ({
   className,
   testID,
   onPress,
@@ -63,3 +66,5 @@ export const BarePress: Elements["BarePress"] = ({
     />
   );
 };
+
+export const BarePress: Elements["BarePress"] = drawPress;

@@ -1,14 +1,12 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { BarePress, type BarePressProps } from "./Elements";
+import { drawPress, type BarePressProps } from "./Elements";
 
 /** Everything that can be tapped: large enough for a thumb, and dimmed while pressed. */
 export function Tappable({ className, ...pressable }: BarePressProps): ReactNode {
-  return (
-    <BarePress
-      role="button"
-      className={clsx("min-h-touch min-w-touch active:opacity-60", className)}
-      {...pressable}
-    />
-  );
+  return drawPress({
+    role: "button",
+    className: clsx("min-h-touch min-w-touch active:opacity-60", className),
+    ...pressable,
+  });
 }

@@ -1,4 +1,4 @@
-import type { JSXElementConstructor, PropsWithChildren } from "react";
+import type { JSXElementConstructor, PropsWithChildren, ReactNode } from "react";
 import type { Role } from "react-native";
 
 type Length = number | `${number}%`;
@@ -48,6 +48,8 @@ export interface BarePressProps extends BoxProps {
 /** The one type of both twins, so that no prop works on one platform alone. */
 export interface Elements {
   Box: JSXElementConstructor<BoxProps>;
-  BareText: JSXElementConstructor<BareTextProps>;
   BarePress: JSXElementConstructor<BarePressProps>;
+  /** These two are called, which spares each text and button a second component. */
+  drawText: (props: BareTextProps) => ReactNode;
+  drawPress: (props: BarePressProps) => ReactNode;
 }
