@@ -13,6 +13,8 @@ import { useReservations } from "@/stores/reservations";
 import { useIsRunningList } from "./use-tonight";
 
 const NO_ENTRIES: ListEntry[] = [];
+/** More than a list draws at its top, on any screen. */
+const DRAWN_AT_MOST = 60;
 
 function selectorOf(view: ListView): (source: ListSource) => ListEntry[] {
   let known: ListSource | undefined;
@@ -57,6 +59,6 @@ export function useRowsInViewFirst(
   if (drawnVisit === visit) return entries;
   const inView = entries.slice(0, lengthOfRows(entries, rowsInView));
   if (inView.length === entries.length) return entries;
-  const below = drawn.filter(isRowEntry).slice(rowsInView);
+  const below = drawn.slice(0, DRAWN_AT_MOST).filter(isRowEntry).slice(rowsInView);
   return [...inView, ...below.filter((entry) => !inView.includes(entry))];
 }

@@ -8,7 +8,6 @@ import {
   type Ref,
   type RefObject,
 } from "react";
-import type { FlatList } from "react-native";
 import { NOW_ENTRY, type ListEntry } from "@domain/day-list";
 import { useWantedRow } from "@/stores/wanted-row";
 import type { ListRuler } from "@/utils/list-ruler";
@@ -25,11 +24,15 @@ export interface DayListHandle {
   showNow(): void;
 }
 
-type List = RefObject<FlatList<ListEntry> | null>;
+export interface Scroller {
+  scrollTo(offset: number): void;
+}
+
+type List = RefObject<Scroller | null>;
 
 // In a browser even a scroll that moves nothing lays the page out again.
 function scrollTo(list: List, ruler: ListRuler, offset: number): void {
-  if (offset !== ruler.offset) list.current?.scrollToOffset({ offset, animated: false });
+  if (offset !== ruler.offset) list.current?.scrollTo(offset);
 }
 
 function bringIntoView(list: List, ruler: ListRuler, index: number): void {

@@ -1,8 +1,6 @@
-// react-native-web lacks maintainVisibleContentPosition, and Safari lacks scroll anchoring.
+// Safari lacks scroll anchoring.
 import { useLayoutEffect, useRef, type RefObject } from "react";
-import type { FlatList } from "react-native";
 import type { ListEntry } from "@domain/day-list";
-import type { SteadyProps } from "./use-steady-rows";
 
 function anchorRows(scroller: HTMLElement): { restore: () => void; stop: () => void } {
   const content = scroller.firstElementChild as HTMLElement;
@@ -47,15 +45,12 @@ function anchorRows(scroller: HTMLElement): { restore: () => void; stop: () => v
   };
 }
 
-export function useSteadyRows(
-  list: RefObject<FlatList<ListEntry> | null>,
-  entries: ListEntry[]
-): SteadyProps {
+/** Keeps the rows in view where they are when something above them changes. */
+export function useSteadyRows(scroller: RefObject<HTMLElement | null>, entries: ListEntry[]): void {
   const anchoring = useRef<ReturnType<typeof anchorRows>>(null);
   useLayoutEffect(() => {
-    anchoring.current = anchorRows(list.current!.getScrollableNode());
+    anchoring.current = anchorRows(scroller.current!);
     return anchoring.current.stop;
-  }, [list]);
+  }, [scroller]);
   useLayoutEffect(() => anchoring.current?.restore(), [entries]);
-  return {};
 }

@@ -3,6 +3,7 @@ import { isRowEntry, type ListEntry } from "@domain/day-list";
 
 const TYPICAL_ROW_HEIGHT = 83;
 const TYPICAL_LINE_HEIGHT = 26;
+export const FIRST_SCREENFUL = 5;
 
 export interface EntryLayout {
   index: number;
@@ -10,10 +11,13 @@ export interface EntryLayout {
   length: number;
 }
 
+export type EntryKeys = ReadonlyMap<ListEntry, string>;
+export type FramePart = "header" | "view";
+
 export const rowsIn = (height: number): number =>
   Math.max(1, Math.ceil(height / TYPICAL_ROW_HEIGHT));
 
-/** Gives a FlatList keys that refill its rows, and a place for the rows that it has not drawn. */
+/** Gives a list keys that refill its rows, and a place for the rows that it has not drawn. */
 export class ListRuler {
   readonly frame = { header: 0, view: 0 };
   offset = 0;
@@ -24,7 +28,7 @@ export class ListRuler {
   private starts: number[] | null = null;
 
   /** A row keeps its key while it is listed. A new one takes over that of one which has gone. */
-  keysOf(entries: readonly ListEntry[]): ReadonlyMap<ListEntry, string> {
+  keysOf(entries: readonly ListEntry[]): EntryKeys {
     if (entries === this.entries) return this.keys;
     const listed = new Set(entries);
     const spare = this.entries.filter((entry) => !listed.has(entry) && isRowEntry(entry)).reverse();
@@ -45,7 +49,7 @@ export class ListRuler {
     this.starts = null;
   }
 
-  measureFrame(part: "header" | "view", height: number): void {
+  measureFrame(part: FramePart, height: number): void {
     if (height > 0) this.frame[part] = height;
   }
 
@@ -59,12 +63,30 @@ export class ListRuler {
     return { index, offset: this.frame.header + start, length: end - start };
   }
 
+  /** How many rows lie wholly above this offset. */
+  rowAt(offset: number): number {
+    let rows = 0;
+    let end = this.frame.header;
+    for (const [entry, key] of this.keys) {
+      end += this.heightOfOne(entry, key);
+      if (end > offset) break;
+      if (isRowEntry(entry)) rows++;
+    }
+    return rows;
+  }
+
+  heightOf(entries: readonly ListEntry[], keys: EntryKeys): number {
+    return entries.reduce((sum, entry) => sum + this.heightOfOne(entry, keys.get(entry)!), 0);
+  }
+
+  private heightOfOne(entry: ListEntry, key: string): number {
+    return this.heights.get(key) ?? (isRowEntry(entry) ? TYPICAL_ROW_HEIGHT : TYPICAL_LINE_HEIGHT);
+  }
+
   private addUpHeights(): number[] {
     const starts = [0];
-    for (const [entry, key] of this.keys) {
-      const guess = isRowEntry(entry) ? TYPICAL_ROW_HEIGHT : TYPICAL_LINE_HEIGHT;
-      starts.push(starts.at(-1)! + (this.heights.get(key) ?? guess));
-    }
+    for (const [entry, key] of this.keys)
+      starts.push(starts.at(-1)! + this.heightOfOne(entry, key));
     return starts;
   }
 }

@@ -1,27 +1,28 @@
-import type { ReactNode } from "react";
+import { clsx } from "clsx";
+import { memo, type ReactNode } from "react";
 import { partsOf, type ListEntry } from "@domain/day-list";
 import { NIGHT_STARTS_AT } from "@domain/nights";
 import { AppIcon, type AppIconName } from "@/components/common/AppIcon";
 import { AppText } from "@/components/common/AppText";
 import { Box } from "@/components/common/Elements";
 import { useReservation, useWalkIn } from "@/hooks/use-day";
-import { useTranslator } from "@/hooks/use-translator";
 import { dateText, nightText } from "@/i18n/date-text";
+import type { Translator } from "@/i18n/translator";
 import { ListLink } from "./ListLink";
 import { NowLine } from "./NowLine";
 import { ReservationRow } from "./ReservationRow";
 import { WalkInRow } from "./WalkInRow";
 
 // Each row reads its own record, so that a change to it renders that row and not the list.
-function LiveReservation({ id }: { id: string }): ReactNode {
+const LiveReservation = memo(function LiveReservation({ id }: { id: string }): ReactNode {
   const reservation = useReservation(id);
   return reservation && <ReservationRow reservation={reservation} />;
-}
+});
 
-function LiveWalkIn({ id }: { id: string }): ReactNode {
+const LiveWalkIn = memo(function LiveWalkIn({ id }: { id: string }): ReactNode {
   const walkIn = useWalkIn(id);
   return walkIn && <WalkInRow walkIn={walkIn} />;
-}
+});
 
 function Divider(props: { testID: string; icon: AppIconName; text: string }): ReactNode {
   return (
@@ -34,15 +35,25 @@ function Divider(props: { testID: string; icon: AppIconName; text: string }): Re
   );
 }
 
-interface ListLineProps {
-  entry: ListEntry;
+interface LineActions {
   isUnfolded: boolean;
   toggleFold: () => void;
   onShowAll?: () => void;
 }
 
-export function ListLine({ entry, isUnfolded, toggleFold, onShowAll }: ListLineProps): ReactNode {
-  const t = useTranslator();
+export const cellLook = (index: number, count: number): string =>
+  clsx(
+    "overflow-hidden border-x border-b border-divider bg-panel",
+    index === 0 && "rounded-t-panel border-t",
+    index === count - 1 && "rounded-b-panel"
+  );
+
+/** Not a component, so that a row which stays as it is renders nothing when its list does. */
+export function drawLine(
+  t: Translator,
+  entry: ListEntry,
+  { isUnfolded, toggleFold, onShowAll }: LineActions
+): ReactNode {
   const [kind, value] = partsOf(entry);
   switch (kind) {
     case "reservation":

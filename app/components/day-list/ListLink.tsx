@@ -18,7 +18,7 @@ export function ListLink({ testID, icon, label, isExpanded, onPress }: ListLinkP
       testID={testID}
       aria-expanded={isExpanded}
       onPress={onPress}
-      className="flex-row items-center gap-1.5 px-2.5"
+      className="w-full flex-row items-center gap-1.5 px-2.5"
     >
       <AppIcon name={icon} ink="accent" />
       <AppText size="label" weight="strong" ink="accent" className="flex-1">

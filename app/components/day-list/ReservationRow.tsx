@@ -62,7 +62,12 @@ export function ReservationRow({ reservation, withDate }: ReservationRowProps): 
       day={withDate ? dayText(t, reservation) : undefined}
       onOpen={() => navigation.navigate("Detail", { id })}
     >
-      <AppText aria-hidden size="caption" ink="quiet" className="shrink grow basis-[3.5rem]">
+      <AppText
+        aria-hidden
+        size="caption"
+        ink="quiet"
+        className="min-w-0 shrink grow basis-[3.5rem]"
+      >
         {readablePhone(phone)}
       </AppText>
       {mayEdit ? (
