@@ -5,10 +5,10 @@ import { expect, expectFigures, scrollListTo, test } from "./support/fixtures";
 const WITH_CLOCK = { prepare: ({ clock }) => clock.install() };
 const chosenDay = (page) => page.getByRole("button", { pressed: true });
 
-async function centreOf(target) {
+async function spotOn(target, at = 0.5) {
   await target.click({ trial: true });
   const { x, y, width, height } = await target.boundingBox();
-  return [x + width / 2, y + height / 2];
+  return [x + width * at, y + height / 2];
 }
 
 // It can pause only at a time still ahead, and a long leap would time the socket out.
@@ -21,8 +21,8 @@ async function pauseClock(page, leap = 100) {
 }
 
 /** The page's clock stands still, so the taps are 250 ms apart however slow the machine is. */
-async function doubleTap(page, target, firstHasLanded, second) {
-  const spot = await centreOf(target);
+async function doubleTap(page, target, firstHasLanded, { at, second } = {}) {
+  const spot = await spotOn(target, at);
   await pauseClock(page);
   await page.touchscreen.tap(...spot);
   await firstHasLanded();
@@ -70,15 +70,25 @@ test("a double tap acts once where something came or went, and twice on an arrow
   await expect(chosenDay(page)).toHaveAttribute("data-testid", "day-2027-01-29");
 });
 
+test("a double tap doesn't confirm a member's removal", async ({ device, owner }) => {
+  await owner.hire("staff");
+  const page = await device({ ...WITH_CLOCK, viewport: { width: 320, height: 760 } });
+  const remove = button(page, "Aus dem Team entfernen");
+  const confirm = button(page, "Entfernen");
+  await page.goto("/team");
+  await page.getByText("staff@example.com").click();
+  await doubleTap(page, remove, () => confirm.waitFor(), { at: 0.8 });
+  await button(page, "Abbrechen").click();
+  await expect(remove).toBeVisible();
+  expect(await owner.ask("GET /members")).toMatchObject([{}, { status: "active" }]);
+});
+
 test("a quick tap somewhere else counts", async ({ device, owner }) => {
   const page = await device(WITH_CLOCK);
   const size = page.getByTestId("walk-in-size-20");
-  await doubleTap(
-    page,
-    page.getByTestId("free-normal"),
-    () => size.waitFor(),
-    () => size.boundingBox().then(({ x, y }) => [x + 10, y + 10])
-  );
+  await doubleTap(page, page.getByTestId("free-normal"), () => size.waitFor(), {
+    second: () => size.boundingBox().then(({ x, y }) => [x + 10, y + 10]),
+  });
   await expect(page.getByTestId("walk-in-row")).toContainText("20");
   await expect.poll(() => owner.ask(`GET /walk-ins?from=${FRIDAY}&to=${FRIDAY}`)).toHaveLength(1);
 });
@@ -86,7 +96,7 @@ test("a quick tap somewhere else counts", async ({ device, owner }) => {
 test("a finger that scrolls from a button doesn't press it", async ({ device, owner }) => {
   await bookEvening(owner, { status: "arrived" });
   const page = await device();
-  const [x, y] = await centreOf(page.getByTestId("table-free").nth(1));
+  const [x, y] = await spotOn(page.getByTestId("table-free").nth(1));
   const finger = await page.context().newCDPSession(page);
   const touch = (type, ...touchPoints) =>
     finger.send("Input.dispatchTouchEvent", { type, touchPoints });

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useDoubleTapGuard } from "@/hooks/use-double-tap-guard";
 import { useTranslator } from "@/hooks/use-translator";
 import { AppButton, type AppButtonProps } from "./AppButton";
 import { ButtonGroup } from "./ButtonGroup";
@@ -19,6 +20,7 @@ export function Confirmation({
   ...action
 }: ConfirmationProps): ReactNode {
   const t = useTranslator();
+  useDoubleTapGuard();
   return (
     <>
       <AppText>{detail}</AppText>

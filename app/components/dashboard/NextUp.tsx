@@ -7,14 +7,19 @@ import { Tappable } from "@/components/common/Tappable";
 import { useNextArrivals } from "@/hooks/use-tonight";
 import { useTranslator } from "@/hooks/use-translator";
 import { partyNameText } from "@/i18n/table-text";
+import { guardAgainstDoubleTap } from "@/services/tap-guard";
 
 /** Names who comes next, even when their row is far down today's list. */
 export function NextUp({ onPress }: { onPress: () => void }): ReactNode {
   const t = useTranslator();
   const [first, ...others] = useNextArrivals();
   if (!first) return null;
+  function show(): void {
+    guardAgainstDoubleTap();
+    onPress();
+  }
   return (
-    <Tappable testID="next-up" onPress={onPress} className="justify-center pl-1 pr-1">
+    <Tappable testID="next-up" onPress={show} className="justify-center pl-1 pr-1">
       <Box className="flex-row items-center gap-0.5">
         <AppIcon name="arrow-down" size="tiny" ink="accent" />
         <AppText size="caption" weight="strong" ink="accent" className="shrink">

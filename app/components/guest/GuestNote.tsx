@@ -14,6 +14,7 @@ import { SavedMark } from "@/components/common/SavedMark";
 import { Sheet } from "@/components/common/Sheet";
 import { TextField } from "@/components/common/TextField";
 import { useAttempt } from "@/hooks/use-attempt";
+import { useDoubleTapGuard } from "@/hooks/use-double-tap-guard";
 import { useOffline } from "@/hooks/use-offline";
 import { usePermission } from "@/hooks/use-permission";
 import { useTranslator } from "@/hooks/use-translator";
@@ -50,6 +51,7 @@ function NoteEditor({ guest: { id, note } }: { guest: Guest }): ReactNode {
   const text = draft?.text ?? note ?? "";
   const { data } = guestEditBody.safeParse({ note: text });
   const isUnsaved = draft !== undefined && data?.note !== note;
+  useDoubleTapGuard(isUnsaved);
   const problem = data ? undefined : t("guestNoteTooLong", { max: NOTE_LENGTH.max });
 
   const save = (): Promise<unknown> =>
