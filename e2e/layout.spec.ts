@@ -1,7 +1,7 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { SATURDAY } from "@testing/fixtures";
 import { shown } from "@testing/screens";
-import { AMBER, expect, test } from "./support/fixtures";
+import { AMBER, expect, scrollListTo, test } from "./support/fixtures";
 
 const LONGEST_NAME = "Şükrüye Gülsüm Çağlayangil-Müller von Hohenzollern-Sigmaring";
 const TIMES = ["00:15", "09:00", "20:00", "23:45"];
@@ -165,6 +165,12 @@ for (const [locale, percent, freeFrom] of [
     }).toPass({ timeout: 20_000 });
     expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
     expect(await undersizedTargets(page)).toEqual([]);
+
+    await scrollListTo(page, 500);
+    const line = page.getByTestId("occupancy-line");
+    const [first, last] = [line.getByText(percent), line.getByText("+1", { exact: true })];
+    const { y, height } = await first.boundingBox();
+    expect((await last.boundingBox()).y).toBeLessThan(y + height / 2);
   });
 }
 

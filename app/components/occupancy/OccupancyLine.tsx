@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { Fragment, type ReactNode } from "react";
 import { Box } from "@/components/common/Elements";
 import { AppIcon } from "@/components/common/AppIcon";
 import { Tappable } from "@/components/common/Tappable";
@@ -17,13 +17,14 @@ export function OccupancyLine({ date, onPress }: { date: string; onPress: () => 
   if (!occupancy) return null;
   const { total, guests, byType, overbookedTypes } = occupancy;
   const ink = total.over > 0 ? "over" : "plain";
+  const isOneType = overbookedTypes.length === 1;
   return (
     <Tappable
       testID="occupancy-line"
       aria-label={occupancySentence(t, occupancy, isRunning)}
       accessibilityHint={t("showCard")}
       onPress={onPress}
-      className="flex-row flex-wrap content-center items-center gap-x-3 rounded-panel border border-divider bg-panel px-3"
+      className="flex-row flex-wrap content-center items-center gap-x-1.5 rounded-panel border border-divider bg-panel px-2"
     >
       <AppText figure size="heading" weight="heavy" ink={ink}>
         {percentText(t, total)}
@@ -34,18 +35,18 @@ export function OccupancyLine({ date, onPress }: { date: string; onPress: () => 
       <AppText size="label" ink="quiet" className="grow">
         {t("guests", { count: guests })}
       </AppText>
-      {overbookedTypes.map((type) => (
-        <Box key={type} className="flex-row items-center gap-1 rounded-full bg-over px-1.5">
-          <AppIcon
-            name={overbookedTypes.length === 1 ? "warning" : TABLE_ICONS[type]}
-            size="tiny"
-            ink="onOver"
-          />
-          <AppText figure size="label" weight="strong" ink="onOver">
-            {overbookedTypes.length === 1 && `${t(`type_${type}`)} `}+{byType[type].over}
-          </AppText>
+      {overbookedTypes.length > 0 && (
+        <Box className="max-w-full flex-row flex-wrap items-center gap-x-0.5 rounded-panel bg-over pl-1.5">
+          {overbookedTypes.map((type) => (
+            <Fragment key={type}>
+              <AppIcon name={isOneType ? "warning" : TABLE_ICONS[type]} size="tiny" ink="onOver" />
+              <AppText figure size="label" weight="strong" ink="onOver" className="pr-1.5">
+                {isOneType && `${t(`type_${type}`)} `}+{byType[type].over}
+              </AppText>
+            </Fragment>
+          ))}
         </Box>
-      ))}
+      )}
     </Tappable>
   );
 }
