@@ -71,7 +71,7 @@ export function isFinished(party: ListedParty): boolean {
   return party.leftAt !== null || (isReservation(party) && meaningOf(party).isCalledOff);
 }
 
-function isFoldable(party: ListedParty, minute: number): boolean {
+export function isFoldable(party: ListedParty, minute: number): boolean {
   if (!isFinished(party)) return false;
   const changedAt = isReservation(party) ? party.updatedAt : party.leftAt!;
   return minute - Date.parse(changedAt) >= JUST_CHANGED_MS;

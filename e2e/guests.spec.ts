@@ -57,6 +57,22 @@ test("a caller's booking is found, moved and cancelled, and found offline too", 
   await expect(shown(page, "reservation-row")).toHaveText([/21:00.*Jörg Müller/s]);
 });
 
+test("those who have left tonight don't stand above the coming bookings", async ({
+  device,
+  owner,
+  server,
+}) => {
+  const { id } = await owner.book({ ...YILMAZ, time: "17:00", status: "arrived" });
+  await owner.ask(`POST /reservations/${id}/left`, { left: true });
+  await owner.book({ ...YILMAZ, time: "18:00", status: "cancelled" });
+  await owner.book({ ...YILMAZ, time: "19:00" });
+  await owner.book({ ...YILMAZ, time: "22:00", status: "cancelled" });
+  server.setClock(fridayAt("19:30"));
+  const page = await device();
+  await search(page, "yilmaz");
+  await expect(shown(page, "reservation-time")).toHaveText(["19:00", "22:00", "18:00", "17:00"]);
+});
+
 test("an erased guest leaves every device and its tray, and the counts stay", async ({
   device,
   owner,

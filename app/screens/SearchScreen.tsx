@@ -40,7 +40,7 @@ export function SearchScreen({ navigation }: StackProps<"Search">): ReactNode {
         autoCapitalize="none"
         autoComplete="off"
         enterKeyHint="search"
-        className="pr-12"
+        className="pr-touch"
       />
       {text !== "" && (
         <Box className="absolute right-0">

@@ -5,7 +5,6 @@ import type { GuestWithReservations } from "@domain/schemas/guests";
 import { callGuest } from "@/actions/rows";
 import { AppButton } from "@/components/common/AppButton";
 import { AppText } from "@/components/common/AppText";
-import { ButtonGroup } from "@/components/common/ButtonGroup";
 import { Box } from "@/components/common/Elements";
 import { Panel } from "@/components/common/Panel";
 import { useOffline } from "@/hooks/use-offline";
@@ -48,7 +47,7 @@ export function GuestCard({ guest }: { guest: GuestWithReservations }): ReactNod
           <Box
             key={name}
             accessible
-            className="grow rounded-field border border-divider bg-well px-2.5 py-2"
+            className="grow rounded-field border border-divider bg-well p-2"
           >
             <AppText
               figure
@@ -70,17 +69,21 @@ export function GuestCard({ guest }: { guest: GuestWithReservations }): ReactNod
           {t("lastVisitOn", { date: dateText(t, guest.lastVisit, "date") })}
         </AppText>
       )}
-      <ButtonGroup>
-        <AppButton icon="call" label={t("call")} onPress={() => callGuest(guest.phone)} />
+      <Box className="flex-row flex-wrap gap-2">
+        <Box className="grow">
+          <AppButton icon="call" label={t("call")} onPress={() => callGuest(guest.phone)} />
+        </Box>
         {mayBook && (
-          <AppButton
-            weight="filled"
-            label={t("bookAgain")}
-            disabled={offline}
-            onPress={() => navigation.navigate("NewReservation", { like })}
-          />
+          <Box className="max-w-full grow">
+            <AppButton
+              weight="filled"
+              label={t("bookAgain")}
+              disabled={offline}
+              onPress={() => navigation.navigate("NewReservation", { like })}
+            />
+          </Box>
         )}
-      </ButtonGroup>
+      </Box>
     </Panel>
   );
 }

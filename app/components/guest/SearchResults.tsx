@@ -16,7 +16,7 @@ import { ListSection } from "./ListSection";
 export function SearchAdvice({ title, hint }: { title?: string; hint: string }): ReactNode {
   useAnnouncement(title);
   return (
-    <Box role="status" className="items-center gap-2 px-6 py-10">
+    <Box role="status" className="items-center gap-2 px-6 py-9">
       <AppIcon name="search" size="large" />
       {title && (
         <AppText weight="strong" className="max-w-full text-center">
