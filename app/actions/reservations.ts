@@ -87,8 +87,8 @@ export async function createRound(
 ): Promise<Reservation[]> {
   const { reservations, writes } = requireSession();
   const { replica } = reservations;
-  // The round is stored whole or not at all, so one date answers for it.
-  const lastDate = body.dates[body.dates.length - 1]!;
+  // The round is stored whole or not at all, so one date answers for it. Its form goes by the first.
+  const firstDate = body.dates[0]!;
   const onDate = (date: string): Reservation[] =>
     replica.day(date)?.filter(({ seriesId }) => seriesId === id) ?? [];
   const reply = await writes.send({
@@ -100,9 +100,9 @@ export async function createRound(
       await Promise.all(round.map((record) => reservations.acceptReply(record, askedAt)));
       return round;
     },
-    confirmed: () => onDate(lastDate)[0],
-    isDone: () => onDate(lastDate).length > 0,
-    lookUp: () => reservations.read([lastDate]),
+    confirmed: () => onDate(firstDate)[0],
+    isDone: () => onDate(firstDate).length > 0,
+    lookUp: () => reservations.read([firstDate]),
   });
   return reply ?? body.dates.flatMap(onDate);
 }

@@ -2,12 +2,14 @@ import { Linking } from "react-native";
 import { reportFault } from "@/utils/faults";
 import { readStored, writeStored } from "./storage";
 
-// Android starts an app from its list of recent ones with the link that first started it.
-const FINISHED = "guests.link";
+/** Tells links apart, and holds neither the address nor the code that they carry. */
+const checksumOf = (url: string): number =>
+  [...url].reduce((sum, letter) => (Math.imul(sum, 31) + letter.charCodeAt(0)) | 0, 0);
 
+/** Android starts an app from its list of recent ones with the link that first started it. */
 async function startingLink(): Promise<string | null> {
   const url = await Linking.getInitialURL();
-  return url && url !== (await readStored(FINISHED)) ? url : null;
+  return url && checksumOf(url) !== (await readStored("finishedLink")) ? url : null;
 }
 
 /** Tells of the link that started the app, and of each later one. */
@@ -18,7 +20,10 @@ export function watchOpenedLinks(listener: (url: string) => void): () => void {
 }
 
 export function forgetOpenedLink(): void {
-  startingLink().then((url) => url !== null && writeStored(FINISHED, url), reportFault);
+  startingLink().then(
+    (url) => url !== null && writeStored("finishedLink", checksumOf(url)),
+    reportFault
+  );
 }
 
 /** Hands a link from the browser to the phone app, where that might be installed. */

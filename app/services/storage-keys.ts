@@ -10,4 +10,5 @@ export type StorageKey =
   | "clock"
   | "install"
   | "alarms"
+  | "finishedLink"
   | `${typeof GUEST_DATA}${string}`;

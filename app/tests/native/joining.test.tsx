@@ -42,11 +42,18 @@ test("a link that starts the app names its server, and asks only for a password"
   fireEvent(screen.getByLabelText("Passwort"), "submitEditing");
   await expectTexts("occupancy-tables", "0 / 14");
 
-  await waitFor(async () => expect(await storedText()).toContain("lounge://"));
+  await waitFor(async () => expect(await storedText()).toContain("finishedLink"));
   await relaunch();
   await tap("Einstellungen", /tab|button/);
   await screen.findByText("Konto und Passwort");
   expect(screen.queryByText("Willkommen")).toBeNull();
+
+  await tap("Abmelden");
+  await waitFor(async () => expect(await storedText()).not.toContain("example.com"));
+  await relaunch();
+  await screen.findByText("Ich habe einen Code");
+  await act(() => Linking.getInitialURL());
+  expect(screen.getByLabelText("E-Mail")).toHaveDisplayValue("");
 });
 
 test("a pasted link is taken from the clipboard or from a field, and can be left", async () => {

@@ -136,6 +136,16 @@ test.each([
   expect(await admin.list()).toHaveLength(1);
 });
 
+test("a round whose reply is lost is found by its first date, as its form looks for it", async () => {
+  const { proxy, device } = await atTheDoor();
+  const { date, ...weekly } = FIELDS;
+  const [id, dates] = [crypto.randomUUID(), ["2027-03-05", "2027-03-12"]];
+  proxy.spoil(WRITE, "dropReply");
+  const failure = await failureOf(device.createRound(id, { ...weekly, dates }));
+  expect(await failure.isSaved).toBe(true);
+  expect(device.shown().days[dates[0]]).toMatchObject([{ seriesId: id }]);
+});
+
 test("an edit of an older version is refused, with the colleague's record in the store", async () => {
   const { admin, booking, device } = await atTheDoor();
   await admin.edit(booking, { note: "Nussallergie!" });
