@@ -61,11 +61,13 @@ export function editWaiting(id: string, changes: Partial<WaitingFields>): Promis
 }
 
 export async function removeWaiting(id: string): Promise<void> {
-  const records = currentSession()?.waiting;
-  const before = records?.shown(id);
-  if (!records || !before) return;
+  const session = currentSession();
+  const before = session?.waiting.shown(id);
+  if (!session || !before) return;
   await quickWrite({
-    ...deletionOf(records, id, waitingRequests.remove),
+    ...deletionOf(session.waiting, id, waitingRequests.remove),
+    // It also leaves the list when a colleague seats it.
+    isDone: (stored) => !stored && !session.walkIns.shown(id),
     pending: () => undefined,
     name: before.guestName,
     what: currentTranslator()("write_removed"),

@@ -289,6 +289,22 @@ test("two hosts who seat one party are told one table, and their Undos bring bac
   expect([await queue(), await walkIns()]).toEqual([["Ada"], []]);
 });
 
+test("a party that a colleague seated first doesn't come back by undoing its removal", async () => {
+  const { admin, proxy, device, nextToast, queue } = await atTheDoor();
+  proxy.dropsEvents = false;
+  const id = device.addWaiting({ ...FOUR, guestName: "Ada" });
+  await nextToast();
+  const removal = proxy.spoil(WRITE, "holdRequest");
+  void device.removeWaiting(id);
+  await removal.struck;
+  await admin.ask(`POST /waiting/${id}/seat`, {});
+  await until(() => device.shown().walkInsById.has(id));
+  removal.mend();
+  (await nextToast()).action.run();
+  expect((await nextToast()).text).toMatch(/inzwischen wieder geändert/);
+  expect(await queue()).toEqual([]);
+});
+
 test("an unanswered tap that an offline search finds is not taken for confirmed", async () => {
   const { proxy, booking, device } = await atTheDoor();
   proxy.spoil(WRITE, "holdRequest");
