@@ -67,11 +67,12 @@ export function ListTools({
 }: ListToolsProps): ReactNode {
   const t = useTranslator();
   const isRunning = useIsRunningList(date);
+  const closedNote = <ClosedNote date={date} />;
   return (
     <>
       <Box className="flex-row flex-wrap items-center justify-end">
         <Box className="shrink grow basis-[6rem]">
-          {isRunning ? <NextUp onPress={onShowNow} /> : <ClosedNote date={date} />}
+          {isRunning ? <NextUp onPress={onShowNow}>{closedNote}</NextUp> : closedNote}
         </Box>
         {isRunning ? (
           <Tappable

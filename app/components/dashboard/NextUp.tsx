@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { AppIcon } from "@/components/common/AppIcon";
 import { AppText } from "@/components/common/AppText";
 import { ClockTime } from "@/components/common/ClockTime";
@@ -9,11 +9,14 @@ import { useTranslator } from "@/hooks/use-translator";
 import { partyNameText } from "@/i18n/table-text";
 import { guardAgainstDoubleTap } from "@/services/tap-guard";
 
-/** Names who comes next, even when their row is far down today's list. */
-export function NextUp({ onPress }: { onPress: () => void }): ReactNode {
+/** Names who comes next, even when their row is far down today's list. With nobody, its children show. */
+export function NextUp({
+  onPress,
+  children,
+}: PropsWithChildren<{ onPress: () => void }>): ReactNode {
   const t = useTranslator();
   const [first, ...others] = useNextArrivals();
-  if (!first) return null;
+  if (!first) return children;
   function show(): void {
     guardAgainstDoubleTap();
     onPress();

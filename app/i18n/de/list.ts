@@ -61,7 +61,7 @@ export const list = {
   walkInTitle: "Laufkundschaft · %{type}",
   walkInNoneFree: "Kein Tisch dieser Art ist heute Nacht lange genug frei.",
   walkInFreeFrom: "Erst ab %{time} ist ein Tisch dieser Art lange genug frei.",
-  walkInName: "Name (freiwillig)",
+  walkInName: "Name (optional)",
   walkInType: "Tischart",
   walkInBack: "Ist noch da",
   walkInDeleteQuestion: "Eintrag löschen?",

@@ -33,7 +33,7 @@ export const guests: TranslationOf<typeof german> = {
   guestNoteChanged: "Bu arada biri notu değiştirdi: “%{note}”",
   saveGuestNote: "Notu kaydet",
   guestNoteUnsaved: "Misafir notu henüz kaydedilmedi.",
-  bookAgain: "Yeni rezervasyon",
+  bookAgain: "Yeniden rezervasyon yap",
 
   eraseGuest: "Misafiri sil",
   eraseGuestQuestion: "%{name} kalıcı olarak silinsin mi?",

@@ -75,7 +75,7 @@ test("a walk-in takes two taps, gets its name later, and gives its table back in
   await tap("Schließen");
 
   fireEvent.press(screen.getByTestId("walk-in-row"));
-  await type("Name (freiwillig)", "Can");
+  await type("Name (optional)", "Can");
   await tap("Fertig");
   await waitFor(async () =>
     expect(await walkInsOf(owner)).toMatchObject([{ guestName: "Can", partySize: 5 }])
