@@ -79,7 +79,7 @@ async function assemble(
     backups.notice(error);
     app.log.error(loggableFault(error), "Fault");
   };
-  const scrubbing = dataDir ? scrubber(store.db, databaseFileIn(dataDir), clock) : undefined;
+  const scrubbing = dataDir ? scrubber(store, databaseFileIn(dataDir), clock) : undefined;
   // A damaged file stays as it is, for whoever tries to save rows from it.
   const unlessDamaged = (step?: () => Promise<void>) => async (): Promise<void> => {
     if (backups.status().state !== "damaged") await step?.().catch(report);
@@ -93,7 +93,8 @@ async function assemble(
   dropUnreadSockets(io);
   const { leave, ...channels } = await openChannels(io, store, report, place.databaseUrl);
   onClose(leave);
-  const context = { store, clock, report, ...channels };
+  const write = scrubbing?.write ?? store.write;
+  const context = { store: { ...store, write }, clock, report, ...channels };
   onClose(() => app.close());
   onClose(() => Promise.all([io.close(), cutConnections()]));
 

@@ -2,7 +2,7 @@ import { existsSync } from "node:fs";
 import { copyFile, rename, rm } from "node:fs/promises";
 import { basename, join } from "node:path";
 import { isoOf } from "@domain/venue-time";
-import { checkDatabase, copyDatabase } from "@server/infrastructure/backups/copies";
+import { copyDatabase, isDamage, migrationsIn } from "@server/infrastructure/backups/copies";
 import { machineClock } from "@server/infrastructure/clock";
 import {
   databaseFileIn,
@@ -23,11 +23,8 @@ function databaseFilesIn(dataDir: string): string[] {
   return ["", "-wal", "-shm"].map((end) => databaseFileIn(dataDir) + end).filter(existsSync);
 }
 
-async function refuseUnusable(file: string): Promise<void> {
-  const migrations = await checkDatabase(file).catch(({ message }: Error) => {
-    throw new OperatorError(`${file} is not a usable backup: ${message}.`);
-  });
-  refuseNewerSchema(migrations);
+function refuseBackup(file: string, { message }: Error): never {
+  throw new OperatorError(`${file} is not a usable backup: ${message}.`);
 }
 
 /** Copies byte for byte, since SQLite could not copy a damaged database. */
@@ -56,19 +53,22 @@ async function setAside(dataDir: string): Promise<string[]> {
 /** Nothing in the data folder moves until the new database is ready. */
 async function restore(file: string, dataDir: string): Promise<string[]> {
   const workFolder = join(dataDir, "restoring");
-  const [draft, ready] = [join(workFolder, "draft.db"), join(workFolder, "ready.db")];
+  const draft = join(workFolder, "draft.db");
   const tidy = (): Promise<void> => rm(workFolder, { recursive: true, force: true });
   await tidy();
   try {
-    await copyDatabase(file, draft);
+    await copyDatabase(file, draft).catch((error: Error) => {
+      if (isDamage(error)) refuseBackup(file, error);
+      throw error;
+    });
     const present = await workingCopyOf(dataDir, workFolder);
     const carried = await carryOver(draft, present, machineClock.now());
-    await copyDatabase(draft, ready);
     const replaced = await setAside(dataDir);
-    await rename(ready, databaseFileIn(dataDir));
+    await rename(draft, databaseFileIn(dataDir));
     markAsUsed(dataDir);
     return [...replaced, ...carried];
   } catch (error) {
+    if (error instanceof OperatorError) throw error;
     throw new OperatorError(`The restore into ${dataDir} failed: ${(error as Error).message}`);
   } finally {
     await tidy();
@@ -83,7 +83,7 @@ export async function restoreFrom(file: string, settings: Settings): Promise<voi
       `${dataDir} holds no server's data. Set DATA_DIR to the server's folder, or to a new one.`
     );
   }
-  await refuseUnusable(file);
+  refuseNewerSchema(await migrationsIn(file).catch((error: Error) => refuseBackup(file, error)));
   const unlock = lockDataDir(dataDir);
   const notes = await restore(file, dataDir).finally(unlock);
   console.log([`Restored ${dataDir} from ${file}`, ...notes].join("\n"));

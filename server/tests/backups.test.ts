@@ -6,8 +6,8 @@ import { isoOf } from "@domain/venue-time";
 import { backupsIn } from "@server/infrastructure/backups/folders";
 import { surplusOf } from "@server/infrastructure/backups/retention";
 import { schedule } from "@server/infrastructure/scheduler";
-import { damageTable } from "@testing/damage";
-import { fridayAt } from "@testing/fixtures";
+import { damageIndex, damageTable } from "@testing/damage";
+import { fridayAt, OWNER } from "@testing/fixtures";
 import { until } from "@testing/processes";
 import {
   openLounge,
@@ -139,12 +139,15 @@ describe.skipIf(POSTGRES_URL)("automatic backups", () => {
     expect(dates).toEqual(["2027-01-15", "2027-03-16", "2027-01-15"]);
   });
 
-  test("of a damaged database are not kept, push none out, and fail /health", async () => {
+  test.each([
+    ["table", (file) => damageTable(file, "statusChanges")],
+    ["index", (file) => damageIndex(file, "membersByEmail", OWNER)],
+  ])("of a damaged %s are not kept, push none out, and fail /health", async (_, damage) => {
     const { nobody, database, names, stop, startAgain, setClock, stateBecomes } =
       await withFirstBackup();
     await stop();
     const before = names();
-    damageTable(join(database.DATA_DIR, "lounge.db"), "statusChanges");
+    damage(join(database.DATA_DIR, "lounge.db"));
     setClock(NOON + ONE_DAY_MS);
     await startAgain();
     await stateBecomes("damaged");

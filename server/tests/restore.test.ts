@@ -12,7 +12,7 @@ import { describe, expect, test } from "vitest";
 import { restoreFrom } from "@server/commands/restore";
 import { copyDatabase } from "@server/infrastructure/backups/copies";
 import { readSettings } from "@server/settings";
-import { damageTable, filesHolding } from "@testing/damage";
+import { damageIndex, damageTable, filesHolding } from "@testing/damage";
 import { guest, OWNER, PASSWORD } from "@testing/fixtures";
 import { failure, runLounge } from "@testing/vitest/command";
 import {
@@ -82,6 +82,12 @@ describe.skipIf(POSTGRES_URL)("backup and restore", () => {
       (file) => writeFileSync(file, readFileSync(file).subarray(0, -8192)),
       "not a usable backup",
     ],
+    ["has a damaged page", (file) => damageTable(file, "reservations"), "not a usable backup"],
+    [
+      "has a wrong index",
+      (file) => damageIndex(file, "membersByEmail", OWNER),
+      "not a usable backup",
+    ],
     [
       "is another program's",
       (file) => querySqlite(file, "drop table kysely_migration"),
@@ -147,6 +153,66 @@ describe.skipIf(POSTGRES_URL)("backup and restore", () => {
     expect(holding.filter((name) => !name.startsWith("backups"))).toEqual([]);
     await startAgain();
     expect(await admin.ask(FRIDAY_LIST)).toEqual([]);
+  });
+
+  test.each([
+    ["a sound database", () => {}],
+    ["one whose guests are damaged", (file) => damageTable(file, "guests")],
+  ])("know a guest who was deleted, booked again and was erased, from %s", async (_, spoil) => {
+    const {
+      admin,
+      database,
+      saved,
+      team: mistake,
+      file,
+      stop,
+      startAgain,
+    } = await withBackup((admin) => admin.book({ guestName: "Can", phone: "0171 3920002" }));
+    await Promise.all([admin.remove(saved), admin.remove(mistake)]);
+    await admin.ask(`DELETE /guests/${(await admin.book()).guestId}`);
+    await stop();
+    spoil(join(database.DATA_DIR, "lounge.db"));
+    for (const how of ["at first", "over its own result"]) {
+      expect((await runLounge(["restore", file], database)).output, how).toContain("erased: 1.");
+    }
+    const holding = filesHolding(database.DATA_DIR, [saved.guestName, saved.phone]);
+    expect(holding.filter((name) => !name.startsWith("backups"))).toEqual([]);
+    await startAgain();
+    expect(await admin.ask(FRIDAY_LIST)).toEqual([mistake]);
+  });
+
+  test("erase one who was only waiting then, or booked with a wrong number", async () => {
+    const [waiter, phone] = [{ guestName: "Xaver", phone: "+491713920077" }, "0171 3920078"];
+    const { admin, database, saved, file, stop, query } = await withBackup((admin) =>
+      admin.ask("POST /waiting", { ...waiter, tableType: "okey", partySize: 2 })
+    );
+    for (const { guestId } of [await admin.book(waiter), await admin.edit(saved, { phone })]) {
+      await admin.ask(`DELETE /guests/${guestId}`);
+    }
+    await stop();
+    expect((await runLounge(["restore", file], database)).output).toContain("stay erased: 2.");
+    expect(
+      await query(`select id from reservations union select id from "waitingParties"`)
+    ).toEqual([]);
+  });
+
+  test("spare a guest who was erased before the backup, and had booked again", async () => {
+    const {
+      admin,
+      database,
+      team: again,
+      file,
+      stop,
+      startAgain,
+    } = await withBackup(async (admin) => {
+      await admin.ask(`DELETE /guests/${(await admin.list())[0].guestId}`);
+      return admin.book();
+    });
+    await admin.remove(again);
+    await stop();
+    await runLounge(["restore", file], database);
+    await startAgain();
+    expect(await admin.ask(FRIDAY_LIST)).toEqual([again]);
   });
 
   test("clear an erased guest's walk-in, and spare a booking that has had a new guest since", async () => {

@@ -42,8 +42,7 @@ async function newestEntry({ dataDir, databaseUrl }: Settings): Promise<string |
     return (await inPostgres(databaseUrl, (db) => query.execute(db))).rows[0]?.at;
   }
   if (!hasDatabase(dataDir)) return undefined;
-  const file = databaseFileIn(dataDir);
-  return (await inSqliteThread((query) => query({ file, readonly: true }, NEWEST_ENTRY)))[0];
+  return (await inSqliteThread(databaseFileIn(dataDir), (read) => read(NEWEST_ENTRY)))[0];
 }
 
 /** No time service is asked. The data is the only witness. */

@@ -6,7 +6,7 @@ import { pipeline } from "node:stream/promises";
 import { DEFAULT_MIGRATION_TABLE } from "kysely";
 import { codeOfError } from "@server/operator-error";
 import { privateFile } from "../database/data-dir";
-import { inSqliteThread, type ThreadQuery } from "../database/sqlite-thread";
+import { inSqliteThread, type Read } from "../database/sqlite-thread";
 
 const HEADER_BYTES = 100;
 
@@ -17,22 +17,31 @@ export function isDamage(error: unknown): boolean {
 const damage = (finding: string): Error =>
   Object.assign(new Error(finding.replaceAll("\n", " ")), { code: "SQLITE_CORRUPT" });
 
-async function check(query: ThreadQuery, file: string): Promise<string[]> {
-  const read = (statement: string): Promise<string[]> => query({ file, readonly: true }, statement);
-  const [finding = ""] = await read("pragma integrity_check(1)");
+/** A quick check reads every page, but doesn't compare the indexes with their tables. */
+async function checkPages(read: Read, depth: "quick" | "integrity"): Promise<void> {
+  const [finding = ""] = await read(`pragma ${depth}_check(1)`);
   if (finding !== "ok") throw damage(finding);
-  const [orphansIn] = await read("select * from pragma_foreign_key_check limit 1");
-  if (orphansIn) throw damage(`rows of ${orphansIn} refer to rows that are gone`);
+}
+
+async function migrationsOf(read: Read): Promise<string[]> {
   // To SQLite, a file that has been emptied is a sound database.
   const tables = await read("select name from sqlite_schema");
   if (!tables.includes(DEFAULT_MIGRATION_TABLE)) throw damage("it holds no lounge's tables");
   return read(`select name from ${DEFAULT_MIGRATION_TABLE}`);
 }
 
-/** Reads the whole file. Gives the names of its migrations, or throws what `isDamage` knows. */
-export function checkDatabase(file: string): Promise<string[]> {
-  return inSqliteThread((query) => check(query, file));
+async function check(read: Read): Promise<string[]> {
+  await checkPages(read, "integrity");
+  const [orphansIn] = await read("select * from pragma_foreign_key_check limit 1");
+  if (orphansIn) throw damage(`rows of ${orphansIn} refer to rows that are gone`);
+  return migrationsOf(read);
 }
+
+/** Gives the names of its migrations, or throws what `isDamage` knows. It reads little else. */
+export const migrationsIn = (file: string): Promise<string[]> => inSqliteThread(file, migrationsOf);
+
+/** The same, after reading the whole file. */
+export const checkDatabase = (file: string): Promise<string[]> => inSqliteThread(file, check);
 
 async function syncToDisk(path: string): Promise<void> {
   const handle = await open(path);
@@ -71,20 +80,26 @@ async function digestOf(file: string): Promise<string> {
 
 /**
  * Copies one moment of a database that may be in use, row by row, so that nothing deleted comes
- * along. Both sides are checked. Gives false, and keeps no copy, if `unlessLike` holds the same.
+ * along. Gives false, and keeps no copy, if the checked backup `unlessLike` holds the same.
+ *
+ * Indexes are copied as they are, so the copy's check speaks for the source's contents too.
  */
 export function copyDatabase(
   source: string,
   target: string,
   unlessLike?: string
 ): Promise<boolean> {
-  return inSqliteThread(async (query) => {
-    await check(query, source);
-    return writeWhole(target, async (copy) => {
-      await query({ file: source, readonly: true }, "vacuum into ?", copy);
-      await check(query, copy).catch(failedCopy);
-      return !unlessLike || (await digestOf(copy)) !== (await digestOf(unlessLike));
+  return writeWhole(target, async (copy) => {
+    await inSqliteThread(source, async (read) => {
+      await checkPages(read, "quick");
+      await read("vacuum into ?", copy);
     });
+    if (unlessLike && (await digestOf(copy)) === (await digestOf(unlessLike))) return false;
+    await checkDatabase(copy).catch(async (fault: Error) => {
+      await checkDatabase(source);
+      failedCopy(fault);
+    });
+    return true;
   });
 }
 

@@ -5,7 +5,7 @@ import { allBackups, keepBackup, restoreAdvice, type BackupPlace } from "../back
 import type { Clock } from "../clock";
 import { databaseFileIn, hasDatabase, markAsUsed, privateFile, showsEarlierUse } from "./data-dir";
 import { migrate } from "./migrate";
-import { rewriteFile } from "./scrub";
+import { rewriteFile } from "./rewrite";
 import { openSqlite } from "./sqlite";
 import type { Store } from "./store";
 

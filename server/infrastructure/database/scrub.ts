@@ -1,21 +1,18 @@
-import { stat } from "node:fs/promises";
+import { statSync } from "node:fs";
 import { sql } from "kysely";
 import { ONE_HOUR_MS } from "@domain/days";
 import type { Clock } from "../clock";
-import { inSqliteThread } from "./sqlite-thread";
-import type { Db } from "./tables";
+import { rewriteFile } from "./rewrite";
+import type { Store } from "./store";
 
 const MOST_POLLS_UNEMPTIED = 60;
 const QUIET_BEFORE_REWRITE_MS = 30_000;
-/** Writes wait during a rewrite, and for a file of this size that is well under a second. */
-const REWRITTEN_WHILE_SERVING_BYTES = 32 * 1024 * 1024;
-
-/** Builds the file again from its rows. Reads go on meanwhile. */
-export async function rewriteFile(file: string): Promise<void> {
-  await inSqliteThread((query) => query({ file, readonly: false }, "vacuum"));
-}
+/** A second for each MB, which is many times as long as the rewrite takes. */
+const QUIET_MS_PER_BYTE = 0.001;
 
 export interface Scrubber {
+  /** The store's, but it first ends a rewrite that it would have to wait for. */
+  write: Store["write"];
   /** For each poll of the scheduler. */
   run: () => Promise<void>;
   /** For when the server takes no more requests. */
@@ -27,11 +24,13 @@ export interface Scrubber {
  * when writes pause, and now and then in a page that the row has moved out of, which only a rewrite
  * of the file clears.
  */
-export function scrubber(db: Db, file: string, clock: Clock): Scrubber {
+export function scrubber({ db, write }: Store, file: string, clock: Clock): Scrubber {
   let seenChanges = 0;
   let changedAt = clock.now();
   let pollsUnemptied = 1;
   let rewritten: { changes: number; at: number } | undefined;
+  let openWrites = 0;
+  let nextWrite: AbortController | undefined;
 
   async function countChanges(): Promise<number> {
     const { rows } = await sql<{ count: number }>`select total_changes() as count`.execute(db);
@@ -44,16 +43,24 @@ export function scrubber(db: Db, file: string, clock: Clock): Scrubber {
   }
 
   async function rewriteIfDue(now: number): Promise<void> {
-    if (Math.abs(now - changedAt) < QUIET_BEFORE_REWRITE_MS) return;
     if (rewritten?.changes === seenChanges) return;
     if (rewritten && Math.abs(now - rewritten.at) < ONE_HOUR_MS) return;
-    if ((await stat(file)).size > REWRITTEN_WHILE_SERVING_BYTES) return;
+    const quietMs = Math.max(QUIET_BEFORE_REWRITE_MS, statSync(file).size * QUIET_MS_PER_BYTE);
+    if (Math.abs(now - changedAt) < quietMs || openWrites > 0) return;
+    const earlier = rewritten;
+    // One that fails is not tried again before the next hour's changes.
     rewritten = { changes: seenChanges, at: now };
-    await rewriteFile(file);
+    nextWrite = new AbortController();
+    if (!(await rewriteFile(file, nextWrite.signal))) rewritten = earlier;
     pollsUnemptied = 1;
   }
 
   return {
+    write(work) {
+      nextWrite?.abort();
+      openWrites++;
+      return write(work).finally(() => openWrites--);
+    },
     async run() {
       const changes = await countChanges();
       const isQuiet = changes === seenChanges;

@@ -1,7 +1,8 @@
+import { createHash } from "node:crypto";
 import { isDeletedByErasing } from "@domain/erasing";
 import type { Reservation } from "@domain/schemas/records";
 import { isoOf } from "@domain/venue-time";
-import type { Db } from "@server/infrastructure/database/tables";
+import type { Db, Tables } from "@server/infrastructure/database/tables";
 import { notFound } from "@server/refusal";
 import { ROWS_PER_SLICE } from "@server/services/bulk";
 import { transactInVenue, type Actor, type Context, type Work } from "@server/services/context";
@@ -11,15 +12,39 @@ import { tidyGuests } from "./links";
 
 type Erased = Pick<Reservation, "id" | "date" | "startsAt" | "status" | "guestId">;
 
+const MARK_BYTES = 3;
 const NOBODY = { guestName: "", phone: "", note: null, guestId: null, nameWords: "" };
 
-function* slicesOf<Item>(items: Item[]): Generator<Item[]> {
+/**
+ * Lets a restore recognise an erased number among the few guests that only a backup still has. It
+ * is too short to name one: over a hundred German mobile numbers share each mark.
+ */
+export function markOf({ venueId, phone }: Pick<Reservation, "venueId" | "phone">): number {
+  return createHash("sha256")
+    .update(venueId + phone)
+    .digest()
+    .readUIntBE(0, MARK_BYTES);
+}
+
+export async function rememberErased(db: Db, guests: Tables["erasedGuests"][]): Promise<void> {
+  await db
+    .insertInto("erasedGuests")
+    .values(guests)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export function* slicesOf<Item>(items: Item[]): Generator<Item[]> {
   for (let first = 0; first < items.length; first += ROWS_PER_SLICE) {
     yield items.slice(first, first + ROWS_PER_SLICE);
   }
 }
 
-function reservationsWith(db: Db, column: "id" | "guestId", ids: string[]): Promise<Erased[]> {
+export function reservationsWith(
+  db: Db,
+  column: "id" | "guestId",
+  ids: string[]
+): Promise<Erased[]> {
   return db
     .selectFrom("reservations")
     .select(["id", "date", "startsAt", "status", "guestId"])
@@ -28,7 +53,11 @@ function reservationsWith(db: Db, column: "id" | "guestId", ids: string[]): Prom
 }
 
 /** Coming reservations are deleted, and their ids are the result. Past ones go on counting. */
-async function eraseReservations(db: Db, now: number, reservations: Erased[]): Promise<string[]> {
+export async function eraseReservations(
+  db: Db,
+  now: number,
+  reservations: Erased[]
+): Promise<string[]> {
   const comingIds = reservations
     .filter((each) => isDeletedByErasing(each, now))
     .map(({ id }) => id);
@@ -45,13 +74,9 @@ async function eraseReservations(db: Db, now: number, reservations: Erased[]): P
     await db.deleteFrom("reservations").where("id", "in", ids).execute();
     await rememberIds(db, "deletedIds", ids);
   }
-  await rememberIds(
+  await tidyGuests(
     db,
-    "erasedIds",
-    await tidyGuests(
-      db,
-      reservations.map(({ guestId }) => guestId)
-    )
+    reservations.map(({ guestId }) => guestId)
   );
   return comingIds;
 }
@@ -71,6 +96,10 @@ export async function eraseGuests(
   for (const id of await eraseReservations(db, now, reservations)) {
     live.announce(venueId, "reservation:changed", { id, reservation: null });
   }
+  await rememberErased(
+    db,
+    guests.map(({ id, phone }) => ({ id, mark: markOf({ venueId, phone }) }))
+  );
   await forgetWaitingWith(
     work,
     venueId,
@@ -91,42 +120,4 @@ export function eraseGuest(context: Context, actor: Actor, id: string): Promise<
     work.live.announce(venue.id, "guest:changed", { id });
     work.live.announce(venue.id, "days:changed", { from: dates[0]!, to: dates.at(-1)! });
   });
-}
-
-/** For a restore: erases in `db` what the replaced database had erased, and counts those guests. */
-export async function carryErasures(replaced: Db, db: Db, now: number): Promise<number> {
-  const idsIn = async (source: Db): Promise<string[]> =>
-    (await source.selectFrom("erasedIds").select("id").execute()).map(({ id }) => id);
-  // A reservation that was erased before the backup may have been given another guest since.
-  const erasedBefore = new Set(await idsIn(db));
-  const erasedIds = (await idsIn(replaced)).filter((id) => !erasedBefore.has(id));
-  const guests = new Set<string>();
-  for (const ids of slicesOf(erasedIds)) {
-    for (const column of ["guestId", "id"] as const) {
-      const found = (await reservationsWith(db, column, ids)).filter(({ guestId }) => guestId);
-      if (found.length === 0) continue;
-      const guestIds = [...new Set(found.map(({ guestId }) => guestId!))];
-      const phones = db
-        .selectFrom("guests")
-        .select(["venueId", "phone"])
-        .where("id", "in", guestIds);
-      await db
-        .deleteFrom("waitingParties")
-        .where(({ refTuple, eb }) =>
-          eb(refTuple("venueId", "phone"), "in", phones.$asTuple("venueId", "phone"))
-        )
-        .execute();
-      await db
-        .updateTable("walkIns")
-        .set((eb) => ({ guestName: null, waitedAs: null, version: eb("version", "+", 1) }))
-        .where(({ refTuple, eb }) =>
-          eb(refTuple("venueId", "waitedAs"), "in", phones.$asTuple("venueId", "phone"))
-        )
-        .execute();
-      await eraseReservations(db, now, found);
-      for (const id of guestIds) guests.add(id);
-    }
-    await rememberIds(db, "erasedIds", ids);
-  }
-  return guests.size;
 }

@@ -1,9 +1,10 @@
 import { sql } from "kysely";
 import { migrate } from "@server/infrastructure/database/migrate";
+import { rewriteFile } from "@server/infrastructure/database/rewrite";
 import { openSqlite } from "@server/infrastructure/database/sqlite";
 import type { Store } from "@server/infrastructure/database/store";
 import type { Db } from "@server/infrastructure/database/tables";
-import { carryErasures } from "@server/services/guests/erasing";
+import { carryErasures, ERASURE_TABLES } from "./erasures";
 import { ACCESS_TABLES, carryAccess, endAllAccess, readAccess } from "./team";
 
 const ACCESS_UNKNOWN =
@@ -26,7 +27,7 @@ async function openIfReadable(file: string): Promise<Store | undefined> {
 }
 
 /** Damage in other tables, which is the usual reason for a restore, doesn't matter. */
-async function areSound(db: Db, tables: string[]): Promise<boolean> {
+async function areSound(db: Db, tables: readonly string[]): Promise<boolean> {
   for (const table of tables) {
     const check = sql<{ integrity_check: string }>`pragma integrity_check(${sql.lit(table)})`;
     const result = await check.execute(db).catch(() => null);
@@ -43,10 +44,13 @@ async function accessNotes(restored: Db, replaced?: Db): Promise<string[]> {
   return [ACCESS_UNKNOWN];
 }
 
-async function erasureNotes(restored: Db, now: number, replaced?: Db): Promise<string[]> {
-  if (!replaced || !(await areSound(replaced, ["erasedIds"]))) return [ERASURES_UNKNOWN];
-  const count = await carryErasures(replaced, restored, now);
-  return count > 0 ? [`Guests who stay erased: ${count}.`] : [];
+/** How many guests were erased again, or null if the replaced database can't tell. */
+async function erasedAgain(restored: Db, now: number, replaced?: Db): Promise<number | null> {
+  if (!replaced || !(await areSound(replaced, ERASURE_TABLES))) return null;
+  const present = (await areSound(replaced, ["guests"]))
+    ? await replaced.selectFrom("guests").select("id").execute()
+    : [];
+  return carryErasures(replaced, restored, new Set(present.map(({ id }) => id)), now);
 }
 
 /**
@@ -62,10 +66,13 @@ export async function carryOver(
   const replaced = replacedFile ? await openIfReadable(replacedFile) : undefined;
   try {
     await migrate(restored.db);
-    return await restored.write(async (db) => [
-      ...(await accessNotes(db, replaced?.db)),
-      ...(await erasureNotes(db, now, replaced?.db)),
-    ]);
+    const notes = await restored.write((db) => accessNotes(db, replaced?.db));
+    const erased = await restored.write((db) => erasedAgain(db, now, replaced?.db));
+    if (erased) await rewriteFile(restoredFile);
+    // Closing would do this too, but would not say if it failed.
+    await sql`pragma wal_checkpoint(truncate)`.execute(restored.db);
+    if (erased === null) return [...notes, ERASURES_UNKNOWN];
+    return erased ? [...notes, `Guests who stay erased: ${erased}.`] : notes;
   } finally {
     await Promise.all([restored.close(), replaced?.close()]);
   }

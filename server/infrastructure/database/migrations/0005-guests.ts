@@ -38,6 +38,11 @@ async function createTables(db: Kysely<unknown>): Promise<void> {
     .$call((table) => (isPostgres ? table : table.modifyEnd(sql`without rowid`)))
     .execute();
   await schema.createTable("erasedIds").addColumn("id", "text", key).execute();
+  await schema
+    .createTable("erasedGuests")
+    .addColumn("id", "text", key)
+    .addColumn("mark", "integer", required)
+    .execute();
 }
 
 async function createIndexes({ schema }: Kysely<unknown>): Promise<void> {

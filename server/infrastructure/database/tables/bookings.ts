@@ -72,8 +72,10 @@ export interface BookingTables {
   waitingParties: Stored<WaitingParty>;
   /** Of every kind of record, so that a late retry does not create one again. */
   deletedIds: { id: string };
-  /** Of erased guests and their reservations, so that a restore can erase them again. */
+  /** Of erased reservations, so that a restore can erase them again. */
   erasedIds: { id: string };
+  /** For the same end. See `markOf`. */
+  erasedGuests: { id: string; mark: number };
   /** A change of zone that is under way, and the last reservation that it has reached. */
   retimings: { venueId: string; reached: string | null };
   guests: { id: string; venueId: string; phone: string; note: string | null };
