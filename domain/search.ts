@@ -33,18 +33,20 @@ function spellingsOf(text: string): [plain: string, spelledOut: string] {
   const lower = text.normalize("NFKD").toLowerCase();
   const plain = (spelled: string): string =>
     spelled.replace(/\p{M}/gu, "").replace(/[ıßæœøłđ]/g, (letter) => PLAIN_LETTERS[letter]!);
-  return [plain(lower), plain(lower.replace(UMLAUT, "$1e"))];
+  const [bare, spelledOut] = [plain(lower), lower.replace(UMLAUT, "$1e")];
+  return [bare, spelledOut === lower ? bare : plain(spelledOut)];
 }
 
 /** All that a search may be the start of. "O'Brien" gives o, brien and obrien. */
 export function wordsOfName(name: string): string[] {
-  const groups = spellingsOf(name).flatMap((spelling) => spelling.split(/\s+/));
-  return distinct(
-    groups.flatMap((group) => {
-      const parts = group.split(NOT_IN_A_WORD);
-      return [...parts, parts.join("")];
-    })
-  );
+  const words = new Set<string>();
+  for (const group of spellingsOf(name).join(" ").split(/\s+/)) {
+    const parts = NOT_IN_A_WORD.test(group) ? group.split(NOT_IN_A_WORD) : [group];
+    for (const part of parts) words.add(part);
+    words.add(parts.join(""));
+  }
+  words.delete("");
+  return [...words];
 }
 
 /** A leading 00 may stand for the plus, and a leading 0 for a country code of any length. */

@@ -4,6 +4,7 @@ import type { Bounds } from "./limits";
 // Direction marks and zero-width spaces come along with pasted text. The two joiners stay, since
 // emoji and Persian names need them.
 const PASTED_MARKS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+const ONE_PLAIN_WORD = /^[!-~]*$/;
 const UNSTORABLE = /(?![\n\t])[\p{Cc}\p{Cs}]/u;
 
 export function tidyText(typed: string): string {
@@ -11,7 +12,7 @@ export function tidyText(typed: string): string {
 }
 
 export function tidyLine(typed: string): string {
-  return tidyText(typed).replace(/\s+/g, " ");
+  return ONE_PLAIN_WORD.test(typed) ? typed : tidyText(typed).replace(/\s+/g, " ");
 }
 
 // A Turkish keyboard capitalises i as İ, which lower-cases to an i with a second dot.

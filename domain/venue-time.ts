@@ -16,10 +16,15 @@ export interface WallClock {
 
 export const isoOf = (instant: number): string => new Date(instant).toISOString();
 
+const asIfUtc = ({ date, time }: WallClock): number => Date.parse(`${date}T${time}:00Z`);
+
+const startsOfOffsets = new WeakMap<readonly ZoneOffset[], number[]>();
+
 // Offsets come from the server, oldest first, because Hermes has no dependable zone database.
 function offsetMsAt(instant: number, offsets: readonly ZoneOffset[]): number {
-  const iso = isoOf(instant);
-  const inForce = offsets.findLast(({ from }) => from <= iso) ?? offsets[0];
+  let starts = startsOfOffsets.get(offsets);
+  if (!starts) startsOfOffsets.set(offsets, (starts = offsets.map(({ from }) => Date.parse(from))));
+  const inForce = offsets[starts.findLastIndex((start) => start <= instant)] ?? offsets[0];
   return (inForce?.minutes ?? 0) * ONE_MINUTE_MS;
 }
 
@@ -32,8 +37,8 @@ export function wallClockAt(instant: number, offsets: readonly ZoneOffset[]): Wa
  * A time that occurs twice gives its first occurrence. A skipped time gives the instant at which
  * a clock that was not put forward would show it.
  */
-export function instantOf({ date, time }: WallClock, offsets: readonly ZoneOffset[]): number {
-  const asUtc = Date.parse(`${date}T${time}:00Z`);
+export function instantOf(wallClock: WallClock, offsets: readonly ZoneOffset[]): number {
+  const asUtc = asIfUtc(wallClock);
   const before = offsetMsAt(asUtc - ONE_DAY_MS, offsets);
   const after = offsetMsAt(asUtc + ONE_DAY_MS, offsets);
   const fitting = [before, after].find((offset) => offsetMsAt(asUtc - offset, offsets) === offset);
@@ -41,5 +46,6 @@ export function instantOf({ date, time }: WallClock, offsets: readonly ZoneOffse
 }
 
 export function isSkipped(wallClock: WallClock, offsets: readonly ZoneOffset[]): boolean {
-  return wallClockAt(instantOf(wallClock, offsets), offsets).time !== wallClock.time;
+  const instant = instantOf(wallClock, offsets);
+  return instant + offsetMsAt(instant, offsets) !== asIfUtc(wallClock);
 }

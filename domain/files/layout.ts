@@ -10,6 +10,10 @@ import { plainWord, TYPE_WORDS } from "./words";
 export interface Sheet {
   name: string;
   rows: FileRow[];
+  /** Of a workbook's longest row. There, a cell beyond the headings has not slipped. */
+  width?: number;
+  /** Then only its first rows were read. */
+  isTooLong?: boolean;
 }
 
 /** One sheet's rows below the headings, and what each column holds. */
@@ -59,17 +63,21 @@ function isComplete(columns: Columns, rows: FileRow[]): boolean {
 
 export function tableOf(sheets: Sheet[], options: ImportOptions): Table {
   const sheet = chosenSheet(sheets, options.sheet);
+  if (sheet.isTooLong) throw new FileRefused("too_many_rows");
   const headingRow = options.headingRow ?? findHeadings(sheet.rows)?.number ?? 0;
   const headings = sheet.rows.find(({ number }) => number === headingRow)?.cells;
   // A list that was made for printing repeats its headings on each page.
   const isHeadings = (cells: string[]): boolean =>
     headings?.every((heading, index) => heading === cells[index]) === true;
   const rows = sheet.rows.filter(({ number, cells }) => number > headingRow && !isHeadings(cells));
+  const width =
+    sheet.width ??
+    headings?.length ??
+    rows.reduce((most, row) => Math.max(most, row.cells.length), 0);
+  if (width > COLUMNS_PER_FILE) throw new FileRefused("too_many_columns");
   if (rows.length === 0) throw new FileRefused("empty");
   if (rows.length > ROWS_PER_FILE) throw new FileRefused("too_many_rows");
 
-  const width = headings?.length ?? rows.reduce((most, row) => Math.max(most, row.cells.length), 0);
-  if (width > COLUMNS_PER_FILE) throw new FileRefused("too_many_columns");
   const columns = (options.columns ?? withTypesByValue(columnsOf(headings ?? []), rows)).slice(
     0,
     width

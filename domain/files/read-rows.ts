@@ -3,6 +3,7 @@ import { ONE_MINUTE_MS, shiftDay, shiftMonth } from "../days";
 import type { FieldProblems } from "../errors";
 import { YEARS_AHEAD } from "../limits";
 import { DAY_IN_MINUTES, nightOf, wallClockIn, timeAt } from "../nights";
+import { dialableNumber, phoneProblem } from "../phone";
 import { check } from "../schemas/check";
 import type { FileLayout, ImportOptions, RowProblem } from "../schemas/data";
 import { idField, stayField, tableNumbersField } from "../schemas/fields";
@@ -17,7 +18,7 @@ import {
   type ZoneOffset,
 } from "../venue-time";
 import { conventionsOf, unknownWords, type Conventions } from "./ambiguities";
-import { tableOf, type Sheet } from "./layout";
+import type { Table } from "./layout";
 import { addToNote, headingOf, readTexts, remembering, type RowTexts } from "./row-texts";
 import { readTime } from "./times";
 import { EARLIEST_DATE, type ColumnField, type FileRow } from "./vocabulary";
@@ -91,14 +92,15 @@ function rowReader(
   calendar: VenueCalendar
 ): (row: RowTexts) => { read: ReadRow } | { problems: FieldProblems } {
   const lastDate = shiftMonth(calendar.today, 12 * YEARS_AHEAD);
-  const isSkippedAt = remembering((start) =>
-    isSkipped({ date: start.slice(0, 10), time: start.slice(11) }, calendar.offsets)
+  // Guests return, and a number that is normalised already passes the row's check quickly.
+  const phoneOf = remembering((typed) =>
+    ONLY_ZEROS.test(typed) ? "" : phoneProblem(typed) ? typed : dialableNumber(typed)
   );
 
   function calendarProblems(start: WallClock): FieldProblems {
     if (start.date < EARLIEST_DATE) return { date: "out_of_range" };
     if (start.date > lastDate) return { date: "too_far_ahead" };
-    return isSkippedAt(`${start.date} ${start.time}`) ? { time: "skipped_time" } : {};
+    return isSkipped(start, calendar.offsets) ? { time: "skipped_time" } : {};
   }
 
   return (row) => {
@@ -118,7 +120,7 @@ function rowReader(
     const sourceId = texts.id && idField.safeParse(texts.id).data;
     const status = texts.status ? conventions.statusOf(texts.status) : "not_arrived";
     const guestName = texts.guestName ?? `${texts.firstName ?? ""} ${texts.lastName ?? ""}`.trim();
-    const phone = (texts.phone ?? "").replace(ONLY_ZEROS, "");
+    const phone = phoneOf(texts.phone ?? "");
     const isErased = sourceId && !guestName && !phone;
     const { date, time } = wallClockOf(row, conventions, calendar.offsets);
 
@@ -136,22 +138,22 @@ function rowReader(
     if (!status) all.status = "invalid";
     if (leftAt === undefined) all.left = "invalid";
     if (!value || !status || leftAt === undefined || all.date || all.time) return { problems: all };
-    const details = { row: row.number, status, minutes, tableNumbers, leftAt, sourceId };
-    return { read: Object.assign(value, details, { note: value.note ?? null }) };
+    const note = value.note ?? null;
+    const details = { row: row.number, status, note, minutes, tableNumbers, leftAt, sourceId };
+    return { read: Object.assign(value, details) };
   };
 }
 
 /**
  * Hands each good row to `onRow`, so that none need be kept. Before the first, it throws
- * `FileQuestions` where the file is ambiguous, and `FileRefused` where it is of no use.
+ * `FileQuestions` where the file is ambiguous.
  */
-export function readSheets(
-  sheets: Sheet[],
+export function readRows(
+  table: Table,
   options: ImportOptions,
   calendar: VenueCalendar,
   onRow: (row: ReadRow) => void
 ): Reading {
-  const table = tableOf(sheets, options);
   const { layout } = table;
   const texts = readTexts(table.rows, layout);
   const conventions = conventionsOf(texts, table, options);

@@ -49,7 +49,7 @@ function uploadRoute(api: Api, context: Context): void {
     },
     async handler({ caller, query, body }, reply) {
       if (!Buffer.isBuffer(body)) throw fileRefusal("empty");
-      const encoded = await importFile(context, caller, body as Buffer<ArrayBuffer>, query);
+      const encoded = await importFile(context, caller, body, query);
       reply.code(query.dryRun ? 200 : 201).type("application/json; charset=utf-8");
       return (reply as FastifyReply).send(encoded);
     },

@@ -1,9 +1,10 @@
 import { describe, expect, test } from "vitest";
 import writeWorkbook from "write-excel-file/node";
-import { readSheets } from "@domain/files/read-rows";
+import { tableOf } from "@domain/files/layout";
+import { readRows } from "@domain/files/read-rows";
 import { importQuery } from "@domain/schemas/data";
 import { readCsv } from "@server/infrastructure/files/read-csv";
-import { readXlsx } from "@server/infrastructure/files/read-xlsx";
+import { readXlsx } from "@server/infrastructure/files/xlsx/read";
 import { offsetsUntil } from "@server/infrastructure/zones";
 import { HEADINGS } from "@testing/files";
 import { FRIDAY } from "@testing/fixtures";
@@ -13,9 +14,10 @@ const offsets = offsetsUntil("Europe/Berlin", Date.UTC(2029));
 function readAll(sheets, options = {}) {
   const rows = [];
   const calendar = { today: FRIDAY, offsets };
+  const answers = importQuery.parse(options);
   return {
     rows,
-    ...readSheets(sheets, importQuery.parse(options), calendar, (row) => rows.push(row)),
+    ...readRows(tableOf(sheets, answers), answers, calendar, (row) => rows.push(row)),
   };
 }
 

@@ -4,11 +4,11 @@ import type { Reading, VenueCalendar } from "@domain/files/read-rows";
 import type { FileFault } from "@domain/files/vocabulary";
 import type { FileLayout, ImportOptions, ImportQuestion } from "@domain/schemas/data";
 
-const HEAP_MEGABYTES = 192;
+const HEAP_LIMITS = ["--max-old-space-size=192", "--max-semi-space-size=4"];
 const PATIENCE_MS = 60_000;
 
 export interface ReadOrder {
-  bytes: Uint8Array<ArrayBuffer>;
+  bytes: Buffer;
   options: ImportOptions;
   calendar: VenueCalendar;
 }
@@ -17,12 +17,17 @@ export interface ReadOrder {
 export interface EncodedReading extends Pick<Reading, "layout" | "unknownTypes"> {
   /** Each is a `ReadRow[]`. */
   slices: Buffer[];
+  rowCount: number;
   /** The reply's `problems` and `rejected`, as one object. */
   findings: string;
 }
 
-export type ReadAnswer =
-  EncodedReading | { fault: FileFault } | { questions: ImportQuestion[]; layout?: FileLayout };
+type NoReading = { fault: FileFault } | { questions: ImportQuestion[]; layout?: FileLayout };
+
+/** Each slice is a message of its own, so that neither process holds the rows twice. */
+export type LastMessage = Omit<EncodedReading, "slices"> | NoReading;
+
+type ReadAnswer = EncodedReading | NoReading;
 
 const extension = extname(import.meta.url);
 const loader = extension === ".ts" ? ["--import", "tsx"] : [];
@@ -33,14 +38,18 @@ const loader = extension === ".ts" ? ["--import", "tsx"] : [];
  */
 export function readInChild(order: ReadOrder): Promise<ReadAnswer> {
   const child = fork(new URL(`./read-import${extension}`, import.meta.url), {
-    execArgv: [...loader, `--max-old-space-size=${HEAP_MEGABYTES}`, "--optimize-for-size"],
+    execArgv: [...loader, ...HEAP_LIMITS],
     serialization: "advanced",
     // What a crash prints could quote the file.
     stdio: ["ignore", "ignore", "ignore", "ipc"],
     timeout: PATIENCE_MS,
   });
   return new Promise<ReadAnswer>((resolve, reject) => {
-    child.once("message", (answer) => resolve(answer as ReadAnswer));
+    const slices: Buffer[] = [];
+    child.on("message", (message: Buffer | LastMessage) => {
+      if (Buffer.isBuffer(message)) slices.push(message);
+      else resolve("findings" in message ? { slices, ...message } : message);
+    });
     child.on("error", reject);
     child.once("close", (status, signal) => {
       if (signal) resolve({ fault: "too_large_unpacked" });

@@ -8,7 +8,7 @@ import {
 } from "@domain/files/export-table";
 import type { ExportCell } from "@domain/files/export-table";
 import type { ExportQuery } from "@domain/schemas/data";
-import { writeXlsx, XLSX_TYPE } from "@server/infrastructure/files/write-xlsx";
+import { writeXlsx, XLSX_TYPE } from "@server/infrastructure/files/xlsx/write";
 import { offsetsOfVenue, venueById } from "@server/queries/venues";
 import type { Actor, Context } from "@server/services/context";
 import { reservationPages } from "./pages";

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import pLimit from "p-limit";
+import type { DayRange } from "@domain/days";
 import type { Import, ImportOptions, ImportPreview, ImportResult } from "@domain/schemas/data";
 import { isoOf } from "@domain/venue-time";
 import { Refusal } from "@server/refusal";
@@ -21,20 +22,16 @@ const busy = (): Refusal => new Refusal("rate_limited", { retryAfterSeconds: 5 }
 
 type Outcome = Omit<ImportResult, "problems" | "rejected">;
 
-interface Plan extends Required<Omit<Outcome, "id">> {
-  repeats: Set<number>;
-}
-
-async function planOf({ store }: Context, venueId: string, file: ReadFile): Promise<Plan> {
+async function dryRun({ store }: Context, { venueId }: Actor, file: ReadFile): Promise<Outcome> {
   const repeats = await findRepeats(store, venueId, file);
   const { layout, unknownTypes } = file;
   const rows = { firstAdded: [], firstRepeated: [] };
   const preview: ImportPreview = { layout, unknownTypes, range: null, past: 0, ...rows };
-  const plan = { added: 0, repeated: 0, preview, repeats };
+  const outcome = { id: null, added: 0, repeated: 0, preview };
   for await (const slice of rowsOf(file)) {
     for (const row of slice) {
       const isRepeat = repeats.has(row.row);
-      if (plan[isRepeat ? "repeated" : "added"]++ < ROWS_PREVIEWED) {
+      if (outcome[isRepeat ? "repeated" : "added"]++ < ROWS_PREVIEWED) {
         const { minutes, tableNumbers, leftAt, sourceId, isCopy, ...shown } = row;
         preview[isRepeat ? "firstRepeated" : "firstAdded"].push(shown);
       }
@@ -43,12 +40,7 @@ async function planOf({ store }: Context, venueId: string, file: ReadFile): Prom
       if (row.date < file.today) preview.past++;
     }
   }
-  return plan;
-}
-
-async function dryRun(context: Context, { venueId }: Actor, file: ReadFile): Promise<Outcome> {
-  const { repeats, ...plan } = await planOf(context, venueId, file);
-  return { id: null, ...plan };
+  return outcome;
 }
 
 /** A venue has one open import at most, so what `findRepeats` sees next is settled. */
@@ -84,17 +76,19 @@ async function addRows(
   id: string,
   file: ReadFile
 ): Promise<Outcome> {
-  const { added: total, repeated, repeats, preview } = await planOf(context, actor.venueId, file);
-  const { range } = preview;
+  const repeats = await findRepeats(context.store, actor.venueId, file);
+  const total = file.rowCount - repeats.size;
+  let range: DayRange | null = null;
   const idOf = idsInOrder();
   let added = 0;
   for await (const slice of rowsOf(file)) {
     const rows = slice.filter(({ row }) => !repeats.has(row));
     const marks = rows.map(({ row }) => ({ importId: id, row, reservationId: idOf(row) }));
     const wanted = rows.map(({ row, sourceId, isCopy, ...fields }) => ({
-      ...fields,
       id: idOf(row),
+      ...fields,
     }));
+    for (const { date } of rows) range = widened(range, date);
     added += rows.length;
     const state = added === total ? "done" : "adding";
     await transactInVenue(context, actor, async (work, venue) => {
@@ -112,7 +106,7 @@ async function addRows(
     });
     if (state === "done") break;
   }
-  return { id, added, repeated };
+  return { id, added, repeated: repeats.size };
 }
 
 async function add(context: Context, actor: Actor, id: string, file: ReadFile): Promise<Outcome> {
@@ -132,7 +126,7 @@ async function add(context: Context, actor: Actor, id: string, file: ReadFile): 
 export async function importFile(
   context: Context,
   actor: Actor,
-  bytes: Buffer<ArrayBuffer>,
+  bytes: Buffer,
   options: ImportOptions
 ): Promise<string> {
   if (inTurn.pendingCount >= WAITING_FILES) throw busy();

@@ -70,7 +70,7 @@ export async function* rowsOf({ slices }: ReadFile): AsyncGenerator<ReadRow[]> {
 export async function readFile(
   { store, clock }: Context,
   venueId: string,
-  bytes: Buffer<ArrayBuffer>,
+  bytes: Buffer,
   options: ImportOptions
 ): Promise<ReadFile> {
   const offsets = offsetsOfVenue(await venueById(store.db, venueId), clock.now());

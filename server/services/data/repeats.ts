@@ -25,7 +25,11 @@ async function storedAmong({ db, json }: Store, venueId: string, ids: string[]):
   return rows.flatMap((row) => (row.venueId === venueId ? row.id : []));
 }
 
-async function importedBefore({ db }: Store, venueId: string, file: ReadFile): Promise<number[]> {
+async function importedBefore(
+  { db }: Store,
+  venueId: string,
+  file: ReadFile
+): Promise<Set<number>> {
   const rows = await db
     .selectFrom("imports")
     .innerJoin("importedRows", "importId", "id")
@@ -33,7 +37,17 @@ async function importedBefore({ db }: Store, venueId: string, file: ReadFile): P
     .where("venueId", "=", venueId)
     .where("fingerprint", "=", file.fingerprint)
     .execute();
-  return rows.map(({ row }) => row);
+  return new Set(rows.map(({ row }) => row));
+}
+
+async function datesWithBookings({ db }: Store, venueId: string): Promise<Set<string>> {
+  const rows = await db
+    .selectFrom("reservations")
+    .select("date")
+    .distinct()
+    .where("venueId", "=", venueId)
+    .execute();
+  return new Set(rows.map(({ date }) => date));
 }
 
 /**
@@ -46,7 +60,9 @@ export async function findRepeats(
   venueId: string,
   file: ReadFile
 ): Promise<Set<number>> {
-  const repeats = new Set(await importedBefore(store, venueId, file));
+  const addedBefore = await importedBefore(store, venueId, file);
+  const repeats = new Set<number>();
+  const bookedDates = await datesWithBookings(store, venueId);
   const sources = new Set<string>();
   const openRows = new Map<string, number[]>();
   let range: DayRange | null = null;
@@ -54,10 +70,12 @@ export async function findRepeats(
     const sourceIds = rows.flatMap(({ sourceId }) => sourceId ?? []);
     for (const id of await storedAmong(store, venueId, sourceIds)) sources.add(id);
     for (const row of rows) {
+      if (addedBefore.has(row.row)) repeats.add(row.row);
       if (row.isCopy || sources.has(row.sourceId ?? "")) {
         repeats.add(row.row);
         continue;
       }
+      if (!bookedDates.has(row.date)) continue;
       const key = keyOf(row);
       if (!openRows.get(key)?.push(row.row)) openRows.set(key, [row.row]);
       range = widened(range, row.date);

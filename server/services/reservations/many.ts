@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { sql } from "kysely";
 import { timeOrdered } from "@domain/ids";
 import type { Venue } from "@domain/schemas/records";
 import { reservationRowOf } from "@server/infrastructure/database/tables";
@@ -11,24 +12,35 @@ async function insertAll({ db, store }: Work, table: string, rows: object[]): Pr
   if (rows[0]) await store.json.insertAll(table, rows).execute(db);
 }
 
-async function guestIdsByPhone(
+/** `nameWords` are those of any one reservation, and so are in the search's index already. */
+type KnownGuest = { id: string; phone: string; nameWords?: string | null };
+
+async function guestsByPhone(
   work: Work,
   venueId: string,
   phones: string[]
-): Promise<Map<string, string>> {
+): Promise<Map<string, KnownGuest>> {
   const known = await work.db
     .selectFrom("guests")
-    .select(["phone", "id"])
+    .select(({ selectFrom }) => [
+      "phone",
+      "id",
+      selectFrom("reservations")
+        .select("nameWords")
+        .whereRef("guestId", "=", "guests.id")
+        .limit(sql.lit(1))
+        .as("nameWords"),
+    ])
     .where("venueId", "=", venueId)
     .where("phone", "in", work.store.json.textsIn(JSON.stringify(phones)))
     .execute();
-  const ids = new Map(known.map(({ phone, id }) => [phone, id]));
+  const guests = new Map<string, KnownGuest>(known.map((guest) => [guest.phone, guest]));
   const added = [...new Set(phones)]
-    .filter((phone) => phone && !ids.has(phone))
+    .filter((phone) => phone && !guests.has(phone))
     .map((phone) => ({ id: timeOrdered(randomUUID(), work.now), venueId, phone }));
   await insertAll(work, "guests", added);
-  for (const { phone, id } of added) ids.set(phone, id);
-  return ids;
+  for (const guest of added) guests.set(guest.phone, guest);
+  return guests;
 }
 
 /** For one slice of bulk work. Any date is taken, and nothing is announced or notified. */
@@ -38,23 +50,24 @@ export async function insertReservations(
   memberId: string,
   wanted: NewReservation[]
 ): Promise<void> {
-  const guestIds = await guestIdsByPhone(
+  const guests = await guestsByPhone(
     work,
     venue.id,
     wanted.map(({ phone }) => phone)
   );
-  const rows = wanted.map((fields) =>
-    reservationRowOf({
-      ...draftReservation(fields, venue, memberId, work.now),
-      guestId: guestIds.get(fields.phone) ?? null,
-    })
-  );
+  const rows = wanted.map((fields) => {
+    const row = reservationRowOf(draftReservation(fields, venue, memberId, work.now));
+    row.guestId = guests.get(fields.phone)?.id ?? null;
+    return row;
+  });
   await insertAll(work, "reservations", rows);
-  const words = rows.flatMap(({ guestId, nameWords }) =>
-    nameWords
-      .split(" ")
-      .flatMap((word) => (word && guestId ? [{ venueId: venue.id, word, guestId }] : []))
-  );
+  const words = rows
+    .filter(
+      ({ guestId, phone, nameWords }) => guestId && guests.get(phone)?.nameWords !== nameWords
+    )
+    .flatMap(({ guestId, nameWords }) =>
+      nameWords.split(" ").flatMap((word) => (word ? { venueId: venue.id, word, guestId } : []))
+    );
   await insertAll(work, "guestWords", words);
 }
 

@@ -10,10 +10,12 @@ export type Stored<Fields> = {
 };
 
 export function rowOf<Fields extends object>(fields: Fields): Stored<Fields> {
-  const row: Record<string, unknown> = {};
-  for (const [name, value] of Object.entries(fields)) {
+  // A copy keeps the object's shape. Built key by key, a row is several times slower to read.
+  const row = { ...fields } as Record<string, unknown>;
+  for (const name in row) {
+    const value = row[name];
     if (typeof value === "boolean") row[name] = Number(value);
-    else row[name] = value !== null && typeof value === "object" ? JSON.stringify(value) : value;
+    else if (value !== null && typeof value === "object") row[name] = JSON.stringify(value);
   }
   return row as Stored<Fields>;
 }
