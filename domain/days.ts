@@ -38,8 +38,10 @@ export function monthOf(date: string): DayRange {
   return { from: first, to: shiftDay(shiftMonth(first, 1), -1) };
 }
 
-export function wholeWeeksOf({ from, to }: DayRange): DayRange {
-  return { from: weekOf(from).from, to: weekOf(to).to };
+/** The seven dates of each week that the range touches. */
+export function weeksIn({ from, to }: DayRange): string[][] {
+  const dates = datesIn({ from: weekOf(from).from, to: weekOf(to).to });
+  return Array.from({ length: dates.length / 7 }, (_, week) => dates.slice(7 * week, 7 * week + 7));
 }
 
 /** Adds the day on either side, which the links across midnight need. */

@@ -1,15 +1,14 @@
 import type { ReactNode } from "react";
-import { covers, datesIn, monthOf, weekdayIndexOf, weekOf, wholeWeeksOf } from "@domain/days";
+import { covers, monthOf, weeksIn } from "@domain/days";
 import { meaningOf } from "@domain/statuses";
 import { DayButton, type ChoosableDay } from "@/components/common/DayButton";
 import { Box } from "@/components/common/Elements";
 import { AppIcon } from "@/components/common/AppIcon";
-import { AppText } from "@/components/common/AppText";
+import { WeekdayLabels } from "@/components/common/WeekdayLabels";
 import type { DayChoice } from "@/hooks/use-chosen-day";
 import { useOffline } from "@/hooks/use-offline";
 import { useIsClosed } from "@/hooks/use-tonight";
 import { useTranslator } from "@/hooks/use-translator";
-import { dateText } from "@/i18n/date-text";
 import { useReservations } from "@/stores/reservations";
 
 function MonthDay({ date, isChosen, onChoose }: ChoosableDay): ReactNode {
@@ -40,27 +39,13 @@ function MonthDay({ date, isChosen, onChoose }: ChoosableDay): ReactNode {
 }
 
 export function MonthGrid({ date, onChoose }: DayChoice): ReactNode {
-  const t = useTranslator();
   const month = monthOf(date);
-  const mondays = datesIn(wholeWeeksOf(month)).filter((day) => weekdayIndexOf(day) === 0);
   return (
     <Box className="-mx-2 rounded-panel border border-divider bg-panel py-2 min-[350px]:mx-0 min-[350px]:px-1.5">
-      <Box aria-hidden className="flex-row pb-1">
-        {datesIn(weekOf(date)).map((day) => (
-          <AppText
-            key={day}
-            size="gridLabel"
-            weight="strong"
-            ink="quiet"
-            className="flex-1 text-center"
-          >
-            {dateText(t, day, "weekdayShort")}
-          </AppText>
-        ))}
-      </Box>
-      {mondays.map((monday) => (
-        <Box key={monday} className="flex-row">
-          {datesIn(weekOf(monday)).map((day) =>
+      <WeekdayLabels className="pb-1" />
+      {weeksIn(month).map((week) => (
+        <Box key={week[0]} className="flex-row">
+          {week.map((day) =>
             covers(month, day) ? (
               <MonthDay key={day} date={day} isChosen={day === date} onChoose={onChoose} />
             ) : (

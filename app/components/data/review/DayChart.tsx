@@ -1,17 +1,11 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import {
-  datesIn,
-  shiftDay,
-  weekdayIndexOf,
-  weekOf,
-  wholeWeeksOf,
-  type DayRange,
-} from "@domain/days";
+import { shiftDay, weeksIn, type DayRange } from "@domain/days";
 import type { Figure } from "@domain/review";
 import { AppText } from "@/components/common/AppText";
 import { Box } from "@/components/common/Elements";
 import { Tappable } from "@/components/common/Tappable";
+import { WeekdayLabels } from "@/components/common/WeekdayLabels";
 import { useTranslator } from "@/hooks/use-translator";
 import { figureText } from "@/i18n/data-text";
 import { dateText, dayOfMonth } from "@/i18n/date-text";
@@ -35,7 +29,6 @@ export function DayChart({ range, figure, values, weekBefore, onOpen }: DayChart
   const today = useClock((clock) => clock.today);
   const all = [...values.values(), ...(weekBefore?.values() ?? [])].map((value) => value ?? 0);
   const scale = { most: Math.max(...all), height: BAR_HEIGHTS[weekBefore ? "week" : "month"] };
-  const mondays = datesIn(wholeWeeksOf(range)).filter((date) => weekdayIndexOf(date) === 0);
 
   function dayOf(date: string): ReactNode {
     const value = values.get(date);
@@ -78,22 +71,10 @@ export function DayChart({ range, figure, values, weekBefore, onOpen }: DayChart
 
   return (
     <Box className="gap-1.5">
-      <Box aria-hidden className="flex-row">
-        {datesIn(weekOf(range.from)).map((date) => (
-          <AppText
-            key={date}
-            size="gridLabel"
-            weight="strong"
-            ink="quiet"
-            className="flex-1 text-center"
-          >
-            {dateText(t, date, "weekdayShort")}
-          </AppText>
-        ))}
-      </Box>
-      {mondays.map((monday) => (
-        <Box key={monday} className="flex-row">
-          {datesIn(weekOf(monday)).map(dayOf)}
+      <WeekdayLabels />
+      {weeksIn(range).map((week) => (
+        <Box key={week[0]} className="flex-row">
+          {week.map(dayOf)}
         </Box>
       ))}
     </Box>

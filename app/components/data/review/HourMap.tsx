@@ -9,6 +9,7 @@ import { AppText } from "@/components/common/AppText";
 import { Box } from "@/components/common/Elements";
 import { Panel } from "@/components/common/Panel";
 import { Segments } from "@/components/common/Segments";
+import { WeekdayLabels } from "@/components/common/WeekdayLabels";
 import { useTranslator } from "@/hooks/use-translator";
 import { dateText } from "@/i18n/date-text";
 import { useClock } from "@/stores/clock";
@@ -84,19 +85,7 @@ export function HourMap({ hours, type, onChooseType }: HourMapProps): ReactNode 
       />
       {most > 0 ? (
         <Box className="gap-0.5">
-          <Box aria-hidden className="flex-row gap-0.5 pl-[50px]">
-            {week.map((date) => (
-              <AppText
-                key={date}
-                size="gridLabel"
-                weight="strong"
-                ink="quiet"
-                className="flex-1 text-center"
-              >
-                {dateText(t, date, "weekdayShort")}
-              </AppText>
-            ))}
-          </Box>
+          <WeekdayLabels className="gap-0.5 pl-[50px]" />
           {hoursInUse(hours).map(rowOf)}
         </Box>
       ) : (
