@@ -17,7 +17,7 @@ const DRILLS: Record<string, (isQuick: boolean) => Promise<string>> = {
   damaged: (isQuick) => damagedDrill(isQuick ? 2 : 40),
   missing: missingDrill,
   "lost-event": lostEventDrill,
-  unread: (isQuick) => unreadDrill(isQuick ? 8 : 50),
+  unread: (isQuick) => unreadDrill(isQuick ? 12 : 50),
   install: installDrill,
   caddy: caddyDrill,
   nginx: nginxDrill,

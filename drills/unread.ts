@@ -11,7 +11,11 @@ import { realTomorrow } from "@testing/fixtures";
 import { launchServer, LOUNGE_AS_BUILT, throwawayFolder, until } from "@testing/processes";
 
 const MEGABYTE = 1024 * 1024;
-const MEMORY_CAP_MB = 512;
+/**
+ * The cap also counts memory that is only reserved, and cut replies until the collector comes, which
+ * together reach 500 MB. Keeping the lists of even the quick drill would take 1,100.
+ */
+const MEMORY_CAP_MB = 768;
 const ROWS = 6000;
 const DAYS = 92;
 const SILENCE_MS = 33_000;
