@@ -79,6 +79,7 @@ function separatorOf(text: string): string {
 export function readCsv(bytes: Uint8Array, charset?: string): FileRow[] {
   // Excel takes a first line `sep=;` as an order, and does not count it as a row.
   const text = textOf(bytes, charset)
+    .trimEnd()
     .replace(/\r\n?/g, "\n")
     .replace(/^"?sep=."?\n/i, "");
   if (text.includes("\0")) throw charset ? new FileRefused("damaged") : charsetQuestion(bytes);
