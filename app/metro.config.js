@@ -12,11 +12,13 @@ config.transformer.getTransformOptions = async () => ({
 
 // What a library imports for features that the released web app never uses, by the name of that library.
 const UNUSED_ON_WEB = {
-  // All but `t` and `store`: formats of numbers and dates, and other languages' plural rules.
+  // All but `t`: merging, formats of numbers and dates, and other languages' plural rules.
   "i18n-js": [
     "bignumber.js",
     "make-plural",
-    ...["camelCase", "get", "has", "range", "repeat", "sortBy"].map((name) => `lodash/${name}`),
+    ...["camelCase", "get", "has", "merge", "range", "repeat", "sortBy"].map(
+      (name) => `lodash/${name}`
+    ),
   ],
   // Its own headers and tab bar, and the phones' native screens.
   "@react-navigation": ["color", "react-native-screens"],

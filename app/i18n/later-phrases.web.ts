@@ -1,5 +1,5 @@
 import { de } from "./de";
 import { tr } from "./tr";
-import { addPhrases } from "./translator";
+import { replacePhrases } from "./translator";
 
-addPhrases({ de, tr });
+replacePhrases({ de, tr });

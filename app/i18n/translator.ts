@@ -10,7 +10,14 @@ export interface Translator {
   language: Language;
 }
 
-const i18n = new I18n(PHRASES);
+/** Always gets whole sets, which the library would copy phrase by phrase as the app starts. */
+class Phrasebook extends I18n {
+  override store(phrases: Record<Language, object>): void {
+    this.translations = phrases;
+  }
+}
+
+const i18n = new Phrasebook(PHRASES);
 
 // German and Turkish share this rule.
 i18n.pluralization.register("default", (_, count) => [Number(count) === 1 ? "one" : "other"]);
@@ -19,7 +26,7 @@ i18n.pluralization.register("default", (_, count) => [Number(count) === 1 ? "one
 i18n.interpolate = (_, message, values) =>
   message.replace(/%\{(\w+)\}/g, (_match, name: string) => String(values[name]));
 
-export function addPhrases(phrases: Record<Language, object>): void {
+export function replacePhrases(phrases: Record<Language, object>): void {
   i18n.store(phrases);
 }
 

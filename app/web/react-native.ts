@@ -1,7 +1,6 @@
 // What NativeWind gets for "react-native" in a browser. It asks for the whole package, which Metro
 // can't trim, and loads each component that it could give a `className`.
 export {
-  ActivityIndicator,
   Appearance,
   AppState,
   FlatList,
@@ -18,6 +17,7 @@ const Unstyled = (): null => null;
 
 // To give one of these a `className`, move it to the list above.
 export {
+  Unstyled as ActivityIndicator,
   Unstyled as Image,
   Unstyled as ImageBackground,
   Unstyled as StatusBar,

@@ -1,4 +1,4 @@
-import { readFileSync } from "node:fs";
+import { readdirSync, readFileSync } from "node:fs";
 import { build } from "esbuild";
 import { expect, test } from "vitest";
 import { de } from "@/i18n/de";
@@ -38,4 +38,16 @@ test("the first download has every phrase that it names, and none of the later s
   expect(needed.filter((key) => !(key in PHRASES.de))).toEqual([]);
   expect(imports).not.toContain("app/i18n/de/index.ts");
   expect(imports).not.toContain("app/api/socket.ts");
+});
+
+test("no class is given to a component that NativeWind doesn't style in a browser", () => {
+  const unstyled = readFileSync("app/web/react-native.ts", "utf8").match(/(?<=Unstyled as )\w+/g);
+  const styledUse = new RegExp(`<(${unstyled.join("|")})\\b(=>|[^>])*[cC]lassName=`);
+  expect('<Image onLoad={() => done()} className="size-9" />').toMatch(styledUse);
+  const sources = ["app/components", "app/navigation", "app/screens"].flatMap((folder) =>
+    readdirSync(folder, { recursive: true }).map((file) => `${folder}/${file}`)
+  );
+  expect(
+    sources.filter((file) => file.endsWith(".tsx") && styledUse.test(readFileSync(file, "utf8")))
+  ).toEqual([]);
 });
