@@ -2,9 +2,9 @@ import { sql, type RawBuilder } from "kysely";
 import { datesIn, shiftDay, weekdayIndexOf, type DayRange } from "@domain/days";
 import { isAfterMidnight, nightAt } from "@domain/nights";
 import type { Review, ReviewDay, ReviewHour } from "@domain/schemas/data";
-import { meaningOf, statusesThat } from "@domain/statuses";
+import { statusesThat } from "@domain/statuses";
 import type { Db } from "@server/infrastructure/database/tables";
-import { isNoShow } from "@server/queries/reservations";
+import { isNoShow, statusMeans } from "@server/queries/reservations";
 import { offsetsOfVenue, venueById } from "@server/queries/venues";
 import type { Actor, Context } from "@server/services/context";
 
@@ -20,26 +20,21 @@ async function countDays(
   const days = new Map(datesIn(range).map((date) => [date, { date, ...zeros }]));
   const counts = await db
     .selectFrom("reservations")
-    .select(({ fn }) => [
+    .select(({ fn, lit }) => [
       "date",
-      "status",
-      partyCount.as("parties"),
-      fn.sum<number>("partySize").as("guests"),
+      fn.countAll<number>().filterWhere(statusMeans("isCounted")).as("reservations"),
+      fn
+        .coalesce(fn.sum<number>("partySize").filterWhere(statusMeans("isCounted")), lit(0))
+        .as("guests"),
+      fn.countAll<number>().filterWhere(statusMeans("isCalledOff")).as("cancelled"),
       fn.countAll<number>().filterWhere(isNoShow(tonight)).as("noShows"),
     ])
     .where("venueId", "=", venueId)
     .where("date", ">=", range.from)
     .where("date", "<=", range.to)
-    .groupBy(["date", "status"])
+    .groupBy("date")
     .execute();
-  for (const count of counts) {
-    const day = days.get(count.date)!;
-    const { isCounted, isCalledOff } = meaningOf(count);
-    if (isCounted) day.reservations += count.parties;
-    if (isCounted) day.guests += count.guests;
-    if (isCalledOff) day.cancelled += count.parties;
-    day.noShows += count.noShows;
-  }
+  for (const count of counts) Object.assign(days.get(count.date)!, count);
 
   const walkIns = await db
     .selectFrom("walkIns")

@@ -30,11 +30,13 @@ export const imports: Migration = {
 
     await schema.alterTable("reservations").addColumn("edited", "integer", startingAs(0)).execute();
 
-    // It holds all that the review counts, so a year is read without touching the table.
+    // With all that the review counts, a year is read without touching the table.
+    await schema.dropIndex("reservationsInListOrder").execute();
     await schema
-      .createIndex("reservationsToCount")
+      .createIndex("reservationsInListOrder")
       .on("reservations")
-      .columns(["venueId", "date", "status", "time", "tableType", "partySize", "night"])
+      .columns(["venueId", "date", "time", "createdAt", "id"])
+      .columns(["status", "tableType", "partySize", "night"])
       .execute();
   },
 };
