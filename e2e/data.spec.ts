@@ -5,10 +5,13 @@ import { FRIDAY, SATURDAY } from "@testing/fixtures";
 import { button, field, shown, submitAccount } from "@testing/screens";
 import { expect, expectFigures, test } from "./support/fixtures";
 
-const choose = (page, content, name = "Liste.csv") =>
-  page
-    .locator("input[type=file]")
-    .setInputFiles({ name, mimeType: "", buffer: Buffer.from(content) });
+async function choose(page, content, name = "Liste.csv") {
+  const [chooser] = await Promise.all([
+    page.waitForEvent("filechooser"),
+    page.getByRole("button", { name: /^(Datei wählen|Andere Datei)$/ }).click(),
+  ]);
+  await chooser.setFiles({ name, mimeType: "", buffer: Buffer.from(content) });
+}
 
 const pick = (page, name) => page.getByRole("radio", { name }).click();
 
@@ -81,6 +84,19 @@ test("a file is questioned, previewed, imported, corrected and undone", async ({
   await button(page, "Ansehen").click();
   await expectFigures(page, { percent: "7 %" });
   await expect(shown(page, "reservation-row")).toHaveText([/Lena/, /Mert/]);
+});
+
+test("an import whose reply hangs holds up no further file", async ({ device, owner }) => {
+  const page = await device();
+  await page.goto("/data/import");
+  await page.route(/imports\?.*id=/, (route) => route.fetch(), { times: 1 });
+  for (const name of ["Mert", "Lena"]) {
+    await choose(page, `${HEADINGS}\n15.01.2027;20:00;${name};0171 3920001;4`);
+    await expect(page.getByTestId("preview-row")).toContainText(name);
+    await button(page, "1 Reservierung importieren").click();
+    await expect(page.getByTestId("preview-row")).toBeHidden();
+  }
+  await expect.poll(() => owner.list()).toHaveLength(2);
 });
 
 test("a range is exported in the chosen language", async ({ device, owner }) => {

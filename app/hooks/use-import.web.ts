@@ -34,7 +34,10 @@ export function useImport(): ImportFlow {
   const latest = useRef(0);
   const imports = useServerRead(IMPORTS_READ);
   const { reload, isReading } = imports;
-  const isFollowed = state.busyWith === "importing" || imports.value?.some(isUnderWay) === true;
+  const sent = imports.value?.find(({ id }) => id === state.sentId);
+  // On a poor network the record may tell the end long before the reply does.
+  const busyWith = sent && !isUnderWay(sent) ? undefined : state.busyWith;
+  const isFollowed = busyWith === "importing" || imports.value?.some(isUnderWay) === true;
 
   useEffect(() => {
     if (!isFollowed || isReading) return undefined;
@@ -63,7 +66,7 @@ export function useImport(): ImportFlow {
   }
 
   async function send(): Promise<void> {
-    if (!state.file || state.busyWith) return;
+    if (!state.file || busyWith) return;
     const sentId = randomId();
     setState({ ...state, sentId, failure: undefined, busyWith: "importing" });
     await settle(
@@ -74,6 +77,5 @@ export function useImport(): ImportFlow {
     );
   }
 
-  const sent = imports.value?.find(({ id }) => id === state.sentId);
-  return { ...state, imports, sent, choose, read, send };
+  return { ...state, busyWith, imports, sent, choose, read, send };
 }

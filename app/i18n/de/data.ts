@@ -160,6 +160,7 @@ export const data = {
   sheetTick: "Da",
   sheetPeople: "Pers.",
   sheetTable: "Tisch",
+  sheetTables: "Tische",
   sheetGuests: "Gäste",
   sheetAfterMidnight: "Nach Mitternacht: %{date}",
   sheetMorningUnknown:

@@ -154,6 +154,7 @@ export const data: TranslationOf<typeof german> = {
   sheetTick: "Geldi",
   sheetPeople: "Kişi",
   sheetTable: "Masa",
+  sheetTables: "Masa",
   sheetGuests: "Misafir",
   sheetAfterMidnight: "Gece yarısından sonra: %{date}",
   sheetMorningUnknown: "Gece yarısından sonraki rezervasyonlar eksik: bu cihazda kayıtlı değiller.",

@@ -16,7 +16,7 @@ export function PaperFigures({ occupancy }: { occupancy: DayOccupancy }): ReactN
   );
   const figures: [string, ReactNode][] = [
     [t("occupancy"), percentText(t, total)],
-    [t("tables"), loadOf(total)],
+    [t("sheetTables"), loadOf(total)],
     [t("sheetGuests"), guests],
     ...TABLE_TYPES.map((type): [string, ReactNode] => [t(`type_${type}`), loadOf(byType[type])]),
   ];
