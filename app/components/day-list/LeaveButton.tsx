@@ -6,7 +6,6 @@ import { freeTable } from "@/actions/rows";
 import { AppText } from "@/components/common/AppText";
 import { Tappable } from "@/components/common/Tappable";
 import { useOffline } from "@/hooks/use-offline";
-import { usePermission } from "@/hooks/use-permission";
 import { useTranslator } from "@/hooks/use-translator";
 import { partyNameText } from "@/i18n/table-text";
 
@@ -14,7 +13,6 @@ import { partyNameText } from "@/i18n/table-text";
 export function LeaveButton({ party }: { party: ListedParty }): ReactNode {
   const t = useTranslator();
   const offline = useOffline();
-  if (!usePermission("editReservations")) return null;
   const label = t(isInRoom(party) ? "rowLeave" : "rowRelease");
   return (
     <Tappable

@@ -7,6 +7,7 @@ import { AppText } from "@/components/common/AppText";
 import { ClockTime } from "@/components/common/ClockTime";
 import { BarePress, Box } from "@/components/common/Elements";
 import { useTableWarning } from "@/hooks/use-night-tables";
+import { usePermission } from "@/hooks/use-permission";
 import type { Timing } from "@/hooks/use-timing";
 import { useTranslator } from "@/hooks/use-translator";
 import { rowSentence } from "@/i18n/row-text";
@@ -23,6 +24,8 @@ interface PartyRowProps extends PropsWithChildren {
   timing: Timing;
   /** In words, for screen readers. */
   status: string;
+  /** Under the facts, and part of the spoken row already. */
+  caption: string;
   day?: string;
   onOpen: () => void;
 }
@@ -34,6 +37,7 @@ export function PartyRow({
   party,
   timing,
   status,
+  caption,
   day,
   onOpen,
   children,
@@ -42,6 +46,7 @@ export function PartyRow({
   const venue = useSession((session) => session.venue);
   const offsets = useClock((clock) => clock.offsets);
   const warning = useTableWarning(party);
+  const canLeave = usePermission("editReservations") && timing.canLeave;
   const isOver = isFinished(party);
   const isCalledOff = isReservation(party) && meaningOf(party).isCalledOff;
   const end = venue && !isOver ? stayEndTime(party, venue, offsets) : null;
@@ -73,7 +78,7 @@ export function PartyRow({
           />
           {end && (
             <AppText testID="stay-end" figure size="caption" ink={ink} className="-mt-0.5">
-              –{end}
+              {`–${end}`}
             </AppText>
           )}
         </Box>
@@ -103,8 +108,19 @@ export function PartyRow({
         </BarePress>
       </Box>
       <Box className="-mt-1 min-h-touch flex-row flex-wrap items-center justify-end">
-        <Box className="min-w-[4.5rem] items-start">
-          {timing.canLeave && <LeaveButton party={party} />}
+        <Box className="shrink grow basis-[8rem] flex-row items-center">
+          {/* Without a button it indents the caption only as far as that can spare. */}
+          <Box className={canLeave ? "min-w-[4.5rem] items-start" : "max-w-[4.5rem] grow"}>
+            {canLeave && <LeaveButton party={party} />}
+          </Box>
+          <AppText
+            aria-hidden
+            size="caption"
+            ink="quiet"
+            className={clsx("min-w-0 shrink", !canLeave && "pr-1.5")}
+          >
+            {caption}
+          </AppText>
         </Box>
         {children}
       </Box>

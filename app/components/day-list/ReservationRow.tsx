@@ -5,7 +5,6 @@ import { isAfterMidnight, nightOf } from "@domain/nights";
 import type { Reservation } from "@domain/schemas/records";
 import { callGuest } from "@/actions/rows";
 import { AppIcon } from "@/components/common/AppIcon";
-import { AppText } from "@/components/common/AppText";
 import { Box } from "@/components/common/Elements";
 import { Tappable } from "@/components/common/Tappable";
 import { useGuestMarksText } from "@/components/guest/GuestMarks";
@@ -22,6 +21,9 @@ import type { Translator } from "@/i18n/translator";
 import { offerStatuses } from "@/stores/status-choice";
 import { PartyRow } from "./PartyRow";
 import { StatusChip } from "./StatusChip";
+
+// A country's code alone on a line would take a narrow row's number to three.
+const NO_BREAK = "\u00a0";
 
 const HANDSET = (
   <Box className="rounded-full bg-accent-wash p-2">
@@ -58,18 +60,11 @@ export function ReservationRow({ reservation, withDate }: ReservationRowProps): 
       testID="reservation-row"
       party={reservation}
       timing={timing}
+      caption={readablePhone(phone).replace(" ", NO_BREAK)}
       status={marks ? `${label}, ${marks}` : label}
       day={withDate ? dayText(t, reservation) : undefined}
       onOpen={() => navigation.navigate("Detail", { id })}
     >
-      <AppText
-        aria-hidden
-        size="caption"
-        ink="quiet"
-        className="min-w-0 shrink grow basis-[3.5rem]"
-      >
-        {readablePhone(phone)}
-      </AppText>
       {mayEdit ? (
         <Tappable
           testID="reservation-status"

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import type { WalkIn } from "@domain/schemas/records";
 import { AppIcon } from "@/components/common/AppIcon";
-import { AppText } from "@/components/common/AppText";
 import { Box } from "@/components/common/Elements";
 import { Spinner } from "@/components/common/Spinner";
 import { useIsSaving } from "@/hooks/use-day";
@@ -19,12 +18,10 @@ export function WalkInRow({ walkIn }: { walkIn: WalkIn }): ReactNode {
       testID="walk-in-row"
       party={walkIn}
       timing={timing}
+      caption={t("rowWalkIn")}
       status={t("rowWalkIn")}
       onOpen={() => openWalkIn(walkIn.id)}
     >
-      <AppText aria-hidden size="caption" ink="quiet" className="shrink grow basis-[3.5rem]">
-        {t("rowWalkIn")}
-      </AppText>
       <Box className="w-touch items-center">
         {isSaving ? (
           <Spinner isDue />
