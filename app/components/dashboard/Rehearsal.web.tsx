@@ -1,19 +1,17 @@
 import { Activity, useEffect, useState, type ReactNode } from "react";
 import { createPortal } from "react-dom";
+import type { Venue } from "@domain/schemas/records";
 import { newDraft } from "@/actions/draft-opening";
 import { Floor } from "@/components/floor/Floor";
 import { OpenForm } from "@/components/reservation/ReservationForm";
+import { CrashGuard } from "@/components/shell/CrashGuard";
 import { Timeline } from "@/components/timeline/Timeline";
-import { useRunningNight } from "@/hooks/use-night-tables";
+import { useNightTables, useRunningNight } from "@/hooks/use-night-tables";
 import { usePermission } from "@/hooks/use-permission";
-import { useSession } from "@/stores/session";
 
 const LASTS_MS = 10_000;
 
-function BlankForm(): ReactNode {
-  const venue = useSession((session) => session.venue);
-  const mayAdd = usePermission("editReservations");
-  if (!venue || !mayAdd) return null;
+function BlankForm({ venue }: { venue: Venue }): ReactNode {
   return (
     <OpenForm
       place={{ name: "NewReservation", params: {} }}
@@ -25,8 +23,18 @@ function BlankForm(): ReactNode {
   );
 }
 
-function TonightsTimeline(): ReactNode {
-  return <Timeline night={useRunningNight()} />;
+function Views(): ReactNode {
+  const night = useRunningNight();
+  const venue = useNightTables(night)?.venue;
+  const mayAdd = usePermission("editReservations");
+  if (!venue) return null;
+  return (
+    <Activity mode="hidden">
+      {mayAdd && <BlankForm venue={venue} />}
+      <Timeline night={night} />
+      <Floor />
+    </Activity>
+  );
 }
 
 /**
@@ -42,11 +50,9 @@ export function Rehearsal(): ReactNode {
   return (
     stage &&
     createPortal(
-      <Activity mode="hidden">
-        <BlankForm />
-        <TonightsTimeline />
-        <Floor />
-      </Activity>,
+      <CrashGuard>
+        <Views />
+      </CrashGuard>,
       stage
     )
   );

@@ -29,7 +29,7 @@ export function Floor(): ReactNode {
   const tables = useNightTables(night);
   const queue = useQueue(tables);
   const { width } = useWindowDimensions();
-  const height = useBoardHeight();
+  const height = useBoardHeight("floor");
   const isBeside = useWindowShape() !== "low" && width >= BESIDE_FROM;
   const offline = useOffline();
   const maySeat = usePermission("editReservations") && !offline;

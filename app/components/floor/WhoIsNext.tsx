@@ -37,7 +37,7 @@ export function WhoIsNext(props: WhoIsNextProps): ReactNode {
   const { tables, arrivals, queue, counts, isBeside, pickedId, onSeat, onEditWaiting } = props;
   const t = useTranslator();
   const { width, fontScale } = useWindowDimensions();
-  const [height, setHeight] = useState(useBoardHeight());
+  const [height, setHeight] = useState(useBoardHeight("floor"));
   const [unfolded, setUnfolded] = useState<NextGroup | null>(null);
   const lacksStay = !!queue?.some(({ party }) => tables.byType[party.tableType].usualStay === null);
   const room = height / fontScale - (lacksStay ? STAY_PROMPT_HEIGHT : 0);

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import type { Reservation } from "@domain/schemas/records";
 import { AppButton } from "@/components/common/AppButton";
 import { ButtonGroup } from "@/components/common/ButtonGroup";
+import { Box } from "@/components/common/Elements";
 import { useOffline } from "@/hooks/use-offline";
 import { usePermission } from "@/hooks/use-permission";
 import { useTranslator } from "@/hooks/use-translator";
@@ -22,22 +23,33 @@ export function ReservationActions({
     <ButtonGroup>
       {mayEdit && (
         <>
-          <AppButton
-            icon="create-outline"
-            label={t("edit")}
-            disabled={offline}
-            onPress={() => navigation.navigate("EditReservation", { id })}
-          />
-          <AppButton
-            icon="swap-horizontal"
-            label={t("status")}
-            disabled={offline}
-            onPress={() => offerStatuses(id)}
-          />
+          <Box className="grow">
+            <AppButton
+              icon="create-outline"
+              label={t("edit")}
+              disabled={offline}
+              onPress={() => navigation.navigate("EditReservation", { id })}
+            />
+          </Box>
+          <Box className="grow">
+            <AppButton
+              icon="swap-horizontal"
+              label={t("status")}
+              disabled={offline}
+              onPress={() => offerStatuses(id)}
+            />
+          </Box>
         </>
       )}
       {phone !== "" && (
-        <AppButton weight="filled" icon="call" label={t("call")} onPress={() => callGuest(phone)} />
+        <Box className="grow">
+          <AppButton
+            weight="filled"
+            icon="call"
+            label={t("call")}
+            onPress={() => callGuest(phone)}
+          />
+        </Box>
       )}
     </ButtonGroup>
   );

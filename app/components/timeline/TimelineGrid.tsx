@@ -45,7 +45,7 @@ interface TimelineGridProps {
 export function TimelineGrid({ tables, shown, onOpen }: TimelineGridProps): ReactNode {
   const t = useTranslator();
   const { width } = useWindowDimensions();
-  const height = useBoardHeight();
+  const height = useBoardHeight("timeline");
   const isFirstDraw = useIsFirstDraw();
   const offline = useOffline();
   const mayBook = usePermission("editReservations") && !offline;
@@ -149,7 +149,7 @@ export function TimelineGrid({ tables, shown, onOpen }: TimelineGridProps): Reac
                 leftEdge={leftEdge}
                 drawn={drawn}
                 quarterWidth={quarterWidth}
-                mayBook={mayBook}
+                hasGaps={mayBook && !isFirstDraw}
                 onOpen={onOpen}
               />
             ))}

@@ -29,16 +29,15 @@ interface TrackProps extends RowProps {
   shown: Period;
   /** The instant at the left edge of what is in view. */
   leftEdge: number;
-  /** Leaves out the bars and gaps outside it. */
+  /** Leaves out the bars outside it. */
   drawn: Period;
   quarterWidth: number;
-  mayBook: boolean;
+  /** A gap looks like the empty row, so it can follow the first drawing. */
+  hasGaps: boolean;
   onOpen: (id: string) => void;
 }
 
 const ROW = { height: ROW_HEIGHT };
-/** How wide a bar has to be for each part of its second line. */
-const LEAST_ROOM = { time: 56, people: 136 };
 
 const labelOf = (t: Translator, { venue }: VenueTables, { type, number }: Row): string =>
   number === undefined ? t("timelineUnassigned") : tableText(t, venue, type, number);
@@ -82,7 +81,7 @@ export function RowTrack({
   leftEdge,
   drawn,
   quarterWidth,
-  mayBook,
+  hasGaps,
   onOpen,
 }: TrackProps): ReactNode {
   const t = useTranslator();
@@ -121,45 +120,45 @@ export function RowTrack({
 
   const table = `${t(`type_${row.type}`)}, ${labelOf(t, tables, row)}`;
   const ahead = { ...shown, from: Math.max(shown.from, startOfQuarter(now)) };
-  const isDrawn = (part: Period): boolean => overlap(part, drawn);
-  const gaps = (mayBook && row.taken && !isGone(tables, row) ? gapsBetween(row.taken, ahead) : [])
-    .filter(isDrawn)
-    .map((gap) => ({
-      from: gap.from,
-      element: (
-        <Gap
-          key={gap.until}
-          label={t("timelineGap", { table, period: periodText(t, night, gap.from, gap.until) })}
-          {...extentOf(gap, shown)}
-          onPress={(share) => book(gap, share)}
-        />
-      ),
-    }));
-  const bars = row.holds.filter(isDrawn).map((hold) => {
-    const { party } = hold;
-    const warning = tableWarningText(t, tables, party, tables.clashes.get(party.id));
-    const inset = hold.until > leftEdge ? hiddenWidthOf(hold.from) : 0;
-    const room = quartersIn(hold) * quarterWidth - inset;
-    const period = room >= LEAST_ROOM.time ? holdPeriodText(t, tables, hold) : "";
-    const people = room >= LEAST_ROOM.people && t("people", { count: party.partySize });
-    return {
-      from: hold.from,
-      element: (
-        <Bar
-          key={party.id}
-          id={party.id}
-          name={partyNameText(t, party)}
-          detail={people ? `${period}\u00a0· ${people}` : period}
-          spoken={[table, holdSentence(t, tables, hold), warning].filter(Boolean).join(", ")}
-          tone={HOLD_TONES[stateOfHold(hold, now)]}
-          hasWarning={warning !== undefined}
-          inset={inset}
-          {...extentOf(hold, shown)}
-          onOpen={onOpen}
-        />
-      ),
-    };
-  });
+  const gaps = (
+    hasGaps && row.taken && !isGone(tables, row) ? gapsBetween(row.taken, ahead) : []
+  ).map((gap) => ({
+    from: gap.from,
+    element: (
+      <Gap
+        key={gap.until}
+        label={t("timelineGap", { table, period: periodText(t, night, gap.from, gap.until) })}
+        {...extentOf(gap, shown)}
+        onPress={(share) => book(gap, share)}
+      />
+    ),
+  }));
+  const bars = row.holds
+    .filter((hold) => overlap(hold, drawn))
+    .map((hold) => {
+      const { party } = hold;
+      const warning = tableWarningText(t, tables, party, tables.clashes.get(party.id));
+      const inset = hold.until > leftEdge ? hiddenWidthOf(hold.from) : 0;
+      return {
+        from: hold.from,
+        element: (
+          <Bar
+            key={party.id}
+            id={party.id}
+            name={partyNameText(t, party)}
+            period={holdPeriodText(t, tables, hold)}
+            people={t("people", { count: party.partySize })}
+            spoken={[table, holdSentence(t, tables, hold), warning].filter(Boolean).join(", ")}
+            tone={HOLD_TONES[stateOfHold(hold, now)]}
+            hasWarning={warning !== undefined}
+            inset={inset}
+            room={quartersIn(hold) * quarterWidth - inset}
+            {...extentOf(hold, shown)}
+            onOpen={onOpen}
+          />
+        ),
+      };
+    });
   return (
     <Box style={ROW} className="relative border-t border-divider">
       {[...bars, ...gaps].sort((a, b) => a.from - b.from).map(({ element }) => element)}

@@ -57,7 +57,7 @@ export const tables: TranslationOf<typeof german> = {
   waitlist: "Bekleme listesi",
   waitNobody: "Bekleyen yok.",
   waitShowAll: "Tümünü göster (%{count})",
-  waitSince: "%{span} bekledi",
+  waitSince: "%{span} bekliyor",
   waitReady: "Masa hazır",
   waitExpected: "Masa tahminen %{time}",
   waitNoTable: "Bu gece masa kalmadı",
@@ -94,7 +94,7 @@ export const tables: TranslationOf<typeof german> = {
   hoursLastDay: "Son gün",
   hoursLastBeforeFirst: "Son gün ilk günden önce olamaz.",
   hoursOutside: {
-    one: "%{count} rezervasyon çalışma saatlerinin dışında. Silinmedi, duruyor.",
-    other: "%{count} rezervasyon çalışma saatlerinin dışında. Silinmediler, duruyorlar.",
+    one: "%{count} rezervasyon çalışma saatlerinin dışında. Silinmedi.",
+    other: "%{count} rezervasyon çalışma saatlerinin dışında. Hiçbiri silinmedi.",
   },
 };
