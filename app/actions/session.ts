@@ -15,7 +15,7 @@ import { onForeground, onNetworkChange } from "@/services/wake-ups";
 import { useSession } from "@/stores/session";
 import { offerStatuses } from "@/stores/status-choice";
 import { useShownToast } from "@/stores/toast";
-import { openWalkIn } from "@/stores/walk-in-choice";
+import { offerWalkIn, openWalkIn } from "@/stores/walk-in-choice";
 import { ClockKeeper, restoreClock } from "@/sync/clock";
 import { hasServerClockLeapt } from "@/sync/clock-leap";
 import { readCache, type CachedRecords } from "@/sync/day-cache";
@@ -56,6 +56,7 @@ function clearScreen(): void {
   useShownToast.setState(useShownToast.getInitialState());
   offerStatuses(null);
   openWalkIn(null);
+  offerWalkIn(null);
 }
 
 function beginSession(signIn: StoredSession, cached?: CachedRecords): Session {

@@ -43,7 +43,6 @@ export function CapacityCard({ date, isOverTables }: CapacityCardProps): ReactNo
     role: READ_AS_ONE,
     "aria-label": occupancySentence(t, occupancy, isRunning),
   } as const;
-  // A keyboard can make the window short. FreeTables keeps its place then, and so its open sheet.
   return (
     <Box
       testID="capacity-card"

@@ -1,5 +1,5 @@
 import { clsx } from "clsx";
-import { useState, type PropsWithChildren, type ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { CAPACITY_FIELD, type DayOccupancy } from "@domain/occupancy";
 import { availabilityAt } from "@domain/tables/free";
 import { TABLE_TYPES, type TableType } from "@domain/vocabulary";
@@ -7,12 +7,12 @@ import { AppIcon } from "@/components/common/AppIcon";
 import { AppText } from "@/components/common/AppText";
 import { Box } from "@/components/common/Elements";
 import { Tappable } from "@/components/common/Tappable";
-import { NewWalkInSheet } from "@/components/walk-in/NewWalkInSheet";
 import { useNightTables, useRunningNight } from "@/hooks/use-night-tables";
 import { useOffline } from "@/hooks/use-offline";
 import { usePermission } from "@/hooks/use-permission";
 import { useTranslator } from "@/hooks/use-translator";
 import { freeText } from "@/i18n/occupancy-text";
+import { offerWalkIn } from "@/stores/walk-in-choice";
 import { WASHES } from "@/theme/tones";
 import { NamedCounts, TypeCount } from "./TypeCount";
 
@@ -24,10 +24,9 @@ interface FreeAnswerProps extends PropsWithChildren {
   isFree: boolean;
   /** Nobody can be seated at a type that the venue lacks, or wait for it. */
   exists: boolean;
-  onPress: (type: TableType) => void;
 }
 
-function FreeAnswer({ type, text, isFree, exists, onPress, children }: FreeAnswerProps): ReactNode {
+function FreeAnswer({ type, text, isFree, exists, children }: FreeAnswerProps): ReactNode {
   const t = useTranslator();
   const offline = useOffline();
   const maySeat = usePermission("editReservations") && exists;
@@ -59,7 +58,7 @@ function FreeAnswer({ type, text, isFree, exists, onPress, children }: FreeAnswe
       {...shared}
       accessibilityHint={t("freeWalkInHint")}
       disabled={offline}
-      onPress={() => onPress(type)}
+      onPress={() => offerWalkIn(type)}
       className={clsx(SHAPE, offline ? "border border-divider" : WASHES[tone])}
     >
       {children}
@@ -72,7 +71,6 @@ function FreeAnswer({ type, text, isFree, exists, onPress, children }: FreeAnswe
 export function FreeTables({ counts }: { counts?: DayOccupancy["byType"] }): ReactNode {
   const t = useTranslator();
   const tables = useNightTables(useRunningNight());
-  const [chosen, choose] = useState<TableType | null>(null);
   if (!tables) return counts && <NamedCounts byType={counts} />;
   const answers = availabilityAt(tables, tables.now);
   return (
@@ -84,14 +82,10 @@ export function FreeTables({ counts }: { counts?: DayOccupancy["byType"] }): Rea
           text={freeText(t, answers[type])}
           isFree={answers[type].free > 0}
           exists={tables.venue[CAPACITY_FIELD[type]] > 0}
-          onPress={choose}
         >
           {counts && <TypeCount type={type} load={counts[type]} />}
         </FreeAnswer>
       ))}
-      {chosen && (
-        <NewWalkInSheet tableType={chosen} answer={answers[chosen]} onClose={() => choose(null)} />
-      )}
     </Box>
   );
 }

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import type { TypeAvailability } from "@domain/tables/free";
+import { availabilityAt } from "@domain/tables/free";
 import type { TableType } from "@domain/vocabulary";
 import { addWalkIn } from "@/actions/walk-ins";
 import { AppButton } from "@/components/common/AppButton";
@@ -7,31 +7,30 @@ import { AppText } from "@/components/common/AppText";
 import { Callout } from "@/components/common/Callout";
 import { Sheet } from "@/components/common/Sheet";
 import { laterPart } from "@/components/shell/later-part";
+import { useNightTables, useRunningNight } from "@/hooks/use-night-tables";
 import { useTranslator } from "@/hooks/use-translator";
+import { offerWalkIn, useNewWalkIn } from "@/stores/walk-in-choice";
 import { PartySizes } from "./PartySizes";
 
 const WaitSheet = laterPart("WaitSheet");
 
-interface NewWalkInSheetProps {
-  tableType: TableType;
-  answer: TypeAvailability;
-  onClose: () => void;
-}
+const close = (): void => offerWalkIn(null);
 
-/** Seats a party by its size alone. With nothing free it offers the waitlist, and still seats. */
-export function NewWalkInSheet({ tableType, answer, onClose }: NewWalkInSheetProps): ReactNode {
+function SheetOfType({ tableType }: { tableType: TableType }): ReactNode {
   const t = useTranslator();
   const [isQueueing, setQueueing] = useState(false);
+  const tables = useNightTables(useRunningNight());
+  if (!tables) return null;
   const type = t(`type_${tableType}`);
-  const { free, nextFree } = answer;
+  const { free, nextFree } = availabilityAt(tables, tables.now)[tableType];
 
   function seat(partySize: number): void {
-    onClose();
+    close();
     addWalkIn({ tableType, partySize });
   }
 
   return (
-    <Sheet title={t("walkInTitle", { type })} onClose={onClose}>
+    <Sheet title={t("walkInTitle", { type })} onClose={close}>
       {free <= 0 && (
         <Callout
           tone="over"
@@ -50,7 +49,13 @@ export function NewWalkInSheet({ tableType, answer, onClose }: NewWalkInSheetPro
         {t(free > 0 ? "walkInQuestion" : "waitSeatAnyway")}
       </AppText>
       <PartySizes onChoose={seat} />
-      {isQueueing && <WaitSheet tableType={tableType} onClose={onClose} />}
+      {isQueueing && <WaitSheet tableType={tableType} onClose={close} />}
     </Sheet>
   );
+}
+
+/** Seats a party by its size alone. With nothing free it offers the waitlist, and still seats. */
+export function NewWalkInSheet(): ReactNode {
+  const tableType = useNewWalkIn((choice) => choice.tableType);
+  return tableType && <SheetOfType tableType={tableType} />;
 }
