@@ -1,9 +1,10 @@
 // Written as a stream, since a library that builds the workbook first needs 3 kB for each row.
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { strToU8, Zip, ZipDeflate } from "fflate";
+import { Zip } from "fflate";
 import { ONE_DAY_MS } from "@domain/days";
 import { SPREADSHEET_EPOCH } from "@domain/files/dates";
 import type { ExportCell } from "@domain/files/export-table";
+import { addPart } from "./archive-part";
 
 const XML = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>';
 const FORMATS = "http://schemas.openxmlformats.org";
@@ -103,13 +104,8 @@ export async function* writeXlsx(
     if (error) throw error;
     packed.push(chunk);
   });
-  const open = (path: string): ZipDeflate => {
-    const part = new ZipDeflate(path, { level: 1 });
-    zip.add(part);
-    return part;
-  };
   for (const [path, xml] of Object.entries(fixedParts(title))) {
-    open(path).push(strToU8(XML + xml), true);
+    addPart(zip, path)(XML + xml, "last");
   }
 
   const widths = columns.map(
@@ -118,28 +114,26 @@ export async function* writeXlsx(
   );
   const headings = columns.map(({ heading }) => heading);
   const shared = new Map<string, number>();
-  const sheet = open("xl/worksheets/sheet1.xml");
-  sheet.push(
-    strToU8(`${XML}<worksheet xmlns="${MAIN}"><sheetViews><sheetView workbookViewId="0">
+  const addToSheet = addPart(zip, "xl/worksheets/sheet1.xml");
+  addToSheet(`${XML}<worksheet xmlns="${MAIN}"><sheetViews><sheetView workbookViewId="0">
       <pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView>
-      </sheetViews><cols>${widths.join("")}</cols><sheetData>${rowXml(headings, 1, shared)}`)
-  );
+      </sheetViews><cols>${widths.join("")}</cols><sheetData>${rowXml(headings, 1, shared)}`);
   let number = 1;
   for await (const rows of pages) {
-    sheet.push(strToU8(rows.map((cells) => rowXml(cells, ++number, shared)).join("")));
+    addToSheet(rows.map((cells) => rowXml(cells, ++number, shared)).join(""));
     yield* packed.splice(0);
   }
-  sheet.push(strToU8("</sheetData></worksheet>"), true);
+  addToSheet("</sheetData></worksheet>", "last");
 
-  const list = open("xl/sharedStrings.xml");
+  const addToList = addPart(zip, "xl/sharedStrings.xml");
   const texts = [...shared.keys()];
-  list.push(strToU8(`${XML}<sst xmlns="${MAIN}">`));
+  addToList(`${XML}<sst xmlns="${MAIN}">`);
   for (let first = 0; first < texts.length; first += TEXTS_PER_TURN) {
     const slice = texts.slice(first, first + TEXTS_PER_TURN);
-    list.push(strToU8(slice.map((text) => `<si><t>${escaped(text)}</t></si>`).join("")));
+    addToList(slice.map((text) => `<si><t>${escaped(text)}</t></si>`).join(""));
     await nextTurn();
   }
-  list.push(strToU8("</sst>"), true);
+  addToList("</sst>", "last");
   zip.end();
   yield* packed;
 }
