@@ -43,6 +43,9 @@ test("a long list fills its view wherever it is, also after another screen cover
   await button(page, "Zurück").click();
   await expect.poll(() => list.evaluate(cellsInView)).toEqual(allOf("Freitag"));
 
+  await page.setViewportSize({ width: 390, height: 2200 });
+  await expect.poll(() => list.evaluate(cellsInView)).toEqual(allOf("Freitag"));
+
   await list.evaluate((scroller) => (scroller.scrollTop = scroller.scrollHeight));
   await expect(page.getByTestId("reservation-time").last()).toHaveText(TIMES.at(-1));
   await shown(page, "open-night-sheet").click({ trial: true });

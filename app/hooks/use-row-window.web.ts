@@ -1,4 +1,5 @@
 import { useDeferredValue } from "react";
+import { useWindowDimensions } from "react-native";
 import { lengthOfRows, type ListEntry } from "@domain/day-list";
 import { rowsIn } from "@/utils/list-ruler";
 
@@ -13,7 +14,7 @@ export function useRowWindow(
   topRow: number,
   firstRows: number
 ): { from: number; to: number } {
-  const reach = Math.max(LEAST_REACH, rowsIn(innerHeight));
+  const reach = Math.max(LEAST_REACH, rowsIn(useWindowDimensions().height));
   const viewEnd = topRow + (topRow === 0 ? firstRows : reach);
   const nearStart = useDeferredValue(Math.max(0, topRow - reach));
   const nearEnd = useDeferredValue(Math.min(entries.length, topRow + 2 * reach), 0);

@@ -1,4 +1,4 @@
-// In a browser FlatList, FlashList and Legend List all render every drawn row anew for each change.
+// In a browser FlatList switches days too slowly, and FlashList and Legend List more slowly still.
 import { clsx } from "clsx";
 import {
   useEffectEvent,
