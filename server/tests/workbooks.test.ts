@@ -1,5 +1,8 @@
+import fc from "fast-check";
 import { strToU8, zipSync } from "fflate";
+import readWorkbook from "read-excel-file/node";
 import { describe, expect, test } from "vitest";
+import writeWorkbook from "write-excel-file/node";
 import { tableOf } from "@domain/files/layout";
 import { ROWS_PER_FILE } from "@domain/files/vocabulary";
 import { readXlsx } from "@server/infrastructure/files/xlsx/read";
@@ -87,6 +90,33 @@ describe("a workbook as other programs write it", () => {
     };
     const row = `<c s="1"><v>44961</v></c><c s="2"><v>0</v></c><c t="d"><v>2027-02-05T00:00:00Z</v></c>`;
     expect(await cellsOf(row, parts)).toEqual(["2027-02-05", "00:00", "2027-02-05"]);
+  });
+
+  test("each cell reads as another reader has it", async () => {
+    const quarterPast = (hour) => new Date(Date.UTC(2027, 0, 1, hour, 15));
+    const cell = fc.oneof(
+      fc.string({ unit: "grapheme", maxLength: 8 }),
+      fc.string({ unit: fc.constantFrom(..."<>&;#\"' \n0ş"), maxLength: 8 }),
+      fc.double({ min: -1e15, max: 1e15, noNaN: true }),
+      fc.boolean(),
+      fc.constant(null),
+      fc.nat(9000).map((hour) => ({ value: quarterPast(hour), format: "dd.mm.yyyy hh:mm" }))
+    );
+    const data = fc.sample(fc.array(cell, { maxLength: 30, size: "max" }), {
+      seed: 16,
+      numRuns: 200,
+    });
+    const workbook = await writeWorkbook(data).toBuffer();
+    const textOf = (value) =>
+      value instanceof Date
+        ? new Date(value.getTime() + 1000).toISOString().slice(0, 16).replace("T", " ")
+        : String(value ?? "");
+    const filled = (number, cells) =>
+      cells.flatMap((text, at) => (text ? `${number} ${at} ${text}` : []));
+    const [[ours], [theirs]] = await Promise.all([readXlsx(workbook), readWorkbook(workbook)]);
+    const expected = theirs.data.flatMap((values, at) => filled(at + 1, values.map(textOf)));
+    expect(expected.length).toBeGreaterThan(1000);
+    expect(ours.rows.flatMap(({ number, cells }) => filled(number, cells))).toEqual(expected);
   });
 
   test("a changed byte is damage, though it would still read", async () => {
