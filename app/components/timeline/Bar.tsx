@@ -57,7 +57,7 @@ export const Bar = memo(function Bar({
       aria-label={spoken}
       onPress={() => onOpen(id)}
       className={clsx(
-        "absolute inset-y-[1px] flex-row flex-wrap content-start overflow-hidden rounded-md border active:opacity-60",
+        "absolute inset-y-[1px] flex-row flex-wrap content-start overflow-hidden rounded-md border pt-0.5 active:opacity-60",
         WASHES[tone],
         BORDERS[hasWarning ? "over" : tone]
       )}
