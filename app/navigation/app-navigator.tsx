@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, useState, type ReactNode } from "react";
+import { Platform } from "react-native";
 import { may, type Permission } from "@domain/permissions";
 import { GlobalSheets } from "@/components/shell/GlobalSheets";
 import { useScheme } from "@/hooks/use-scheme";
@@ -15,9 +16,16 @@ import { NO_HEADER } from "./no-header";
 import { offerDraft } from "./offer-draft";
 import { openNotifiedBookings } from "./open-notified";
 import { navigationRoot, SIGNED_IN_PAGES, SIGNED_OUT_PAGES, type StackRoutes } from "./routes";
+import { screenPage } from "./screen-page";
 import { useOpenedLinks } from "./use-opened-links";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
+
+// Under any other presentation a browser would drop the layout of the screen below.
+const SCREEN_OPTIONS = {
+  ...NO_HEADER,
+  presentation: Platform.OS === "web" ? "transparentModal" : "card",
+} as const;
 
 type ScreenName = Exclude<keyof StackRoutes, "Tabs">;
 
@@ -89,7 +97,7 @@ export function AppNavigator(): ReactNode {
       onReady={() => setReady(true)}
       onStateChange={guardAgainstDoubleTap}
     >
-      <Stack.Navigator screenOptions={NO_HEADER}>
+      <Stack.Navigator screenLayout={screenPage} screenOptions={SCREEN_OPTIONS}>
         {isInside && <Stack.Screen name="Tabs" component={MainTabs} />}
         {SCREENS.filter(exists).map((screen) => (
           <Stack.Screen key={screen.name} {...screen} />

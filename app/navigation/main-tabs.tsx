@@ -1,6 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import type { PropsWithChildren, ReactElement, ReactNode } from "react";
-import { Box } from "@/components/common/Elements";
+import type { ReactNode } from "react";
 import { TabBar } from "@/components/shell/TabBar";
 import { useSlow } from "@/hooks/use-slow";
 import { useWideWindow } from "@/hooks/use-wide-window";
@@ -8,18 +7,11 @@ import { DashboardScreen } from "@/screens/DashboardScreen";
 import { laterScreen } from "./later-screen";
 import { NO_HEADER } from "./no-header";
 import type { TabRoutes } from "./routes";
+import { screenPage } from "./screen-page";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Calendar = laterScreen("CalendarScreen");
 const Settings = laterScreen("SettingsScreen");
-
-// In a browser a closed tab would stay painted, and in reach of the Tab key. Hidden like this it
-// keeps its layout, which `display: none` would have to build again.
-const tabPage = ({ children }: PropsWithChildren): ReactElement => (
-  <Box className="flex-1 web:[[aria-hidden=true]_&]:invisible web:[[aria-hidden=true]_&]:[content-visibility:hidden]">
-    {children}
-  </Box>
-);
 
 const tabBar = (bar: BottomTabBarProps): ReactNode => <TabBar {...bar} />;
 
@@ -30,7 +22,7 @@ export function MainTabs(): ReactNode {
   return (
     <Tab.Navigator
       tabBar={tabBar}
-      screenLayout={tabPage}
+      screenLayout={screenPage}
       screenOptions={{ ...NO_HEADER, tabBarPosition }}
     >
       <Tab.Screen name="Dashboard" component={DashboardScreen} />
