@@ -1,7 +1,7 @@
 import { SHADES } from "@/theme/tokens";
 import { asExpected, reportFault } from "@/utils/faults";
 import type { WindowLook } from "./app-window";
-import { afterHeadStart } from "./head-start.web";
+import { afterHeadStart, noteFirstDraw } from "./head-start.web";
 
 export function holdSplash(): void {}
 
@@ -30,6 +30,7 @@ async function installForOfflineUse(workers: ServiceWorkerContainer): Promise<vo
 }
 
 export function finishLaunch(): void {
+  noteFirstDraw();
   // The browser fetches the manifest and its icon as soon as the page names it.
   void afterHeadStart.then(() =>
     document.head.insertAdjacentHTML("beforeend", '<link rel="manifest" href="/manifest.json">')

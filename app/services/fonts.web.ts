@@ -4,7 +4,7 @@ import heavy from "@/assets/fonts/Inter_800ExtraBold.woff2";
 import icon from "@/assets/fonts/Ionicons.woff2";
 import { TYPEFACES } from "@/theme/tokens";
 import { asExpected, reportFault } from "@/utils/faults";
-import { afterHeadStart } from "./head-start.web";
+import { afterFirstList } from "./head-start.web";
 
 function loadFace(family: string, address: string, display: FontDisplay): void {
   const face = new FontFace(family, `url("${address}")`, { display });
@@ -15,7 +15,7 @@ function loadFace(family: string, address: string, display: FontDisplay): void {
 /** Doesn't wait: on poor wifi the list shows in the system's font until Inter has come. */
 export async function loadTypefaces(): Promise<void> {
   loadFace(TYPEFACES.icon, icon, "block");
-  void afterHeadStart.then(() => {
+  void afterFirstList.then(() => {
     loadFace(TYPEFACES.regular, regular, "swap");
     loadFace(TYPEFACES.strong, strong, "swap");
     loadFace(TYPEFACES.heavy, heavy, "swap");

@@ -1,4 +1,5 @@
 import { memberRequests } from "@/api/members";
+import { afterHeadStart } from "@/services/head-start";
 import { createPushGateway } from "@/services/push/gateway";
 import type { PushGateway } from "@/services/push/types";
 import { onForeground } from "@/services/wake-ups";
@@ -32,5 +33,5 @@ export function startPushRegistration(session: Session): void {
 
   session.on("caughtUp", report);
   session.onEnd(usePushToken.subscribe(report), onForeground(checkPushPermission));
-  void checkPushPermission();
+  void afterHeadStart.then(checkPushPermission);
 }
