@@ -1,7 +1,7 @@
 import { sql, type Expression, type SqlBool } from "kysely";
 import { nightAt } from "@domain/nights";
 import type { FoundGuest } from "@domain/schemas/guests";
-import { preparedQuery } from "@server/infrastructure/database/prepared-read";
+import { preparedQuery } from "@server/infrastructure/database/prepared-query";
 import type { Store } from "@server/infrastructure/database/store";
 import { isNoShow, statusMeans } from "./reservations";
 import { offsetsOfVenue } from "./venues";

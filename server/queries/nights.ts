@@ -3,7 +3,7 @@ import type { DayRange } from "@domain/days";
 import { daysOfNight, nightOn } from "@domain/nights";
 import type { Venue, WalkIn } from "@domain/schemas/records";
 import { nightTablesOf, type NightTables, type Party } from "@domain/tables/holds";
-import { preparedQuery } from "@server/infrastructure/database/prepared-read";
+import { preparedQuery } from "@server/infrastructure/database/prepared-query";
 import type { EncodedJson, Store } from "@server/infrastructure/database/store";
 import { walkInOf, type Tables } from "@server/infrastructure/database/tables";
 import { offsetsOfVenue } from "./venues";

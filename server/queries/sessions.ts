@@ -1,7 +1,7 @@
 import DataLoader from "dataloader";
 import { sql, type SelectQueryBuilder } from "kysely";
 import type { MemberRole } from "@domain/vocabulary";
-import { preparedQuery, type Place } from "@server/infrastructure/database/prepared-read";
+import { preparedQuery, type Place } from "@server/infrastructure/database/prepared-query";
 import type { Store } from "@server/infrastructure/database/store";
 import type { Db, Tables } from "@server/infrastructure/database/tables";
 

@@ -2,7 +2,7 @@ import type { Selectable } from "kysely";
 import { may, type Permission } from "@domain/permissions";
 import type { Venue } from "@domain/schemas/records";
 import type { Clock } from "@server/infrastructure/clock";
-import { preparedQuery } from "@server/infrastructure/database/prepared-read";
+import { preparedQuery } from "@server/infrastructure/database/prepared-query";
 import type { Store } from "@server/infrastructure/database/store";
 import { venueOf, type Db, type Tables } from "@server/infrastructure/database/tables";
 import type { FaultReporter } from "@server/infrastructure/faults";

@@ -1,4 +1,4 @@
-import { preparedQuery } from "@server/infrastructure/database/prepared-read";
+import { preparedQuery } from "@server/infrastructure/database/prepared-query";
 import type { Db } from "@server/infrastructure/database/tables";
 import { Refusal } from "@server/refusal";
 import type { Work } from "./context";

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { sql } from "kysely";
 import { timeOrdered } from "@domain/ids";
 import type { Reservation } from "@domain/schemas/records";
-import { preparedQuery } from "@server/infrastructure/database/prepared-read";
+import { preparedQuery } from "@server/infrastructure/database/prepared-query";
 import type { Db, StoredReservation } from "@server/infrastructure/database/tables";
 import type { Work } from "@server/services/context";
 

@@ -8,7 +8,7 @@ import {
 import type { Reservation } from "@domain/schemas/records";
 import { isoOf } from "@domain/venue-time";
 import { REMINDER_KINDS, type NotificationKind } from "@domain/vocabulary";
-import { preparedQuery } from "@server/infrastructure/database/prepared-read";
+import { preparedQuery } from "@server/infrastructure/database/prepared-query";
 import { reservationOf, type MemberRow } from "@server/infrastructure/database/tables";
 import type { Actor, Context, Work } from "@server/services/context";
 import { teamMember } from "@server/queries/members";

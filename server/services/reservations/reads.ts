@@ -2,7 +2,7 @@ import { sql } from "kysely";
 import { LRUCache } from "lru-cache";
 import type { DayRange } from "@domain/days";
 import { reservationRecord, type ReservationWithHistory } from "@domain/schemas/records";
-import { preparedQuery } from "@server/infrastructure/database/prepared-read";
+import { preparedQuery } from "@server/infrastructure/database/prepared-query";
 import type { EncodedJson, Store } from "@server/infrastructure/database/store";
 import { columnsOf, editOf } from "@server/infrastructure/database/tables";
 import { laterInSeries, storedReservation } from "@server/queries/reservations";

@@ -11,7 +11,7 @@ import {
 } from "@domain/schemas/records";
 import type { NewReservationBody } from "@domain/schemas/requests";
 import { instantOf, isoOf, wallClockAt, type WallClock } from "@domain/venue-time";
-import { preparedQuery } from "@server/infrastructure/database/prepared-read";
+import { preparedQuery } from "@server/infrastructure/database/prepared-query";
 import {
   reservationRowOf,
   rowOf,
