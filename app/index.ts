@@ -2,7 +2,7 @@ import "./background";
 import "./theme/global.css";
 import { registerRootComponent } from "expo";
 import { LoungeApp } from "./App";
-import { holdSplash } from "./services/app-window";
+import { beginLaunch } from "./services/app-window";
 
-holdSplash();
+beginLaunch();
 registerRootComponent(LoungeApp);

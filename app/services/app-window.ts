@@ -10,7 +10,7 @@ export interface WindowLook {
   scheme: Scheme;
 }
 
-export function holdSplash(): void {
+export function beginLaunch(): void {
   preventAutoHideAsync().catch(reportFault);
 }
 

@@ -1,9 +1,13 @@
 import { SHADES } from "@/theme/tokens";
 import { asExpected, reportFault } from "@/utils/faults";
 import type { WindowLook } from "./app-window";
+import { loadIcons } from "./fonts.web";
 import { afterHeadStart, noteFirstDraw } from "./head-start.web";
 
-export function holdSplash(): void {}
+// Asked for this early, the icons have left the wifi when tonight's list needs it.
+export function beginLaunch(): void {
+  loadIcons();
+}
 
 // A host stand stays open for weeks. A new release takes over once the page is out of sight and on
 // the Dashboard, where nothing typed can be lost.

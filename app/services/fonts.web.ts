@@ -12,9 +12,10 @@ function loadFace(family: string, address: string, display: FontDisplay): void {
   face.load().catch(asExpected).catch(reportFault);
 }
 
+export const loadIcons = (): void => loadFace(TYPEFACES.icon, icon, "block");
+
 /** Doesn't wait: on poor wifi the list shows in the system's font until Inter has come. */
 export async function loadTypefaces(): Promise<void> {
-  loadFace(TYPEFACES.icon, icon, "block");
   void afterFirstList.then(() => {
     loadFace(TYPEFACES.regular, regular, "swap");
     loadFace(TYPEFACES.strong, strong, "swap");
