@@ -4,7 +4,7 @@ import { daysOfNight, nightOn } from "@domain/nights";
 import type { Venue, WalkIn } from "@domain/schemas/records";
 import { nightTablesOf, type NightTables, type Party } from "@domain/tables/holds";
 import { preparedQuery } from "@server/infrastructure/database/prepared-query";
-import type { EncodedJson, Store } from "@server/infrastructure/database/store";
+import type { EncodedJson, JsonField, Store } from "@server/infrastructure/database/store";
 import { walkInOf, type Tables } from "@server/infrastructure/database/tables";
 import { offsetsOfVenue } from "./venues";
 
@@ -30,14 +30,12 @@ export async function walkInsIn(
 }
 
 const encodeParties = preparedQuery<Days, { list: EncodedJson }>(({ db, json }, argument) => {
-  const plain = ["id", "tableType", "startsAt", "minutes", "leftAt", "status"].flatMap((name) => [
-    sql.lit(name),
-    sql.ref(name),
-  ]);
-  const entries = [...plain, sql.lit("tableNumbers"), json.nested(sql.ref("tableNumbers"))];
+  const plain = ["id", "tableType", "startsAt", "minutes", "leftAt", "status"];
+  const fields: JsonField[] = plain.map((name) => [name, sql.ref(name)]);
+  fields.push(["tableNumbers", json.nested(sql.ref("tableNumbers"))]);
   return db
     .selectFrom("reservations")
-    .select(json.arrayOfObjects(sql.join(entries)).as("list"))
+    .select(json.arrayOfObjects(fields).as("list"))
     .where("venueId", "=", argument("venueId"))
     .where("date", ">=", argument("from"))
     .where("date", "<=", argument("to"))

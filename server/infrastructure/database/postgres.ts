@@ -22,7 +22,11 @@ const json: JsonSyntax = {
       from json_populate_recordset(null::${sql.id(table)}, ${JSON.stringify(rows)}::json)
       on conflict do nothing`;
   },
-  arrayOfObjects: (entries) => sql`coalesce(json_agg(json_build_object(${entries})), '[]')::text`,
+  // From a row, which is quicker and shorter than with `json_build_object`.
+  arrayOfObjects(fields) {
+    const columns = sql.join(fields.map(([name, value]) => sql`${value} as ${sql.id(name)}`));
+    return sql`coalesce(json_agg((select one from (select ${columns}) as one)), '[]')::text`;
+  },
 };
 
 // The driver gives counts as text, where SQLite gives numbers.

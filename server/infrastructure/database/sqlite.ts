@@ -21,7 +21,10 @@ const json: JsonSyntax = {
       from jsonb_each(${lists}) where true on conflict do nothing`;
   },
   // As bytes, the reply goes from SQLite to the socket without being decoded.
-  arrayOfObjects: (entries) => sql`cast(json_group_array(json_object(${entries})) as blob)`,
+  arrayOfObjects(fields) {
+    const entries = sql.join(fields.flatMap(([name, value]) => [sql.lit(name), value]));
+    return sql`cast(json_group_array(json_object(${entries})) as blob)`;
+  },
 };
 
 // SQLite rolls schema changes back like any other, but Kysely's adapter says that it does not, and

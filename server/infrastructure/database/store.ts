@@ -2,6 +2,7 @@ import type { Expression, RawBuilder } from "kysely";
 import type { Db } from "./tables";
 
 export type EncodedJson = string | Buffer;
+export type JsonField = [name: string, value: Expression<unknown>];
 
 /** How a database writes JSON, which is the one part of the queries that is not portable. */
 export interface JsonSyntax {
@@ -11,8 +12,8 @@ export interface JsonSyntax {
   textsIn(array: string): Expression<string>;
   /** Inserts rows that all have the same columns, and passes over one that is there already. */
   insertAll(table: string, rows: object[]): RawBuilder<unknown>;
-  /** An aggregate over ordered rows. `entries` alternates names and values. */
-  arrayOfObjects(entries: Expression<unknown>): RawBuilder<EncodedJson>;
+  /** An aggregate over ordered rows. */
+  arrayOfObjects(fields: JsonField[]): RawBuilder<EncodedJson>;
 }
 
 export interface Store {

@@ -3,17 +3,17 @@ import { LRUCache } from "lru-cache";
 import type { DayRange } from "@domain/days";
 import { reservationRecord, type ReservationWithHistory } from "@domain/schemas/records";
 import { preparedQuery } from "@server/infrastructure/database/prepared-query";
-import type { EncodedJson, Store } from "@server/infrastructure/database/store";
+import type { EncodedJson, JsonField, Store } from "@server/infrastructure/database/store";
 import { columnsOf, editOf } from "@server/infrastructure/database/tables";
 import { laterInSeries, storedReservation } from "@server/queries/reservations";
 import type { Caller } from "@server/services/accounts/sessions";
 import type { Actor, Context } from "@server/services/context";
 
 // The database writes the JSON, which is several times faster than making an object of each row.
-const encodeDays = preparedQuery<DayRange & { venueId: string }, { list: EncodedJson }>(
+const encodeDays = preparedQuery<DayRange & { venueId: string }, { json: EncodedJson }>(
   ({ db, json }, argument) => {
-    const entries = columnsOf(reservationRecord).flatMap(([name, kind]) => [
-      sql.lit(name),
+    const fields = columnsOf(reservationRecord).map(([name, kind]): JsonField => [
+      name,
       kind === "plain" ? sql.ref(name) : json[kind === "bit" ? "boolean" : "nested"](sql.ref(name)),
     ]);
     const days = db
@@ -26,11 +26,11 @@ const encodeDays = preparedQuery<DayRange & { venueId: string }, { list: Encoded
       .orderBy("time")
       .orderBy("createdAt")
       .orderBy("id");
-    return db.selectFrom(days.as("days")).select(json.arrayOfObjects(sql.join(entries)).as("list"));
+    return db.selectFrom(days.as("days")).select(json.arrayOfObjects(fields).as("json"));
   }
 );
 
-const keptLists = new LRUCache<string, { store: Store; changes: number; list: EncodedJson }>({
+const keptLists = new LRUCache<string, { store: Store; changes: number; list: Buffer }>({
   maxSize: 8_000_000,
   maxEntrySize: 1_000_000,
   sizeCalculation: ({ list }) => list.length + 200,
@@ -41,11 +41,13 @@ export async function listReservations(
   { store }: Context,
   { venueId, venueChanges: changes }: Caller,
   { from, to }: DayRange
-): Promise<EncodedJson> {
+): Promise<Buffer> {
   const key = venueId + from + to;
   const kept = keptLists.get(key);
   if (kept?.store === store && kept.changes === changes) return kept.list;
-  const { list } = (await encodeDays({ store }, { venueId, from, to }))[0]!;
+  const { json } = (await encodeDays({ store }, { venueId, from, to }))[0]!;
+  // As text, it would be turned into bytes again for each reply.
+  const list = typeof json === "string" ? Buffer.from(json) : json;
   keptLists.set(key, { store, changes, list });
   return list;
 }
