@@ -72,6 +72,7 @@ export function openPostgres(connectionString: string): Store {
   return {
     db,
     json,
+    contains: (text, part) => sql`strpos(${text}, ${part}) > 0`,
     isShared: true,
     keepPlanOf: (text) => void names.set(text, names.get(text) ?? `kept${names.size}`),
     write: (work) => db.transaction().execute(work),

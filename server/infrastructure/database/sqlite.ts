@@ -70,6 +70,7 @@ export function openSqlite(file: string): Store {
   return {
     db,
     json,
+    contains: (text, part) => sql`instr(${text}, ${part})`,
     isShared: false,
     write: groupCommits(db, () => connection.inTransaction),
     isOutage: (error) => OUTAGE_CODE.test(codeOfError(error)),

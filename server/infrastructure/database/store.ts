@@ -1,10 +1,10 @@
-import type { Expression, RawBuilder } from "kysely";
+import type { Expression, RawBuilder, SqlBool } from "kysely";
 import type { Db } from "./tables";
 
 export type EncodedJson = string | Buffer;
 export type JsonField = [name: string, value: Expression<unknown>];
 
-/** How a database writes JSON, which is the one part of the queries that is not portable. */
+/** How a database writes JSON, which is not portable. */
 export interface JsonSyntax {
   boolean(bit: Expression<unknown>): Expression<unknown>;
   nested(text: Expression<unknown>): Expression<unknown>;
@@ -20,6 +20,8 @@ export interface Store {
   /** For reads. Inside `write`, use the handle that it gives. */
   db: Db;
   json: JsonSyntax;
+  /** Quicker than `like`, for a search that tries it on each row. */
+  contains(text: Expression<unknown>, part: string): Expression<SqlBool>;
   /** Whether other server processes may work on the same database. */
   isShared: boolean;
   /** For a frequent statement whose plan needs no values. SQLite keeps every plan anyway. */

@@ -5,7 +5,7 @@ import type { SearchResult } from "@domain/schemas/guests";
 import type { Reservation } from "@domain/schemas/records";
 import { searchTermsOf, type DigitRun, type SearchTerm } from "@domain/search";
 import type { Store } from "@server/infrastructure/database/store";
-import { reservationOf, type Db } from "@server/infrastructure/database/tables";
+import { reservationOf } from "@server/infrastructure/database/tables";
 import { guestScopeOf, guestsById, type GuestScope } from "@server/queries/guests";
 import type { Actor, Context } from "@server/services/context";
 
@@ -30,7 +30,11 @@ const fits = ({ wordStarts, digitRuns }: SearchTerm): Expression<SqlBool> =>
     "or"
   );
 
-function guestsWith(venueId: string, { wordStarts, digitRuns }: SearchTerm): Expression<unknown> {
+function guestsWith(
+  store: Store,
+  venueId: string,
+  { wordStarts, digitRuns }: SearchTerm
+): Expression<unknown> {
   const byWord = wordStarts.map(
     (start) => sql`select "guestId" from "guestWords"
       where "venueId" = ${venueId} and word >= ${start} and word < ${start + LAST_CHARACTER}`
@@ -39,21 +43,22 @@ function guestsWith(venueId: string, { wordStarts, digitRuns }: SearchTerm): Exp
   const byNumber =
     shortest &&
     sql`select id from guests where "venueId" = ${venueId}
-    and ${holdsDigits({ digits: shortest.digits })} and ${joined(digitRuns.map(holdsDigits), "or")}`;
+    and ${store.contains(sql.ref("phone"), shortest.digits)}
+    and ${joined(digitRuns.map(holdsDigits), "or")}`;
   return sql`select "guestId" from ${joined(byNumber ? [...byWord, byNumber] : byWord, "union all")} as found`;
 }
 
 /** The guests who may be meant, or null if they are many. */
 async function fewCandidates(
-  db: Db,
+  store: Store,
   venueId: string,
   terms: SearchTerm[]
 ): Promise<string[] | null> {
   const all = sql.join(
-    terms.map((term) => guestsWith(venueId, term)),
+    terms.map((term) => guestsWith(store, venueId, term)),
     sql` intersect `
   );
-  const { rows } = await sql<{ guestId: string }>`${all} limit ${FEW_GUESTS}`.execute(db);
+  const { rows } = await sql<{ guestId: string }>`${all} limit ${FEW_GUESTS}`.execute(store.db);
   return rows.length < FEW_GUESTS ? rows.map(({ guestId }) => guestId) : null;
 }
 
@@ -91,7 +96,7 @@ export async function search(
   text: string
 ): Promise<SearchResult> {
   const terms = searchTermsOf(text);
-  const candidates = terms.length > 0 ? await fewCandidates(store.db, venueId, terms) : [];
+  const candidates = terms.length > 0 ? await fewCandidates(store, venueId, terms) : [];
   if (candidates?.length === 0) return { guests: [], reservations: [] };
   const among = candidates
     ? sql`"guestId" in ${store.json.textsIn(JSON.stringify(candidates))}`
