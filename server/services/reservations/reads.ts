@@ -10,7 +10,7 @@ import type { Caller } from "@server/services/accounts/sessions";
 import type { Actor, Context } from "@server/services/context";
 
 // The database writes the JSON, which is several times faster than making an object of each row.
-const encodeDays = preparedQuery<DayRange & { venueId: string }, { json: EncodedJson }>(
+const encodeDays = preparedQuery<DayRange & { venueId: string }, { list: EncodedJson }>(
   ({ db, json }, argument) => {
     const fields = columnsOf(reservationRecord).map(([name, kind]): JsonField => [
       name,
@@ -26,7 +26,7 @@ const encodeDays = preparedQuery<DayRange & { venueId: string }, { json: Encoded
       .orderBy("time")
       .orderBy("createdAt")
       .orderBy("id");
-    return db.selectFrom(days.as("days")).select(json.arrayOfObjects(fields).as("json"));
+    return db.selectFrom(days.as("days")).select(json.arrayOfObjects(fields).as("list"));
   }
 );
 
@@ -45,9 +45,9 @@ export async function listReservations(
   const key = venueId + from + to;
   const kept = keptLists.get(key);
   if (kept?.store === store && kept.changes === changes) return kept.list;
-  const { json } = (await encodeDays({ store }, { venueId, from, to }))[0]!;
+  const { list: encoded } = (await encodeDays({ store }, { venueId, from, to }))[0]!;
   // As text, it would be turned into bytes again for each reply.
-  const list = typeof json === "string" ? Buffer.from(json) : json;
+  const list = typeof encoded === "string" ? Buffer.from(encoded) : encoded;
   keptLists.set(key, { store, changes, list });
   return list;
 }
