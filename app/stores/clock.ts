@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import { ONE_MINUTE_MS } from "@domain/days";
+import { startOfMinute } from "@domain/nights";
 import { wallClockAt, type ZoneOffset } from "@domain/venue-time";
 
 /** The venue's clock, moved on once a minute. */
@@ -20,7 +20,7 @@ export function clockAt(now: number, offsets: ZoneOffset[]): ClockState {
     offsets,
     skewMs: now - Date.now(),
     steadySkewMs: now - performance.now(),
-    minute: now - (now % ONE_MINUTE_MS),
+    minute: startOfMinute(now),
     today: date,
     time,
   };

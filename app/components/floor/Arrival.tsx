@@ -2,8 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { clsx } from "clsx";
 import { memo, type ReactNode } from "react";
 import type { Urgency } from "@domain/tables/floor";
-import { callGuest } from "@/actions/rows";
-import { AppButton } from "@/components/common/AppButton";
 import { AppIcon } from "@/components/common/AppIcon";
 import { AppText } from "@/components/common/AppText";
 import { Box } from "@/components/common/Elements";
@@ -13,6 +11,7 @@ import { useTranslator } from "@/hooks/use-translator";
 import { partyNameText } from "@/i18n/table-text";
 import { TABLE_ICONS } from "@/theme/symbols";
 import type { Tone } from "@/theme/tones";
+import { CallButton } from "./CallButton";
 
 export const URGENCY_TONES: Record<Urgency, Tone> = { late: "alert", due: "accent", soon: "quiet" };
 
@@ -67,15 +66,7 @@ export const Arrival = memo(function Arrival({
           </AppText>
         </Box>
       </Tappable>
-      {phone !== "" && (
-        <AppButton
-          iconOnly
-          icon="call"
-          weight="bare"
-          label={t("callGuest", { name })}
-          onPress={() => callGuest(phone)}
-        />
-      )}
+      {phone !== "" && <CallButton name={name} phone={phone} />}
     </Box>
   );
 });

@@ -3,7 +3,6 @@ import { memo, type ReactNode } from "react";
 import { ONE_MINUTE_MS } from "@domain/days";
 import { startOfMinute } from "@domain/nights";
 import type { WaitingParty } from "@domain/schemas/records";
-import { callGuest } from "@/actions/rows";
 import { removeWaiting } from "@/actions/waiting";
 import { AppButton } from "@/components/common/AppButton";
 import { AppText } from "@/components/common/AppText";
@@ -12,6 +11,7 @@ import { Tappable } from "@/components/common/Tappable";
 import { useTranslator } from "@/hooks/use-translator";
 import { guardAgainstDoubleTap } from "@/services/tap-guard";
 import { useClock } from "@/stores/clock";
+import { CallButton } from "./CallButton";
 
 interface WaitingRowProps {
   party: WaitingParty;
@@ -68,15 +68,7 @@ export const WaitingRow = memo(function WaitingRow({
         </AppText>
       </Tappable>
       <Box className="flex-row pr-1.5">
-        {phone && (
-          <AppButton
-            iconOnly
-            icon="call"
-            weight="bare"
-            label={t("callGuest", { name })}
-            onPress={() => callGuest(phone)}
-          />
-        )}
+        {phone && <CallButton name={name} phone={phone} />}
         {onSeat && (
           <>
             <AppButton

@@ -4,7 +4,7 @@ import type { Reservation } from "@domain/schemas/records";
 import { isoOf } from "@domain/venue-time";
 import type { Db, Tables } from "@server/infrastructure/database/tables";
 import { notFound } from "@server/refusal";
-import { ROWS_PER_SLICE } from "@server/services/bulk";
+import { slicesOf } from "@server/services/bulk";
 import { transactInVenue, type Actor, type Context, type Work } from "@server/services/context";
 import { forgetWaitingWith } from "@server/services/door/waiting";
 import { rememberIds } from "@server/services/tombstones";
@@ -32,12 +32,6 @@ export async function rememberErased(db: Db, guests: Tables["erasedGuests"][]): 
     .values(guests)
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-}
-
-export function* slicesOf<Item>(items: Item[]): Generator<Item[]> {
-  for (let first = 0; first < items.length; first += ROWS_PER_SLICE) {
-    yield items.slice(first, first + ROWS_PER_SLICE);
-  }
 }
 
 export function reservationsWith(

@@ -1,11 +1,11 @@
 import type { Reservation } from "@domain/schemas/records";
 import type { Db, Tables } from "@server/infrastructure/database/tables";
+import { slicesOf } from "@server/services/bulk";
 import {
   eraseReservations,
   markOf,
   rememberErased,
   reservationsWith,
-  slicesOf,
 } from "@server/services/guests/erasing";
 import { rememberIds } from "@server/services/tombstones";
 
